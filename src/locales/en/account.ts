@@ -1,0 +1,3 @@
+import type {accountMessages as indonesian} from '../id/account';
+
+export const accountMessages: typeof indonesian = {};

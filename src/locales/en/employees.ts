@@ -1,0 +1,3 @@
+import type {employeesMessages as indonesian} from '../id/employees';
+
+export const employeesMessages: typeof indonesian = {};

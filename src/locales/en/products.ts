@@ -1,0 +1,3 @@
+import type {productsMessages as indonesian} from '../id/products';
+
+export const productsMessages: typeof indonesian = {};

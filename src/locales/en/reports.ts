@@ -1,0 +1,3 @@
+import type {reportsMessages as indonesian} from '../id/reports';
+
+export const reportsMessages: typeof indonesian = {};

@@ -1,0 +1,3 @@
+import type {shellMessages as indonesian} from '../id/shell';
+
+export const shellMessages: typeof indonesian = {};

@@ -1,0 +1,3 @@
+import type {shiftsMessages as indonesian} from '../id/shifts';
+
+export const shiftsMessages: typeof indonesian = {};

@@ -1,0 +1,3 @@
+import type {stockMessages as indonesian} from '../id/stock';
+
+export const stockMessages: typeof indonesian = {};

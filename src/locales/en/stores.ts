@@ -1,0 +1,3 @@
+import type {storesMessages as indonesian} from '../id/stores';
+
+export const storesMessages: typeof indonesian = {};

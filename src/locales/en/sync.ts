@@ -1,0 +1,3 @@
+import type {syncMessages as indonesian} from '../id/sync';
+
+export const syncMessages: typeof indonesian = {};
