@@ -1,5 +1,9 @@
 import type {KeyValueStorage} from '../../src/devices/key-value-storage';
-import {assertEntriesFit, assertKeyCount} from './storage-limits';
+import {
+  assertEntriesFit,
+  assertKeyCount,
+  createDiskFullError,
+} from './storage-limits';
 
 /** Byte counts are string lengths, which is exact for ASCII values. */
 export interface StorageStats {
@@ -87,7 +91,7 @@ export function createMemoryStorage(
     async setMany(newEntries) {
       assertEntriesFit(newEntries);
       if (isDiskFull) {
-        throw new Error('database or disk is full (code 13 SQLITE_FULL)');
+        throw createDiskFullError();
       }
       runWrite(() => {
         for (const [key, value] of Object.entries(newEntries)) {

@@ -26,3 +26,7 @@ export function assertEntriesFit(entries: Record<string, string>): void {
     }
   }
 }
+
+export function createDiskFullError(): Error {
+  return new Error('database or disk is full (code 13 SQLITE_FULL)');
+}
