@@ -1,0 +1,63 @@
+import type {Day, DayRange} from '../models/common.model';
+
+// Days are cut by arithmetic on the store's fixed UTC offset, because Hermes
+// has no dependable time zones and the phone's zone may not be the store's.
+
+const MINUTE_MS = 60_000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
+
+export function toBusinessDay(at: number, utcOffsetMinutes: number): Day {
+  return new Date(at + utcOffsetMinutes * MINUTE_MS).toISOString().slice(0, 10);
+}
+
+/** Returns `HH:mm` in the store's offset. */
+export function toTimeOfDay(at: number, utcOffsetMinutes: number): string {
+  return new Date(at + utcOffsetMinutes * MINUTE_MS)
+    .toISOString()
+    .slice(11, 16);
+}
+
+export function getDayStart(day: Day, utcOffsetMinutes: number): number {
+  return Date.parse(`${day}T00:00:00Z`) - utcOffsetMinutes * MINUTE_MS;
+}
+
+export function addDays(day: Day, dayCount: number): Day {
+  return toBusinessDay(getDayStart(day, 0) + dayCount * DAY_MS, 0);
+}
+
+export function countDays({from, to}: DayRange): number {
+  return (getDayStart(to, 0) - getDayStart(from, 0)) / DAY_MS + 1;
+}
+
+export function listDays(range: DayRange): Day[] {
+  return Array.from({length: countDays(range)}, (_, index) =>
+    addDays(range.from, index),
+  );
+}
+
+/** Returns `YYYY-MM`. */
+export function getMonth(day: Day): string {
+  return day.slice(0, 7);
+}
+
+export function getMonthRange(day: Day): DayRange {
+  const lastDayStart = Date.UTC(
+    Number(day.slice(0, 4)),
+    Number(day.slice(5, 7)),
+    0,
+  );
+  return {from: `${getMonth(day)}-01`, to: toBusinessDay(lastDayStart, 0)};
+}
+
+/** Covers `range` with whole months (`YYYY-MM`) and the days at its edges. */
+export function splitIntoPeriods(range: DayRange): string[] {
+  const periods: string[] = [];
+  for (let from = range.from; from <= range.to;) {
+    const month = getMonthRange(from);
+    const to = month.to < range.to ? month.to : range.to;
+    const isWholeMonth = from === month.from && to === month.to;
+    periods.push(...(isWholeMonth ? [getMonth(from)] : listDays({from, to})));
+    from = addDays(to, 1);
+  }
+  return periods;
+}

@@ -1,0 +1,111 @@
+import type {BasisPoints, Money} from '../models/common.model';
+import type {Sale, SaleLine} from '../models/sale.model';
+import {sumBy} from '../utils/collections';
+import {
+  allocateProportionally,
+  applyRate,
+  HUNDRED_PERCENT,
+  multiplyPrice,
+  scaleRounded,
+} from './arithmetic';
+
+/** A discount as the cashier entered it. */
+export type Discount =
+  {type: 'amount'; amount: Money} | {type: 'percent'; rate: BasisPoints};
+
+type PricedLine = Pick<
+  SaleLine,
+  'qty' | 'price' | 'discount' | 'fixedAmount' | 'taxExempt'
+>;
+
+export interface SalePricing extends Pick<
+  Sale,
+  'discount' | 'taxRate' | 'taxIncluded'
+> {
+  lines: readonly PricedLine[];
+}
+
+/** A line's part of the sale: `revenue` is after all discounts and without tax. */
+export interface LineShare {
+  revenue: Money;
+  tax: Money;
+}
+
+export interface SaleTotals extends Pick<Sale, 'subtotal' | 'tax' | 'total'> {
+  lineShares: LineShare[];
+}
+
+/** A discount stops at the amount that it is taken from. */
+export function resolveDiscount(
+  discount: Discount | undefined,
+  base: Money,
+): Money {
+  if (!discount) {
+    return 0;
+  }
+  return Math.min(
+    base,
+    discount.type === 'amount'
+      ? discount.amount
+      : applyRate(base, discount.rate),
+  );
+}
+
+/** The line before its discount. */
+export function calculateLineGross(line: Omit<PricedLine, 'discount'>): Money {
+  return line.fixedAmount ?? multiplyPrice(line.qty, line.price);
+}
+
+export function calculateLineAmount(line: PricedLine): Money {
+  return calculateLineGross(line) - line.discount;
+}
+
+/** Expects discounts that `resolveDiscount` has capped. Tax is rounded once. */
+export function calculateSaleTotals({
+  lines,
+  discount,
+  taxRate,
+  taxIncluded,
+}: SalePricing): SaleTotals {
+  const amounts = lines.map(calculateLineAmount);
+  const discountShares = allocateProportionally(discount, amounts);
+  const netAmounts = amounts.map(
+    (amount, index) => amount - (discountShares[index] ?? 0),
+  );
+  const taxableAmounts = netAmounts.map((amount, index) =>
+    lines[index]?.taxExempt ? 0 : amount,
+  );
+  const taxable = sumBy(taxableAmounts, amount => amount);
+  const tax = scaleRounded(
+    taxable,
+    taxRate,
+    HUNDRED_PERCENT + (taxIncluded ? taxRate : 0),
+  );
+  const taxShares = allocateProportionally(tax, taxableAmounts);
+  const subtotal = sumBy(amounts, amount => amount);
+  return {
+    subtotal,
+    tax,
+    total: subtotal - discount + (taxIncluded ? 0 : tax),
+    lineShares: netAmounts.map((amount, index) => {
+      const lineTax = taxShares[index] ?? 0;
+      return {revenue: taxIncluded ? amount - lineTax : amount, tax: lineTax};
+    }),
+  };
+}
+
+/** The sale discount and all line discounts. */
+export function sumDiscounts(sale: SalePricing): Money {
+  return sale.discount + sumBy(sale.lines, line => line.discount);
+}
+
+export function calculateChange(
+  sale: Pick<Sale, 'payments' | 'tendered'>,
+): Money {
+  return (
+    sale.tendered -
+    sumBy(sale.payments, payment =>
+      payment.methodType === 'cash' ? payment.amount : 0,
+    )
+  );
+}
