@@ -1,0 +1,5 @@
+import {createRequiredContext} from './required-context';
+import type {Devices} from '../devices/devices';
+
+export const [DevicesProvider, useDevices] =
+  createRequiredContext<Devices>('DevicesProvider');
