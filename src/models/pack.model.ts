@@ -1,0 +1,50 @@
+import {gunzipSync, gzipSync, strFromU8, strToU8} from 'fflate';
+import * as z from 'zod';
+
+// A pack is an immutable, compressed run of one collection's documents in
+// (syncedAt, id) order. A collection's packs are numbered from 0 and leave no
+// gap. They have the collection's readers, except that a cashier cannot read
+// the packs of a `subject` collection. `onDemand` collections have none.
+
+/** No write commits this long after the `syncedAt` that it was given. */
+export const SETTLE_DELAY_MS = 5 * 60_000;
+
+/** A document's `syncedAt` and id, for `startAfter(new Timestamp(seconds, nanoseconds), id)`. */
+export const syncCursorSchema = z.object({
+  seconds: z.int(),
+  nanoseconds: z.int(),
+  id: z.string(),
+});
+export type SyncCursor = z.infer<typeof syncCursorSchema>;
+
+export const packManifestSchema = z.object({
+  packCount: z.int().min(0),
+  /** Records in all the packs. */
+  recordCount: z.int().min(0),
+  /** The last packed document; the tail starts after it. Null without packs. */
+  cursor: syncCursorSchema.nullable(),
+});
+export type PackManifest = z.infer<typeof packManifestSchema>;
+
+export interface PackEntry {
+  cursor: SyncCursor;
+  /** The document without `ownerId` and `syncedAt`. It has not been validated. */
+  record: unknown;
+}
+
+/** The document at this path has one field, `entries`: the bytes of `encodePack`. */
+export function getPackPath(
+  storeId: string,
+  collection: string,
+  packIndex: number,
+): string {
+  return `stores/${storeId}/history/${collection}/packs/${packIndex}`;
+}
+
+export function encodePack(entries: readonly PackEntry[]): Uint8Array {
+  return gzipSync(strToU8(JSON.stringify(entries)), {mtime: 0});
+}
+
+export function decodePack(bytes: Uint8Array): PackEntry[] {
+  return JSON.parse(strFromU8(gunzipSync(bytes)));
+}
