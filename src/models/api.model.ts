@@ -76,7 +76,7 @@ export const CALLABLES = {
   },
   verifyCode: {
     request: z.object({email: emailSchema, code: signInCodeSchema}),
-    response: z.object({token: z.string()}),
+    response: z.object({token: z.string(), userId: idSchema}),
   },
 
   /** Idempotent by `storeId`. The next `checkIn` lists the store. */

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {MAX_PHOTO_BYTES} from '../devices/camera';
 import {idSchema, timestampSchema} from './common.model';
 import {RECORD_SCHEMAS, type RecordKind} from './record.model';
 
@@ -10,7 +11,6 @@ export const HANDOVER_LIMITS = {
   batchSize: 50,
   /** Undecided records of one person in one store. */
   pendingCount: 500,
-  jpegBytes: 200 * 1024,
 } as const;
 
 export const recordKeySchema = z.object({
@@ -24,7 +24,7 @@ export const handoverItemSchema = z.object({
   /** The JPEG of a photo or an attachment. */
   jpegBase64: z
     .base64()
-    .max(Math.ceil(HANDOVER_LIMITS.jpegBytes / 3) * 4)
+    .max(Math.ceil(MAX_PHOTO_BYTES / 3) * 4)
     .optional(),
 });
 export type HandoverItem = z.infer<typeof handoverItemSchema>;

@@ -44,6 +44,7 @@ export const membershipSchema = accessSchema.extend({
   utcOffsetMinutes: utcOffsetSchema,
   displayName: nameSchema,
   active: z.boolean(),
+  isCreator: z.boolean(),
   /** This installation's receipt code. Null exactly when `active` is false. */
   deviceCode: deviceCodeSchema.nullable(),
 });
