@@ -10,7 +10,9 @@ declare module 'i18next' {
   }
 }
 
-export const NAMESPACES = Object.keys(indonesianMessages);
+type Namespace = keyof typeof indonesianMessages;
+
+export const NAMESPACES = Object.keys(indonesianMessages) as Namespace[];
 
 export const i18n = createInstance();
 

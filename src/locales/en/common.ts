@@ -47,6 +47,7 @@ export const commonMessages: typeof indonesian = {
   states: {
     loading: 'Loading',
     loadFailed: 'Could not load this',
+    noOptions: 'Nothing to choose from yet',
     noResults: 'Nothing found',
     noResultsHint: 'Check the spelling or try another word.',
   },
@@ -63,7 +64,7 @@ export const commonMessages: typeof indonesian = {
     phonePlaceholder: '0812 3456 7890',
     selectDate: 'Select a date',
   },
-  keypad: {backspace: 'Delete one digit', decimalSeparator: 'Decimal point'},
+  keypad: {backspace: 'Delete one digit'},
   stepper: {
     decrease: 'Decrease {{label}}',
     increase: 'Increase {{label}}',
@@ -87,5 +88,14 @@ export const commonMessages: typeof indonesian = {
     unknown: 'Something went wrong. Try again.',
     invalid: 'Check this field.',
     required: 'Fill this in.',
+    textTooLong: 'This is too long. Shorten it.',
+    numberRequired: 'Enter a number.',
+    numberInvalid: 'This is not a number. Check for letters, dots and commas.',
+    numberNegative: 'This cannot be less than 0.',
+    numberNotPositive: 'This must be more than 0.',
+    numberTooPrecise: 'There are too many decimals.',
+    numberTooLarge: 'This number is too large.',
+    percentTooLarge: 'Enter 0 to 100.',
+    phoneInvalid: 'Enter 9 to 15 digits, such as 0812 3456 7890.',
   },
 };

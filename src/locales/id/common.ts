@@ -45,6 +45,7 @@ export const commonMessages = {
   states: {
     loading: 'Memuat',
     loadFailed: 'Data gagal dimuat',
+    noOptions: 'Belum ada pilihan',
     noResults: 'Tidak ditemukan',
     noResultsHint: 'Periksa ejaannya atau coba kata lain.',
   },
@@ -66,7 +67,7 @@ export const commonMessages = {
     phonePlaceholder: '0812 3456 7890',
     selectDate: 'Pilih tanggal',
   },
-  keypad: {backspace: 'Hapus satu angka', decimalSeparator: 'Koma desimal'},
+  keypad: {backspace: 'Hapus satu angka'},
   stepper: {
     decrease: 'Kurangi {{label}}',
     increase: 'Tambah {{label}}',
@@ -90,5 +91,14 @@ export const commonMessages = {
     unknown: 'Terjadi kesalahan. Coba lagi.',
     invalid: 'Periksa lagi isian ini.',
     required: 'Wajib diisi.',
+    textTooLong: 'Terlalu panjang. Persingkat isian ini.',
+    numberRequired: 'Isi angkanya.',
+    numberInvalid: 'Angka tidak terbaca. Periksa huruf, titik, dan komanya.',
+    numberNegative: 'Tidak boleh kurang dari 0.',
+    numberNotPositive: 'Harus lebih dari 0.',
+    numberTooPrecise: 'Angka di belakang koma terlalu banyak.',
+    numberTooLarge: 'Angkanya terlalu besar.',
+    percentTooLarge: 'Isi antara 0 dan 100.',
+    phoneInvalid: 'Nomor harus 9 sampai 15 angka, misalnya 0812 3456 7890.',
   },
 };
