@@ -25,6 +25,8 @@ import type {
 interface FormatSettings {
   currency: Currency;
   utcOffsetMinutes: number;
+  /** Returns the current time, corrected for a wrong phone clock. */
+  getNow?: () => number;
 }
 
 // Outside a store, amounts are in rupiah and times are in the phone's zone.
@@ -34,25 +36,27 @@ const FormatContext = createContext<FormatSettings>({
 });
 
 export function FormatProvider({
+  getNow,
   currency,
   utcOffsetMinutes,
   children,
 }: PropsWithChildren<FormatSettings>) {
   const settings = useMemo(
-    () => ({currency, utcOffsetMinutes}),
-    [currency, utcOffsetMinutes],
+    () => ({currency, utcOffsetMinutes, getNow}),
+    [currency, utcOffsetMinutes, getNow],
   );
   return <FormatContext value={settings}>{children}</FormatContext>;
 }
 
 function createFormatter(
-  {currency, utcOffsetMinutes}: FormatSettings,
+  {currency, utcOffsetMinutes, getNow = Date.now}: FormatSettings,
   language: Language,
 ) {
   return {
     currency,
     utcOffsetMinutes,
     language,
+    getNow,
     formatMoney: (amount: Money) => formatMoney(amount, currency),
     formatQuantity: (quantity: Quantity, unit = '') =>
       `${formatQuantity(quantity, language)} ${unit}`.trim(),

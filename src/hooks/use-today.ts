@@ -9,14 +9,14 @@ const CLOCK_POLL_INTERVAL_MS = 10_000;
 
 /** Returns the store's business day, and re-renders when it changes. */
 export function useToday(): Day {
-  const {utcOffsetMinutes} = useFormat();
+  const {utcOffsetMinutes, getNow} = useFormat();
   const [today, setToday] = useState(() =>
-    toBusinessDay(Date.now(), utcOffsetMinutes),
+    toBusinessDay(getNow(), utcOffsetMinutes),
   );
 
   useEffect(() => {
     const updateToday = () =>
-      setToday(toBusinessDay(Date.now(), utcOffsetMinutes));
+      setToday(toBusinessDay(getNow(), utcOffsetMinutes));
     updateToday();
     // Polling also follows a corrected clock, which a midnight timer would not.
     const interval = setInterval(updateToday, CLOCK_POLL_INTERVAL_MS);
@@ -25,7 +25,7 @@ export function useToday(): Day {
       clearInterval(interval);
       subscription.remove();
     };
-  }, [utcOffsetMinutes]);
+  }, [utcOffsetMinutes, getNow]);
 
   return today;
 }

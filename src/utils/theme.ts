@@ -15,6 +15,8 @@ const SHARED_COLORS = {
   /** Lightens a fill. */
   highlight: '#FFFFFF29',
   scrim: '#020617A6',
+  /** Behind photos and the camera preview. */
+  viewfinder: '#020617',
   /** Receipts and QR codes are dark on white in both schemes. */
   paper: '#FFFFFF',
   paperInk: '#0F172A',

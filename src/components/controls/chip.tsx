@@ -1,10 +1,18 @@
-import type {PropsWithChildren} from 'react';
-import {ScrollView, View} from 'react-native';
+import {useRef, type PropsWithChildren, type Ref} from 'react';
+import {
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type LayoutRectangle,
+} from 'react-native';
 import {joinClassNames} from '../../utils/class-names';
 import {AppText} from '../base/app-text';
 import {Icon, type IconName} from '../base/icon';
 import {Touchable, type TouchableProps} from '../base/touchable';
 import type {OptionValue, SingleChoiceProps} from './option';
+
+// Leaves the gutter and part of the next chip in view.
+const REVEAL_MARGIN = 56;
 
 interface ChipProps extends TouchableProps {
   label: string;
@@ -48,10 +56,14 @@ export function Chip({
 }
 
 /** Scrolls chips sideways, through the 16-point gutter of its parent. */
-export function ChipScroller({children}: PropsWithChildren) {
+export function ChipScroller({
+  ref,
+  children,
+}: PropsWithChildren<{ref?: Ref<ScrollView>}>) {
   return (
     <View className="-mx-4">
       <ScrollView
+        ref={ref}
         horizontal
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
@@ -69,8 +81,18 @@ export function ChipRow<Value extends OptionValue>({
   onChange,
   children,
 }: PropsWithChildren<SingleChoiceProps<Value>>) {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const windowWidth = useWindowDimensions().width;
+
+  function revealChip({x, width}: LayoutRectangle) {
+    const overflow = x + width + REVEAL_MARGIN - windowWidth;
+    if (overflow > 0) {
+      scrollViewRef.current?.scrollTo({x: overflow, animated: false});
+    }
+  }
+
   return (
-    <ChipScroller>
+    <ChipScroller ref={scrollViewRef}>
       <View role="radiogroup" className="flex-row gap-2">
         {options.map(option => (
           <Chip
@@ -80,6 +102,9 @@ export function ChipRow<Value extends OptionValue>({
             label={option.label}
             icon={option.icon}
             isSelected={option.value === value}
+            onLayout={event =>
+              option.value === value && revealChip(event.nativeEvent.layout)
+            }
             onPress={() => onChange(option.value)}
           />
         ))}

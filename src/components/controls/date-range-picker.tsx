@@ -7,7 +7,10 @@ import {useDayRange, useToday} from '../../hooks/use-today';
 import type {DayRange} from '../../models/common.model';
 import {DateInput} from '../inputs/date-input';
 import {Sheet} from '../overlays/sheet';
-import {Chip, ChipRow} from './chip';
+import {ChipRow} from './chip';
+import type {Option} from './option';
+
+type Choice = DatePreset | 'all' | 'custom';
 
 const DEFAULT_PRESETS: DatePreset[] = [
   'today',
@@ -81,22 +84,35 @@ export function DateRangePicker({
   const {formatDayRange} = useFormat();
   const sheet = useDisclosure();
   const isCustom = typeof value === 'object';
-  const options = (onClear ? [null, ...presets] : presets).map(preset => ({
-    value: preset,
-    label: t(`dateRange.${preset ?? 'all'}`),
-  }));
+  const namedChoices = onClear ? (['all', ...presets] as const) : presets;
+  const options: Option<Choice>[] = [
+    ...namedChoices.map(choice => ({
+      value: choice,
+      label: t(`dateRange.${choice}`),
+    })),
+    {
+      value: 'custom',
+      icon: 'calendar-outline',
+      label: isCustom ? formatDayRange(value) : t('dateRange.custom'),
+    },
+  ];
+
+  function selectChoice(choice: Choice) {
+    if (choice === 'custom') {
+      sheet.open();
+    } else if (choice === 'all') {
+      onClear?.();
+    } else {
+      onChange(choice);
+    }
+  }
+
   return (
     <>
       <ChipRow
         options={options}
-        value={isCustom ? undefined : (value ?? null)}
-        onChange={preset => (preset ? onChange(preset) : onClear?.())}>
-        <Chip
-          icon="calendar-outline"
-          label={isCustom ? formatDayRange(value) : t('dateRange.custom')}
-          isSelected={isCustom}
-          onPress={sheet.open}
-        />
+        value={isCustom ? 'custom' : (value ?? 'all')}
+        onChange={selectChoice}>
         {children}
       </ChipRow>
       {sheet.isOpen && (

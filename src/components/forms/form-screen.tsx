@@ -17,16 +17,18 @@ export function FormScreen<Input extends FieldValues, Output>({
   ...screenProps
 }: FormProps<Input, Output> & ScrollScreenProps) {
   const {t} = useTranslation();
-  const {isDirty} = useFormState({control: form.control});
+  const {isDirty, errors} = useFormState({control: form.control});
   const {runUnguarded} = useDiscardGuard(isDirty);
   const {submit, isBusy, error} = useFormSubmit(form, values =>
     runUnguarded(() => onSubmit(values)),
   );
+  // An invalid field may be scrolled out of view.
+  const hasFieldErrors = Object.keys(errors).length > 0;
   return (
     <ScrollScreen
       footer={
         <>
-          <ErrorBanner error={error} />
+          <ErrorBanner error={hasFieldErrors ? 'formInvalid' : error} />
           {footer}
           <Button
             label={submitLabel ?? t('actions.save')}

@@ -1,14 +1,11 @@
-import {useMemo, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {Skeleton} from '../feedback/skeleton';
 import {DataTable, type DataTableProps} from './data-table';
 import {List, type ListProps} from './list';
 import {QueryView, type QueryState} from './query-view';
 
-type ListData<Item> =
-  readonly Item[] | {pages: readonly {items: readonly Item[]}[]};
-
-/** A query of an array, or an infinite query whose pages have `items`. */
-interface ListQuery<Item> extends QueryState<ListData<Item>> {
+/** A query of an array, or an infinite query whose pages are flattened. */
+interface ListQuery<Item> extends QueryState<readonly Item[]> {
   hasNextPage?: boolean;
   isFetchingNextPage?: boolean;
   fetchNextPage?(options: {cancelRefetch: boolean}): unknown;
@@ -25,16 +22,9 @@ function useQueryItems<Item>(
   columnCount?: number,
 ) {
   const {data, error} = query;
-  // Stale or partial figures must not pass for complete ones after a failure.
-  const items = useMemo(() => {
-    if (error || !data) {
-      return [];
-    }
-    return 'pages' in data ? data.pages.flatMap(page => page.items) : data;
-  }, [data, error]);
-
   return {
-    items,
+    // After a failure, stale or partial figures must not pass for complete ones.
+    items: error || !data ? [] : data,
     empty: (
       <QueryView
         query={query}

@@ -1,3 +1,4 @@
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useEffect, useId, type PropsWithChildren} from 'react';
 import {Modal, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -49,7 +50,10 @@ export function AppModal({label, onClose, children}: AppModalProps) {
               onAccessibilityEscape={closeTopLayer}
               className="flex-1 bg-scrim">
               <KeyboardSafeView bottomInset={bottom}>
-                {children}
+                {/* The modal covers the tab bar. */}
+                <BottomTabBarHeightContext value={undefined}>
+                  {children}
+                </BottomTabBarHeightContext>
               </KeyboardSafeView>
             </View>
           </NoticeHost>

@@ -84,9 +84,30 @@ export const commonMessages: typeof indonesian = {
     from: 'From',
     to: 'To',
   },
+  camera: {
+    deniedTitle: 'The camera is not allowed',
+    deniedMessage: 'Lacinota uses the camera to scan codes and take photos.',
+    allow: 'Allow the camera',
+    unavailable: 'This phone has no usable camera.',
+    failed: 'The camera would not open. Close any other app that is using it.',
+  },
+  scanner: {
+    title: 'Scan a barcode',
+    hint: 'Point the camera at the code',
+    typeCode: 'Type the code',
+    submitCode: 'Use this code',
+  },
+  photos: {
+    add: 'Add a photo',
+    capture: 'Take a photo',
+    label: 'Photo {{number}}',
+    remove: 'Remove photo {{number}}',
+    missing: 'Not downloaded',
+  },
   errors: {
     unknown: 'Something went wrong. Try again.',
     invalid: 'Check this field.',
+    formInvalid: 'Check the fields marked in red.',
     required: 'Fill this in.',
     textTooLong: 'This is too long. Shorten it.',
     numberRequired: 'Enter a number.',
@@ -96,6 +117,6 @@ export const commonMessages: typeof indonesian = {
     numberTooPrecise: 'There are too many decimals.',
     numberTooLarge: 'This number is too large.',
     percentTooLarge: 'Enter 0 to 100.',
-    phoneInvalid: 'Enter 9 to 15 digits, such as 0812 3456 7890.',
+    phoneInvalid: 'Enter 9 to 15 digits.',
   },
 };

@@ -87,9 +87,32 @@ export const commonMessages = {
     from: 'Dari',
     to: 'Sampai',
   },
+  camera: {
+    deniedTitle: 'Kamera belum diizinkan',
+    deniedMessage:
+      'Lacinota memakai kamera untuk memindai kode dan mengambil foto.',
+    allow: 'Izinkan kamera',
+    unavailable: 'HP ini tidak punya kamera yang bisa dipakai.',
+    failed:
+      'Kamera tidak bisa dibuka. Tutup aplikasi lain yang sedang memakainya.',
+  },
+  scanner: {
+    title: 'Pindai barcode',
+    hint: 'Arahkan kamera ke kodenya',
+    typeCode: 'Ketik kode',
+    submitCode: 'Pakai kode ini',
+  },
+  photos: {
+    add: 'Tambah foto',
+    capture: 'Ambil foto',
+    label: 'Foto {{number}}',
+    remove: 'Hapus foto {{number}}',
+    missing: 'Belum diunduh',
+  },
   errors: {
     unknown: 'Terjadi kesalahan. Coba lagi.',
     invalid: 'Periksa lagi isian ini.',
+    formInvalid: 'Periksa isian yang bertanda merah.',
     required: 'Wajib diisi.',
     textTooLong: 'Terlalu panjang. Persingkat isian ini.',
     numberRequired: 'Isi angkanya.',
@@ -99,6 +122,6 @@ export const commonMessages = {
     numberTooPrecise: 'Angka di belakang koma terlalu banyak.',
     numberTooLarge: 'Angkanya terlalu besar.',
     percentTooLarge: 'Isi antara 0 dan 100.',
-    phoneInvalid: 'Nomor harus 9 sampai 15 angka, misalnya 0812 3456 7890.',
+    phoneInvalid: 'Nomor harus 9 sampai 15 angka.',
   },
 };
