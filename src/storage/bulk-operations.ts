@@ -1,0 +1,97 @@
+import {
+  MAX_KEYS_PER_CALL,
+  type KeyValueStorage,
+} from '../devices/key-value-storage';
+import {splitIntoChunks} from '../utils/collections';
+
+// The phone's storage takes at most MAX_KEYS_PER_CALL keys a call. These take any number.
+
+const REDO_CHUNK_LENGTH = 400_000;
+
+export async function readValues(
+  storage: KeyValueStorage,
+  keys: readonly string[],
+): Promise<Record<string, string | null>> {
+  const values: Record<string, string | null> = {};
+  for (const chunk of splitIntoChunks(keys, MAX_KEYS_PER_CALL)) {
+    Object.assign(values, await storage.getMany(chunk));
+  }
+  return values;
+}
+
+export async function readJson<Value>(
+  storage: KeyValueStorage,
+  key: string,
+): Promise<Value | undefined> {
+  const text = (await storage.getMany([key]))[key];
+  return text ? JSON.parse(text) : undefined;
+}
+
+export async function removeByPrefix(
+  storage: KeyValueStorage,
+  prefixes: readonly string[],
+): Promise<void> {
+  const keys = (await storage.getAllKeys()).filter(key =>
+    prefixes.some(prefix => key.startsWith(prefix)),
+  );
+  for (const chunk of splitIntoChunks(keys, MAX_KEYS_PER_CALL)) {
+    await storage.removeMany(chunk);
+  }
+}
+
+export type StorageEntry = [key: string, json: string];
+
+async function applyRedoLog(
+  storage: KeyValueStorage,
+  entries: readonly StorageEntry[],
+  logKeys: string[],
+): Promise<void> {
+  for (const chunk of splitIntoChunks(entries, MAX_KEYS_PER_CALL)) {
+    await storage.setMany(Object.fromEntries(chunk));
+  }
+  await storage.removeMany(logKeys);
+}
+
+/**
+ * Writes all of `entries` or none. More than one call's worth goes to a redo log
+ * under `logKey` first. After a failure, call `recoverWrite` before any read.
+ */
+export async function writeAtomically(
+  storage: KeyValueStorage,
+  logKey: string,
+  entries: readonly StorageEntry[],
+): Promise<void> {
+  if (entries.length <= MAX_KEYS_PER_CALL) {
+    return storage.setMany(Object.fromEntries(entries));
+  }
+  // Neither keys nor JSON text hold a raw tab or newline.
+  const chunks = splitIntoChunks(
+    entries,
+    REDO_CHUNK_LENGTH,
+    ([key, json]) => key.length + json.length,
+  ).map((chunk, index): StorageEntry => [
+    `${logKey}/${index}`,
+    chunk.map(entry => entry.join('\t')).join('\n'),
+  ]);
+  const chunkKeys = chunks.map(([key]) => key);
+  await storage.setMany({
+    ...Object.fromEntries(chunks),
+    [logKey]: JSON.stringify(chunkKeys),
+  });
+  await applyRedoLog(storage, entries, [logKey, ...chunkKeys]);
+}
+
+/** Completes a `writeAtomically` that was interrupted after its redo log was saved. */
+export async function recoverWrite(
+  storage: KeyValueStorage,
+  logKey: string,
+): Promise<void> {
+  const chunkKeys = await readJson<string[]>(storage, logKey);
+  if (chunkKeys) {
+    const chunks = Object.values(await storage.getMany(chunkKeys));
+    const entries = chunks
+      .flatMap(chunk => chunk?.split('\n') ?? [])
+      .map(line => line.split('\t') as StorageEntry);
+    await applyRedoLog(storage, entries, [logKey, ...chunkKeys]);
+  }
+}

@@ -1,0 +1,122 @@
+import type {CostInput} from '../domain/average-cost';
+import type {SaleBalance, SaleStatus} from '../domain/sale-state';
+import type {LedgerEntry} from '../domain/stock-entry';
+import type {Valuation} from '../domain/valuation';
+import type {Day, Money, Position} from '../models/common.model';
+import type {MethodSnapshot} from '../models/sale.model';
+import type {ListDefinition, Scope} from './definitions';
+
+/** With a capacity of 80, a head page holds at least 32 rows: one screenful. */
+function defineList<Row extends Position>(
+  name: string,
+  scopes: readonly Scope[],
+  capacity = 80,
+): ListDefinition<Row> {
+  return {name, scopes, capacity};
+}
+
+/** Per product. */
+export const STOCK_LEDGER = defineList<LedgerEntry>('stockLedger', ['shared']);
+/** Per product. */
+export const COST_INPUTS = defineList<CostInput>('costInputs', ['private'], 20);
+/** Per product. */
+export const VALUATIONS = defineList<Valuation>('valuations', ['private'], 40);
+
+/** Per customer: the positions of their sales and opening debts. */
+export const CUSTOMER_SALES = defineList<Position>(
+  'customerSales',
+  ['shared'],
+  200,
+);
+/** Per employee: the positions of their sales. */
+export const EMPLOYEE_SALES = defineList<Position>(
+  'employeeSales',
+  ['shared'],
+  200,
+);
+/** Per payment method: the positions of the sales with a payment by it. */
+export const METHOD_SALES = defineList<Position>(
+  'methodSales',
+  ['shared'],
+  200,
+);
+export const VOIDED_SALES = defineList<Position>(
+  'voidedSales',
+  ['shared'],
+  200,
+);
+/** Per supplier: the positions of their purchases. */
+export const SUPPLIER_PURCHASES = defineList<Position>(
+  'supplierPurchases',
+  ['private'],
+  200,
+);
+
+/** Per device code. Here `at` is the receipt's sequence number. */
+export const RECEIPT_INDEX = defineList<Position & {saleAt: number}>(
+  'receiptIndex',
+  ['shared'],
+  200,
+);
+
+export interface UnsettledSale extends Position, SaleBalance {
+  status: SaleStatus;
+  customerId: string | null;
+  employeeId: string;
+  dueDay?: Day;
+}
+/** Sales and opening debts with money owed, due back or over-refunded. */
+export const UNSETTLED_SALES = defineList<UnsettledSale>(
+  'unsettledSales',
+  ['shared'],
+  200,
+);
+
+/** The group of records that a row comes from. */
+export interface RowSource extends Position {
+  group: 'sales' | 'purchases' | 'cashEntries' | 'shifts';
+}
+
+export type BookRowType =
+  | 'payment'
+  | 'refund'
+  | 'purchase'
+  | 'income'
+  | 'expense'
+  | 'capital_in'
+  | 'capital_out'
+  | 'transfer_in'
+  | 'transfer_out';
+
+export interface BookRow
+  extends Position, Partial<Pick<MethodSnapshot, 'methodId' | 'methodType'>> {
+  type: BookRowType;
+  cashBookId: string;
+  /** Negative when money leaves the book. */
+  amount: Money;
+  employeeId: string;
+  /** A receipt number, a customer or supplier, a category or a note. */
+  label: string;
+  source: RowSource;
+}
+/** Per cash book: every movement of money. */
+export const BOOK_ROWS = defineList<BookRow>('bookRows', ['shared', 'private']);
+
+export type EntryType = 'income' | 'expense';
+
+export interface EntryRow extends Position {
+  /** Null for a written-off debt. */
+  category: string | null;
+  /** Null for a written-off debt, which moves no cash. */
+  cashBookId: string | null;
+  /** Negative only for a write-off that was recovered. */
+  amount: Money;
+  employeeId: string;
+  note: string;
+  source: RowSource;
+}
+/** Per `EntryType`: the other income and the expenses that count, except cash rounding. */
+export const ENTRY_ROWS = defineList<EntryRow>('entryRows', [
+  'shared',
+  'private',
+]);

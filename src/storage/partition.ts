@@ -1,0 +1,85 @@
+import type {Position} from '../models/common.model';
+import type {
+  ListDefinition,
+  TableDefinition,
+  TotalsDefinition,
+} from './definitions';
+import {PagedList} from './paged-list';
+import type {Transaction} from './transaction';
+
+/** The employee segment of totals that cover everyone; no id can equal it. */
+export const ALL_EMPLOYEES = '*';
+
+/** Part of the stored format. Ids end in their random digits. */
+function getShardIndex(rowKey: string, shardCount: number): number {
+  let hash = 0;
+  for (
+    let index = Math.max(0, rowKey.length - 4);
+    index < rowKey.length;
+    index++
+  ) {
+    hash = hash * 37 + rowKey.charCodeAt(index);
+  }
+  return hash % shardCount;
+}
+
+/** The storage keys of one sharded map. */
+export class Shards {
+  constructor(
+    private readonly prefix: string,
+    private readonly shardCount: number,
+  ) {}
+
+  getKey(rowKey: string): string {
+    return `${this.prefix}/${getShardIndex(rowKey, this.shardCount)}`;
+  }
+
+  listKeys(): string[] {
+    return Array.from(
+      {length: this.shardCount},
+      (_, index) => `${this.prefix}/${index}`,
+    );
+  }
+}
+
+/** The key layout of one store's shared data, or of one person's private data in it. */
+export class Partition {
+  readonly derivedPrefix: string;
+
+  constructor(readonly prefix: string) {
+    this.derivedPrefix = `${prefix}derived/`;
+  }
+
+  /** `listKey` picks one list of a family, such as one product's ledger. */
+  openList<Row extends Position>(
+    transaction: Transaction,
+    list: ListDefinition<Row>,
+    listKey = 'all',
+  ): PagedList<Row> {
+    const prefix = list.holdsRecords
+      ? `${this.prefix}records/`
+      : this.derivedPrefix;
+    return new PagedList(transaction, `${prefix}${list.name}/${listKey}`, list);
+  }
+
+  getTableShards(table: TableDefinition<unknown>): Shards {
+    return new Shards(this.derivedPrefix + table.name, table.shardCount);
+  }
+
+  /** `period` is `YYYY-MM` or `YYYY-MM-DD`. */
+  getTotalsShards(
+    totals: TotalsDefinition<string>,
+    employeeId: string,
+    period: string,
+  ): Shards {
+    const isMonth = period.length === 'YYYY-MM'.length;
+    return new Shards(
+      `${this.derivedPrefix}${totals.name}/${employeeId}/${period}`,
+      isMonth ? totals.shardCount : 1,
+    );
+  }
+
+  getStateKey(name: string): string {
+    return `${this.prefix}state/${name}`;
+  }
+}

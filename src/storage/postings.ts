@@ -1,0 +1,151 @@
+import {dequal} from 'dequal/lite';
+import {toBusinessDay} from '../domain/day';
+import type {Day, Position} from '../models/common.model';
+import {getOrInsert} from '../utils/collections';
+import type {
+  Amounts,
+  ListDefinition,
+  TableDefinition,
+  TotalsDefinition,
+} from './definitions';
+
+export interface ListChange<Row extends Position> {
+  removed: Map<string, Row>;
+  added: Row[];
+}
+
+export interface TotalsChange {
+  totals: TotalsDefinition<string>;
+  day: Day;
+  employeeId: string;
+  rows: Map<string, number[]>;
+}
+
+export interface TableChange {
+  table: TableDefinition<unknown>;
+  rowKey: string;
+  update(value: unknown): unknown;
+}
+
+/**
+ * Collects what records mean for one partition's lists, tables and totals. A
+ * projection posts a group of records as a whole; when the group changes, its
+ * old postings are reversed and its new ones added. The result therefore
+ * depends on which records there are, not on the order in which they came.
+ */
+export class Postings {
+  readonly listChanges = new Map<
+    ListDefinition<Position>,
+    Map<string | undefined, ListChange<Position>>
+  >();
+  readonly totalsChanges = new Map<string, TotalsChange>();
+  readonly tableChanges: TableChange[] = [];
+  private sign: 1 | -1 = 1;
+  private lastDay = {at: NaN, day: ''};
+
+  constructor(private readonly utcOffsetMinutes: number) {}
+
+  /** Undoes whatever `post` posts. */
+  reverse(post: () => void): void {
+    this.sign = -1;
+    post();
+    this.sign = 1;
+  }
+
+  getDay(at: number): Day {
+    if (this.lastDay.at !== at) {
+      this.lastDay = {at, day: toBusinessDay(at, this.utcOffsetMinutes)};
+    }
+    return this.lastDay.day;
+  }
+
+  addRow<Row extends Position>(
+    list: ListDefinition<Row>,
+    row: Row,
+    listKey?: string,
+  ): void {
+    const changes = getOrInsert(
+      this.listChanges,
+      list,
+      () => new Map<string | undefined, ListChange<Position>>(),
+    );
+    const {removed, added} = getOrInsert(changes, listKey, () => ({
+      removed: new Map(),
+      added: [],
+    }));
+    const positionKey = `${row.at}/${row.id}`;
+    if (this.sign === -1) {
+      removed.set(positionKey, row);
+    } else if (dequal(removed.get(positionKey), row)) {
+      // A payment on an old sale must not replay the ledgers of its products.
+      removed.delete(positionKey);
+    } else {
+      added.push(row);
+    }
+  }
+
+  addTotals<Column extends string>(
+    totals: TotalsDefinition<Column>,
+    {at, employeeId}: {at: number; employeeId: string},
+    rowKey: string,
+    amounts: Partial<Amounts<Column>>,
+  ): void {
+    const day = this.getDay(at);
+    const {rows} = getOrInsert(
+      this.totalsChanges,
+      `${totals.name}/${day}/${employeeId}`,
+      () => ({totals, day, employeeId, rows: new Map<string, number[]>()}),
+    );
+    const row = getOrInsert(rows, rowKey, () => []);
+    totals.columns.forEach((column, index) => {
+      row[index] = (row[index] ?? 0) + this.sign * (amounts[column] ?? 0);
+    });
+  }
+
+  /** For totals that are keyed by day. */
+  addDailyTotals<Column extends string>(
+    totals: TotalsDefinition<Column>,
+    origin: {at: number; employeeId: string},
+    amounts: Partial<Amounts<Column>>,
+  ): void {
+    this.addTotals(totals, origin, this.getDay(origin.at), amounts);
+  }
+
+  /** `update` returns the row's new value, or undefined to remove it. */
+  updateValue<Value>(
+    table: TableDefinition<Value>,
+    rowKey: string,
+    update: (value: Value | undefined, sign: 1 | -1) => Value | undefined,
+  ): void {
+    const {sign} = this;
+    this.tableChanges.push({
+      table,
+      rowKey,
+      update: (value: Value | undefined) => update(value, sign),
+    });
+  }
+
+  setValue<Value>(
+    table: TableDefinition<Value>,
+    rowKey: string,
+    value: Value | undefined,
+  ): void {
+    this.updateValue(table, rowKey, (_, sign) =>
+      sign === 1 ? value : undefined,
+    );
+  }
+
+  addBalance(
+    table: TableDefinition<number>,
+    rowKey: string,
+    amount: number,
+  ): void {
+    if (amount !== 0) {
+      this.updateValue(
+        table,
+        rowKey,
+        (balance = 0, sign) => balance + sign * amount || undefined,
+      );
+    }
+  }
+}

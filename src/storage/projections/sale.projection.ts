@@ -1,0 +1,217 @@
+import {toBaseQuantity} from '../../domain/arithmetic';
+import {getPosition} from '../../domain/position';
+import {formatReceiptNumber} from '../../domain/receipt-number';
+import {
+  deriveSaleState,
+  type MoneyMovement,
+  type SaleRecord,
+  type SaleState,
+} from '../../domain/sale-state';
+import {listSaleEntries} from '../../domain/sale-stock';
+import {
+  calculateSaleTotals,
+  sumDiscounts,
+  type LineShare,
+} from '../../domain/sale-totals';
+import type {Quantity} from '../../models/common.model';
+import type {Sale, SaleLine} from '../../models/sale.model';
+import {sumBy} from '../../utils/collections';
+import {addToRanges, removeFromRanges} from '../../utils/integer-ranges';
+import {
+  CUSTOMER_SALES,
+  EMPLOYEE_SALES,
+  ENTRY_ROWS,
+  METHOD_SALES,
+  RECEIPT_INDEX,
+  UNSETTLED_SALES,
+  VOIDED_SALES,
+  type RowSource,
+} from '../lists';
+import type {Postings} from '../postings';
+import {TABLES} from '../tables';
+import {NO_ID, TOTALS} from '../totals';
+import {postBookRow} from './money.projection';
+import {postStockEntries} from './stock.projection';
+
+interface LineRevenue extends LineShare {
+  line: SaleLine;
+  baseQty: Quantity;
+}
+
+function postLineRevenues(
+  postings: Postings,
+  record: SaleRecord,
+  parts: readonly LineRevenue[],
+): void {
+  for (const {line, baseQty, revenue} of parts) {
+    postings.addTotals(TOTALS.productSales, record, line.productId ?? NO_ID, {
+      qty: baseQty,
+      revenue,
+    });
+  }
+  postings.addDailyTotals(TOTALS.dailySales, record, {
+    revenue: sumBy(parts, part => part.revenue),
+    tax: sumBy(parts, part => part.tax),
+    itemQty: sumBy(parts, part => part.baseQty),
+  });
+}
+
+function postRevenue(postings: Postings, sale: Sale, state: SaleState): void {
+  const sumTaxable = (parts: readonly LineRevenue[]) =>
+    sumBy(parts, ({line, revenue}) =>
+      sale.taxRate > 0 && !line.taxExempt ? revenue : 0,
+    );
+  const {lineShares} = calculateSaleTotals(sale);
+  const sold = sale.lines.map((line, index) => ({
+    ...(lineShares[index] as LineShare),
+    line,
+    baseQty: toBaseQuantity(line.qty, line.unitFactor),
+  }));
+  postLineRevenues(postings, sale, sold);
+  postings.addDailyTotals(TOTALS.dailySales, sale, {
+    saleCount: 1,
+    lineCount: sale.lines.length,
+    discount: sumDiscounts(sale),
+    rounding: sale.rounding,
+    taxableRevenue: sumTaxable(sold),
+  });
+
+  for (const {record, lines, rounding} of state.returns) {
+    const returned = lines.map(
+      ({saleLine: line, returnedBefore, qty, revenue, tax}) => ({
+        line,
+        baseQty:
+          toBaseQuantity(returnedBefore, line.unitFactor) -
+          toBaseQuantity(returnedBefore + qty, line.unitFactor),
+        revenue: -revenue,
+        tax: -tax,
+      }),
+    );
+    postLineRevenues(postings, record, returned);
+    postings.addDailyTotals(TOTALS.dailySales, record, {
+      returnedRevenue: sumBy(lines, line => line.revenue),
+      returnedTax: sumBy(lines, line => line.tax),
+      rounding: -rounding,
+      taxableRevenue: sumTaxable(returned),
+    });
+  }
+}
+
+function postMoney(
+  postings: Postings,
+  {root, payments, refunds, writeOffs}: SaleState,
+): void {
+  const source: RowSource = {...getPosition(root), group: 'sales'};
+  const label =
+    root.kind === 'sale' ? formatReceiptNumber(root) : root.customerName;
+  const postMovement = (
+    type: 'payment' | 'refund',
+    movement: MoneyMovement,
+  ) => {
+    const {at, id, employeeId, cashBookId, methodId, methodType} = movement;
+    const amount = type === 'payment' ? movement.amount : -movement.amount;
+    postBookRow(postings, {
+      at,
+      id,
+      type,
+      cashBookId,
+      amount,
+      employeeId,
+      methodId,
+      methodType,
+      label,
+      source,
+    });
+    postings.addDailyTotals(TOTALS.dailySales, movement, {received: amount});
+    postings.addTotals(
+      TOTALS.payments,
+      movement,
+      methodId,
+      type === 'payment'
+        ? {paymentCount: 1, paid: amount}
+        : {refunded: -amount},
+    );
+  };
+  payments.forEach(payment => postMovement('payment', payment));
+  refunds.forEach(refund => postMovement('refund', refund));
+  for (const {employeeName, ...writeOff} of writeOffs) {
+    postings.addRow(
+      ENTRY_ROWS,
+      {
+        ...writeOff,
+        category: null,
+        cashBookId: null,
+        note: root.customerName ?? '',
+        source,
+      },
+      'expense',
+    );
+    postings.addDailyTotals(TOTALS.dailySales, writeOff, {
+      writtenOff: writeOff.amount,
+    });
+  }
+}
+
+function postDebt(
+  postings: Postings,
+  {root, status, owed, refundDue, overRefunded}: SaleState,
+): void {
+  const {at, id, customerId, employeeId, dueDay} = root;
+  if (customerId) {
+    postings.addRow(CUSTOMER_SALES, {at, id}, customerId);
+    postings.addBalance(TABLES.customerDebts, customerId, owed);
+  }
+  if (owed + refundDue + overRefunded > 0) {
+    postings.addRow(UNSETTLED_SALES, {
+      at,
+      id,
+      status,
+      customerId,
+      employeeId,
+      dueDay,
+      owed,
+      refundDue,
+      overRefunded,
+    });
+  }
+}
+
+function postIndexes(postings: Postings, sale: Sale, state: SaleState): void {
+  const {at, id, deviceCode, sequence} = sale;
+  postings.addRow(EMPLOYEE_SALES, {at, id}, sale.employeeId);
+  for (const methodId of new Set(
+    state.payments.map(payment => payment.methodId),
+  )) {
+    postings.addRow(METHOD_SALES, {at, id}, methodId);
+  }
+  postings.addRow(RECEIPT_INDEX, {at: sequence, id, saleAt: at}, deviceCode);
+  postings.updateValue(TABLES.receiptRanges, deviceCode, (ranges = [], sign) =>
+    sign === 1
+      ? addToRanges(ranges, sequence)
+      : removeFromRanges(ranges, sequence),
+  );
+}
+
+export function projectSale(
+  records: readonly SaleRecord[],
+  postings: Postings,
+): void {
+  const state = deriveSaleState(records);
+  if (!state) {
+    return;
+  }
+  postMoney(postings, state);
+  postDebt(postings, state);
+  const {root} = state;
+  if (root.kind !== 'sale') {
+    return;
+  }
+  postIndexes(postings, root, state);
+  postStockEntries(postings, listSaleEntries(root, state));
+  if (state.voidRecord) {
+    postings.addRow(VOIDED_SALES, getPosition(root));
+    postings.addDailyTotals(TOTALS.dailySales, root, {voidCount: 1});
+  } else {
+    postRevenue(postings, root, state);
+  }
+}

@@ -1,0 +1,120 @@
+import type {Position} from '../models/common.model';
+import {readJson} from './bulk-operations';
+import type {
+  ListDefinition,
+  Scope,
+  TableDefinition,
+  TotalsDefinition,
+} from './definitions';
+import {readMergedPage, type Page, type PageQuery} from './read-page';
+import {readTotals, type TotalsQuery, type TotalsResult} from './read-totals';
+import type {GroupDefinition, Topic} from './record-groups';
+import type {IngestRequest, StoreDatabase} from './store-database';
+import type {TableCache} from './table-cache';
+import {Transaction} from './transaction';
+
+export interface ListQuery<Row> extends PageQuery<Row> {
+  /** The lists of a family to merge, such as one product's ledger or several books. */
+  listKeys?: readonly string[];
+}
+
+/** One person's access to a store's database: the shared partition and their own. */
+export class StoreView {
+  private readonly tables: Record<Scope, TableCache>;
+
+  constructor(
+    readonly database: StoreDatabase,
+    private readonly userId: string,
+    /**
+     * Folds what this phone has committed but not yet folded. Asynchronous reads
+     * call it themselves; call it before `getTable` where the last sale must count.
+     */
+    readonly flush: () => Promise<void> = async () => {},
+  ) {
+    const {engine} = database;
+    this.tables = {
+      shared: engine.getTables(engine.shared),
+      private: engine.getTables(engine.getPartition('private', userId)),
+    };
+  }
+
+  /** The map is updated in place; a changed row is a new object. */
+  getTable<Value>(table: TableDefinition<Value>): ReadonlyMap<string, Value> {
+    return this.tables[table.scope].getRows(table);
+  }
+
+  /** Memoizes `compute`, which must be a module-level function, until `table` changes. */
+  deriveFromTable<Value, Result>(
+    table: TableDefinition<Value>,
+    compute: (rows: ReadonlyMap<string, Value>) => Result,
+  ): Result {
+    return this.tables[table.scope].derive(table, compute);
+  }
+
+  readPage<Row extends Position>(
+    list: ListDefinition<Row>,
+    query: ListQuery<Row> = {},
+  ): Promise<Page<Row>> {
+    const {engine} = this.database;
+    return this.read(async () => {
+      const transaction = new Transaction(engine.storage);
+      const lists = list.scopes.flatMap(scope =>
+        (query.listKeys ?? [undefined]).map(listKey =>
+          engine
+            .getPartition(scope, this.userId)
+            .openList(transaction, list, listKey),
+        ),
+      );
+      await transaction.preload(lists.map(({key}) => key));
+      return readMergedPage(lists, query, engine.metadata.utcOffsetMinutes);
+    });
+  }
+
+  /** Returns the records of the group at each of `positions`; none where there is no group. */
+  readGroups<GroupRecord>(
+    definition: GroupDefinition<GroupRecord>,
+    positions: readonly Position[],
+  ): Promise<GroupRecord[][]> {
+    const {engine} = this.database;
+    return this.read(async () => {
+      const list = engine
+        .getPartition(definition.scope, this.userId)
+        .openList(new Transaction(engine.storage), definition);
+      return (await list.findRows(positions)).map(
+        group => group?.records ?? [],
+      );
+    });
+  }
+
+  readTotals<Column extends string>(
+    totals: TotalsDefinition<Column>,
+    query: TotalsQuery = {},
+  ): Promise<TotalsResult<Column>> {
+    return this.read(() =>
+      readTotals(this.database.engine, this.userId, totals, query),
+    );
+  }
+
+  readState<Value>(scope: Scope, name: string): Promise<Value | undefined> {
+    const {engine} = this.database;
+    return this.database.read(() =>
+      readJson<Value>(
+        engine.storage,
+        engine.getPartition(scope, this.userId).getStateKey(name),
+      ),
+    );
+  }
+
+  ingest(request: IngestRequest): Promise<void> {
+    return this.database.ingest(this.userId, request);
+  }
+
+  subscribe(listener: (changedTopics: ReadonlySet<Topic>) => void): () => void {
+    return this.database.changes.subscribe(listener);
+  }
+
+  private async read<Result>(task: () => Promise<Result>): Promise<Result> {
+    await this.flush();
+    return this.database.read(task);
+  }
+}

@@ -1,0 +1,55 @@
+import type {CashBook, OpeningBalanceFields} from '../models/cash-book.model';
+import type {Entity, Money, Quantity} from '../models/common.model';
+import type {Customer, Supplier} from '../models/contact.model';
+import type {Product} from '../models/product.model';
+import type {PaymentMethod, StoreSettings} from '../models/settings.model';
+import type {ShiftOpen} from '../models/shift.model';
+import type {IntegerRanges} from '../utils/integer-ranges';
+import type {Scope, TableDefinition} from './definitions';
+
+function defineTable<Value>(
+  name: string,
+  scope: Scope,
+  shardCount = 1,
+): TableDefinition<Value> {
+  return {name, scope, shardCount};
+}
+
+export interface ProductCost {
+  averageCost: Money;
+  /** What units sold before the product had any cost are valued at. */
+  firstCost: Money;
+}
+
+/** Each is keyed by the id of what it describes. A balance of 0 has no row. */
+export const TABLES = {
+  settings: defineTable<StoreSettings>('settings', 'shared'),
+  paymentMethods: defineTable<PaymentMethod>('paymentMethods', 'shared'),
+  cashBooks: defineTable<CashBook>('cashBooks', 'shared'),
+  products: defineTable<Product>('products', 'shared', 64),
+  customers: defineTable<Customer>('customers', 'shared', 16),
+  stockLevels: defineTable<Quantity>('stockLevels', 'shared', 32),
+  customerDebts: defineTable<Money>('customerDebts', 'shared', 4),
+  /** Per cash book: payments less refunds. */
+  salesCash: defineTable<Money>('salesCash', 'shared'),
+  /** Per employee: the name on their newest shared record. */
+  employees: defineTable<{name: string; lastRecordAt: number}>(
+    'employees',
+    'shared',
+  ),
+  /** Per device code: the time of its newest shared record. */
+  deviceActivity: defineTable<number>('deviceActivity', 'shared'),
+  /** Per device code: the sequence numbers of the sales on this phone. */
+  receiptRanges: defineTable<IntegerRanges>('receiptRanges', 'shared'),
+
+  suppliers: defineTable<Supplier>('suppliers', 'private', 4),
+  supplierDebts: defineTable<Money>('supplierDebts', 'private'),
+  productCosts: defineTable<ProductCost>('productCosts', 'private', 16),
+  openingBalances: defineTable<Entity<OpeningBalanceFields>>(
+    'openingBalances',
+    'private',
+  ),
+  /** Per cash book: every movement that is not a payment or refund of a sale. */
+  otherCash: defineTable<Money>('otherCash', 'private'),
+  openShifts: defineTable<ShiftOpen>('openShifts', 'private'),
+};

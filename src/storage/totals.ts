@@ -1,0 +1,88 @@
+import type {Scope, TotalsDefinition} from './definitions';
+
+function defineTotals<const Column extends string>(
+  name: string,
+  scopes: readonly Scope[],
+  columns: readonly Column[],
+  shardCount = 1,
+): TotalsDefinition<Column> {
+  return {name, scopes, columns, shardCount};
+}
+
+const PRODUCT_SHARD_COUNT = 8;
+
+/** The row key of typed lines in `productSales`, and of purchases with no supplier. */
+export const NO_ID = '';
+
+export const TOTALS = {
+  /**
+   * Keyed by day. `revenue`, `tax`, `itemQty` and `rounding` are net of returns,
+   * and `received` of refunds. Voided sales count only in `voidCount` and `received`.
+   */
+  dailySales: defineTotals(
+    'dailySales',
+    ['shared'],
+    [
+      'saleCount',
+      'revenue',
+      'tax',
+      'taxableRevenue',
+      'itemQty',
+      'lineCount',
+      'discount',
+      'rounding',
+      'received',
+      'returnedRevenue',
+      'returnedTax',
+      'writtenOff',
+      'voidCount',
+    ],
+  ),
+  /** Keyed by day. Sale lines with no cost are `lineCount` less `costedLineCount`. */
+  dailyCosts: defineTotals(
+    'dailyCosts',
+    ['private'],
+    ['costOfGoods', 'costedLineCount', 'stockLoss'],
+  ),
+  /** Keyed by product; net of returns, in base units. */
+  productSales: defineTotals(
+    'productSales',
+    ['shared'],
+    ['qty', 'revenue'],
+    PRODUCT_SHARD_COUNT,
+  ),
+  /** Keyed by product; a bundle carries the cost of its components. */
+  productCostOfGoods: defineTotals(
+    'productCostOfGoods',
+    ['private'],
+    ['costOfGoods'],
+    PRODUCT_SHARD_COUNT,
+  ),
+  /** Keyed by product; signed changes of stock. */
+  stockFlows: defineTotals(
+    'stockFlows',
+    ['shared'],
+    ['sold', 'purchased', 'adjusted', 'transferred'],
+    PRODUCT_SHARD_COUNT,
+  ),
+  /** Keyed by payment method. */
+  payments: defineTotals(
+    'payments',
+    ['shared'],
+    ['paymentCount', 'paid', 'refunded'],
+  ),
+  /** Keyed by `<cashBookId>:<methodId>`; the method is empty for money that is not a sale's. */
+  cashFlows: defineTotals(
+    'cashFlows',
+    ['shared', 'private'],
+    ['moneyIn', 'moneyOut'],
+  ),
+  /** Keyed by category. Cash rounding and write-offs are in `dailySales`. */
+  entries: defineTotals('entries', ['private'], ['income', 'expense']),
+  /** Keyed by supplier; `paid` counts on the day of the purchase. */
+  purchases: defineTotals(
+    'purchaseTotals',
+    ['private'],
+    ['purchaseCount', 'total', 'paid', 'owed'],
+  ),
+};

@@ -1,0 +1,191 @@
+import type {KeyValueStorage} from '../devices/key-value-storage';
+import type {Access} from '../models/access.model';
+import {StoreDatabase} from '../storage/store-database';
+import {StoreView} from '../storage/store-view';
+import {getOrInsert, groupBy} from '../utils/collections';
+import {Outbox, type OutboxUnit} from './outbox';
+import {ReceiptCounter} from './receipt-counter';
+
+/** Long enough for the receipt to appear before its sale is folded. */
+const FOLD_DELAY_MS = 150;
+const REPLAY_UNIT_COUNT = 500;
+const OUTBOX_REPLAYED = 'outboxReplayed';
+
+/** What one person reads and writes one store through. */
+export interface LocalStore {
+  view: StoreView;
+  outbox: Outbox;
+  receiptCounter: ReceiptCounter;
+}
+
+export interface StoreMembership {
+  storeId: string;
+  utcOffsetMinutes: number;
+  userId: string;
+  access: Access;
+}
+
+/** Opens a value once; a failed attempt is forgotten so that it can be retried. */
+function openOnce<Value>(
+  cache: Map<string, Promise<Value>>,
+  key: string,
+  open: () => Promise<Value>,
+): Promise<Value> {
+  return getOrInsert(cache, key, () =>
+    open().catch(error => {
+      cache.delete(key);
+      throw error;
+    }),
+  );
+}
+
+/** The phone's store databases and outboxes, and the folding between them. */
+export class LocalData {
+  private readonly databases = new Map<string, Promise<StoreDatabase>>();
+  private readonly outboxPromises = new Map<string, Promise<Outbox>>();
+  private readonly outboxes: Outbox[] = [];
+  private foldTimer: ReturnType<typeof setTimeout> | undefined;
+  private isClosed = false;
+
+  private constructor(
+    private readonly storage: KeyValueStorage,
+    readonly receiptCounter: ReceiptCounter,
+    private readonly reportError: (error: unknown) => void,
+  ) {}
+
+  /** `userIds` must name everyone who is signed in, so that the receipt counter sees their last sales. */
+  static async open(
+    storage: KeyValueStorage,
+    userIds: readonly string[],
+    reportError: (error: unknown) => void,
+  ): Promise<LocalData> {
+    const localData = new LocalData(
+      storage,
+      await ReceiptCounter.open(storage),
+      reportError,
+    );
+    await Promise.all(userIds.map(userId => localData.openOutbox(userId)));
+    return localData;
+  }
+
+  openDatabase(storeId: string): Promise<StoreDatabase> {
+    return openOnce(this.databases, storeId, () =>
+      StoreDatabase.open(this.storage, storeId),
+    );
+  }
+
+  openOutbox(userId: string): Promise<Outbox> {
+    return openOnce(this.outboxPromises, userId, async () => {
+      const outbox = await Outbox.open(this.storage, userId, units =>
+        this.foldUnits(userId, units),
+      );
+      for (const {storeId, record} of outbox
+        .getUnfoldedUnits()
+        .flatMap(unit => unit.entries)) {
+        if (record.kind === 'sale') {
+          this.receiptCounter.trackSale(storeId, record);
+        }
+      }
+      outbox.changes.subscribe(() => this.scheduleFold(outbox));
+      this.outboxes.push(outbox);
+      return outbox;
+    });
+  }
+
+  /** Call it again whenever the person's access changes. */
+  async openStore({
+    storeId,
+    utcOffsetMinutes,
+    userId,
+    access,
+  }: StoreMembership): Promise<LocalStore> {
+    const [database, outbox] = await Promise.all([
+      this.openDatabase(storeId),
+      this.openOutbox(userId),
+    ]);
+    await database.attachUser(userId, access, utcOffsetMinutes);
+    const view = new StoreView(database, userId, () => this.foldAll());
+    await this.replayOutbox(outbox, storeId, view);
+    // With a full disk the store still opens; the next read reports the failure.
+    await this.foldAll().catch(this.reportError);
+    return {view, outbox, receiptCounter: this.receiptCounter};
+  }
+
+  /** Wipes a person's private partition. Their outbox stays, and so do their shared records. */
+  async detachUser(storeId: string, userId: string): Promise<void> {
+    await this.foldAll();
+    await (await this.openDatabase(storeId)).detachUser(userId);
+  }
+
+  async foldAll(): Promise<void> {
+    for (const outbox of this.outboxes) {
+      if (outbox.getUnfoldedUnits().length > 0) {
+        await outbox.fold();
+      }
+    }
+  }
+
+  /** Stops folding in the background. What is unfolded is folded at the next start. */
+  close(): void {
+    this.isClosed = true;
+    if (this.foldTimer !== undefined) {
+      clearTimeout(this.foldTimer);
+    }
+  }
+
+  private scheduleFold(outbox: Outbox): void {
+    if (
+      this.foldTimer === undefined &&
+      !this.isClosed &&
+      outbox.getUnfoldedUnits().length > 0
+    ) {
+      this.foldTimer = setTimeout(() => {
+        this.foldTimer = undefined;
+        this.foldAll().catch(this.reportError);
+      }, FOLD_DELAY_MS);
+    }
+  }
+
+  private async foldUnits(
+    userId: string,
+    units: readonly OutboxUnit[],
+  ): Promise<void> {
+    const entries = units.flatMap(unit => unit.entries);
+    for (const [storeId, storeEntries] of groupBy(
+      entries,
+      entry => entry.storeId,
+    )) {
+      const database = await this.openDatabase(storeId);
+      await database.ingest(userId, {
+        records: storeEntries.map(entry => entry.record),
+      });
+    }
+    if (entries.some(entry => entry.record.kind === 'sale')) {
+      await this.receiptCounter.save();
+    }
+  }
+
+  /** A new private partition gets back the unsent records that the last one held. */
+  private async replayOutbox(
+    outbox: Outbox,
+    storeId: string,
+    view: StoreView,
+  ): Promise<void> {
+    if (await view.readState('private', OUTBOX_REPLAYED)) {
+      return;
+    }
+    let minIndex = 0;
+    let units: OutboxUnit[];
+    do {
+      units = await outbox.readUnits('unsent', minIndex, REPLAY_UNIT_COUNT);
+      const entries = units
+        .flatMap(unit => unit.entries)
+        .filter(entry => entry.storeId === storeId);
+      await view.ingest({records: entries.map(entry => entry.record)});
+      minIndex = (units[units.length - 1]?.index ?? 0) + 1;
+    } while (units.length === REPLAY_UNIT_COUNT);
+    await view.ingest({
+      state: [{scope: 'private', name: OUTBOX_REPLAYED, value: true}],
+    });
+  }
+}

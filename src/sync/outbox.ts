@@ -1,0 +1,205 @@
+import {
+  MAX_KEYS_PER_CALL,
+  type KeyValueStorage,
+} from '../devices/key-value-storage';
+import type {StoreRecord} from '../models/record.model';
+import {readJson, readValues} from '../storage/bulk-operations';
+import {AppError} from '../utils/app-error';
+import {splitIntoChunks} from '../utils/collections';
+import {createEmitter} from '../utils/emitter';
+import {
+  addToRanges,
+  countRangeValues,
+  listRangeValues,
+  removeFromRanges,
+  type IntegerRanges,
+} from '../utils/integer-ranges';
+import {createSerialQueue} from '../utils/serial-queue';
+
+export interface OutboxEntry {
+  storeId: string;
+  record: StoreRecord;
+}
+
+/** Records that are saved in one write and pushed in one batch. */
+export interface OutboxUnit {
+  index: number;
+  entries: OutboxEntry[];
+  /** Why the server refused the unit. */
+  refusal?: string;
+}
+
+interface OutboxState {
+  /** Units from this index on may not be in their stores' databases yet. */
+  foldedCount: number;
+  unsent: IntegerRanges;
+  /** A subset of `unsent`. */
+  refused: IntegerRanges;
+}
+
+const PROBE_LENGTH = 16;
+
+/**
+ * One person's unsent records. It is also the journal: `append` is the one write
+ * that makes a record durable, and `fold` later hands it to the databases.
+ */
+export class Outbox {
+  readonly changes = createEmitter();
+  private readonly enqueueWrite = createSerialQueue();
+  private readonly enqueueFold = createSerialQueue();
+  private state: OutboxState = {foldedCount: 0, unsent: [], refused: []};
+  private unfoldedUnits: OutboxUnit[] = [];
+
+  private constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly prefix: string,
+    private readonly foldUnits: (units: readonly OutboxUnit[]) => Promise<void>,
+  ) {}
+
+  /** `foldUnits` must be idempotent: a kill can make it see a unit again. */
+  static async open(
+    storage: KeyValueStorage,
+    userId: string,
+    foldUnits: (units: readonly OutboxUnit[]) => Promise<void>,
+  ): Promise<Outbox> {
+    const outbox = new Outbox(storage, `outbox/${userId}/`, foldUnits);
+    await outbox.load();
+    return outbox;
+  }
+
+  /** Includes the refused units. */
+  countUnsent(): number {
+    return countRangeValues(this.state.unsent);
+  }
+
+  countRefused(): number {
+    return countRangeValues(this.state.refused);
+  }
+
+  getUnfoldedUnits(): readonly OutboxUnit[] {
+    return this.unfoldedUnits;
+  }
+
+  /** One storage write and no read. */
+  append(entries: OutboxEntry[]): Promise<void> {
+    return this.enqueueWrite(async () => {
+      const unit = {index: this.getNextIndex(), entries};
+      try {
+        await this.storage.setMany({
+          [this.prefix + unit.index]: JSON.stringify(unit),
+        });
+      } catch (error) {
+        throw new AppError(
+          'saveFailed',
+          `Writing outbox unit ${unit.index} failed: ${error}`,
+        );
+      }
+      this.trackUnit(unit);
+      this.changes.emit();
+    });
+  }
+
+  fold(): Promise<void> {
+    return this.enqueueFold(async () => {
+      const units = [...this.unfoldedUnits];
+      if (units.length > 0) {
+        await this.foldUnits(units);
+        await this.enqueueWrite(async () => {
+          await this.saveState({
+            foldedCount: this.state.foldedCount + units.length,
+          });
+          this.unfoldedUnits = this.unfoldedUnits.slice(units.length);
+        });
+      }
+    });
+  }
+
+  /** Reads at most `limit` units of a set, oldest first, from `minIndex` on. */
+  readUnits(
+    set: 'unsent' | 'refused',
+    minIndex: number,
+    limit: number,
+  ): Promise<OutboxUnit[]> {
+    return this.enqueueWrite(() =>
+      this.readIndexes(listRangeValues(this.state[set], minIndex, limit)),
+    );
+  }
+
+  /** Drops units that the server has. */
+  async acknowledge(indexes: readonly number[]): Promise<void> {
+    await this.fold();
+    for (const chunk of splitIntoChunks(indexes, MAX_KEYS_PER_CALL - 1)) {
+      const keys = chunk.map(index => this.prefix + index);
+      // A removal cannot share the write, so blank values stand in until it runs.
+      await this.enqueueWrite(() =>
+        this.saveState(
+          {
+            unsent: chunk.reduce(removeFromRanges, this.state.unsent),
+            refused: chunk.reduce(removeFromRanges, this.state.refused),
+          },
+          Object.fromEntries(keys.map(key => [key, ''])),
+        ),
+      );
+      this.changes.emit();
+      await this.storage.removeMany(keys);
+    }
+  }
+
+  /** Marks an unsent unit as refused, or with no `refusal` clears the mark. */
+  async setRefusal(
+    unit: OutboxUnit,
+    refusal: string | undefined,
+  ): Promise<void> {
+    const updateRanges = refusal === undefined ? removeFromRanges : addToRanges;
+    await this.enqueueWrite(() =>
+      this.saveState(
+        {refused: updateRanges(this.state.refused, unit.index)},
+        {[this.prefix + unit.index]: JSON.stringify({...unit, refusal})},
+      ),
+    );
+    this.changes.emit();
+  }
+
+  /** Finds the units that were appended after the last saved fold. */
+  private async load(): Promise<void> {
+    this.state =
+      (await readJson(this.storage, `${this.prefix}state`)) ?? this.state;
+    let units: OutboxUnit[];
+    do {
+      const firstIndex = this.getNextIndex();
+      units = await this.readIndexes(
+        Array.from({length: PROBE_LENGTH}, (_, offset) => firstIndex + offset),
+      );
+      units.forEach(unit => this.trackUnit(unit));
+    } while (units.length === PROBE_LENGTH);
+  }
+
+  private getNextIndex(): number {
+    return this.state.foldedCount + this.unfoldedUnits.length;
+  }
+
+  private trackUnit(unit: OutboxUnit): void {
+    this.unfoldedUnits.push(unit);
+    this.state.unsent = addToRanges(this.state.unsent, unit.index);
+  }
+
+  private async readIndexes(indexes: readonly number[]): Promise<OutboxUnit[]> {
+    const keys = indexes.map(index => this.prefix + index);
+    const texts = await readValues(this.storage, keys);
+    return keys.flatMap(key =>
+      texts[key] ? (JSON.parse(texts[key]) as OutboxUnit) : [],
+    );
+  }
+
+  private async saveState(
+    changes: Partial<OutboxState>,
+    otherEntries: Record<string, string> = {},
+  ): Promise<void> {
+    const state = {...this.state, ...changes};
+    await this.storage.setMany({
+      ...otherEntries,
+      [`${this.prefix}state`]: JSON.stringify(state),
+    });
+    this.state = state;
+  }
+}
