@@ -4,6 +4,6 @@ module.exports = {
   plugins: [
     // zod 4 uses `export * as`.
     '@babel/plugin-transform-export-namespace-from',
-    ['module:react-native-dotenv', {moduleName: '@env'}],
+    ['module:react-native-dotenv', {moduleName: '@env', quiet: true}],
   ],
 };

@@ -26,8 +26,8 @@ export interface PrinterTransport {
   getBluetoothState(): Promise<BluetoothState>;
   /** Prompts for the permission and, where possible, to turn Bluetooth on. */
   requestBluetoothAccess(): Promise<BluetoothState>;
-  /** Takes a few seconds where it has to scan. */
+  /** Requires the `ready` state. Takes a few seconds where it has to scan. */
   listPrinters(): Promise<PrinterInfo[]>;
-  /** Has no timeout of its own. */
+  /** Requires the `ready` state. May never settle, so apply a timeout. */
   connect(address: string): Promise<PrinterConnection>;
 }

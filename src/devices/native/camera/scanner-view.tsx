@@ -1,0 +1,23 @@
+import {useState} from 'react';
+import type {ScannerViewProps} from '../../camera';
+import {CameraPreview} from './camera-preview';
+import {createSightingFilter} from './sighting-filter';
+import {useCodeOutput} from './use-code-output';
+
+export function ScannerView({
+  isActive,
+  onCodeScanned,
+  onError,
+}: ScannerViewProps) {
+  const [getNewCode] = useState(createSightingFilter);
+  const output = useCodeOutput(codes => {
+    const code = getNewCode(codes, Date.now());
+    // Frames keep arriving while the session stops.
+    if (code && isActive) {
+      onCodeScanned(code);
+    }
+  }, onError);
+  return (
+    <CameraPreview output={output} isActive={isActive} onError={onError} />
+  );
+}

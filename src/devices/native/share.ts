@@ -1,0 +1,62 @@
+import {toBase64} from '@exodus/bytes/base64.js';
+import {Linking, Platform} from 'react-native';
+import {Dirs, FileSystem} from 'react-native-file-access';
+import NativeShare, {type ShareOptions} from 'react-native-share';
+import {captureRef} from 'react-native-view-shot';
+import type {Share, ShareOutcome} from '../share';
+import {ensureDirectory} from './file-system';
+
+// On Android, react-native-share serves files only from the internal cache.
+const SHARE_DIRECTORY = `${Dirs.CacheDir}/shared`;
+
+// AndroidManifest.xml and Info.plist must list these for the queries to work.
+const WHATSAPP_PACKAGES = ['com.whatsapp', 'com.whatsapp.w4b'];
+const WHATSAPP_SCHEMES = ['whatsapp', 'whatsapp-smb'];
+
+async function openShareSheet(options: ShareOptions): Promise<ShareOutcome> {
+  const {success} = await NativeShare.open({...options, failOnCancel: false});
+  return success ? 'shared' : 'cancelled';
+}
+
+async function shareBase64File(
+  fileName: string,
+  mimeType: string,
+  base64: string,
+): Promise<ShareOutcome> {
+  // A name can hold a store's name, and must be valid in a path and a URL.
+  const path = `${SHARE_DIRECTORY}/${fileName.replace(/[^\w.-]+/g, '-')}`;
+  await ensureDirectory(SHARE_DIRECTORY);
+  await FileSystem.writeFile(path, base64, 'base64');
+  return openShareSheet({url: `file://${path}`, type: mimeType});
+}
+
+async function isPackageInstalled(packageName: string): Promise<boolean> {
+  const {isInstalled} = await NativeShare.isPackageInstalled(packageName);
+  return isInstalled;
+}
+
+export const share: Share = {
+  shareText: text => openShareSheet({message: text}),
+  shareFile: ({fileName, mimeType, bytes}) =>
+    shareBase64File(fileName, mimeType, toBase64(bytes)),
+  async shareViewAsImage(viewRef, fileName) {
+    const base64 = await captureRef(viewRef, {
+      format: 'png',
+      result: 'base64',
+      // Without this, iOS captures a view taller than the screen as blank.
+      useRenderInContext: true,
+    });
+    return shareBase64File(fileName, 'image/png', base64);
+  },
+  async isWhatsAppInstalled() {
+    const results = await Promise.all(
+      Platform.OS === 'android'
+        ? WHATSAPP_PACKAGES.map(isPackageInstalled)
+        : WHATSAPP_SCHEMES.map(scheme =>
+            Linking.canOpenURL(`${scheme}://send`),
+          ),
+    );
+    return results.includes(true);
+  },
+  openWhatsAppLink: url => Linking.openURL(url),
+};

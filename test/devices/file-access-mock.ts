@@ -1,0 +1,41 @@
+/** The files' base64 contents by path. */
+export const files = new Map<string, string>();
+const directories = new Set<string>();
+
+function getFile(path: string): string {
+  if (!files.has(path)) {
+    throw new Error(`ENOENT: ${path}`);
+  }
+  return files.get(path)!;
+}
+
+export const Dirs = {CacheDir: '/cache', DocumentDir: '/documents'};
+
+/** react-native-file-access, failing where its Android module does. */
+export const FileSystem = {
+  exists: async (path: string) => files.has(path) || directories.has(path),
+  readFile: async (path: string) => getFile(path),
+  stat: async (path: string) => ({
+    size: Buffer.byteLength(getFile(path), 'base64'),
+  }),
+  async mkdir(path: string) {
+    if (directories.has(path)) {
+      throw new Error(`EEXIST: ${path}`);
+    }
+    directories.add(path);
+  },
+  async writeFile(path: string, base64: string) {
+    if (!directories.has(path.slice(0, path.lastIndexOf('/')))) {
+      throw new Error(`ENOENT: ${path}`);
+    }
+    files.set(path, base64);
+  },
+  async mv(sourcePath: string, targetPath: string) {
+    files.set(targetPath, getFile(sourcePath));
+    files.delete(sourcePath);
+  },
+  async unlink(path: string) {
+    getFile(path);
+    files.delete(path);
+  },
+};
