@@ -1,6 +1,5 @@
 import 'react-native-get-random-values';
 import './src/polyfills';
-import './global.css';
 
 import {AppRegistry} from 'react-native';
 import {name as appName} from './app.json';

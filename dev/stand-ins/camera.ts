@@ -5,6 +5,7 @@ import type {
   ScannerViewProps,
 } from '../../src/devices/camera';
 import type {PermissionState} from '../../src/devices/permission';
+import {createEmitter} from '../../src/utils/emitter';
 import {createObservableState} from './observable-state';
 
 /** A grey JPEG of 8 by 8 pixels. */
@@ -30,19 +31,10 @@ export function createCameraStandIn({
     CameraConditions & {isScanning: boolean}
   >({permission: 'requestable', promptResult: 'granted', isScanning: false});
   const codeListeners = new Set<(code: string) => void>();
-  const errorListeners = new Set<(error: Error) => void>();
-
-  function useErrorListener(onError: (error: Error) => void) {
-    useEffect(() => {
-      errorListeners.add(onError);
-      return () => {
-        errorListeners.delete(onError);
-      };
-    }, [onError]);
-  }
+  const errorEmitter = createEmitter<[Error]>();
 
   function ScannerView({isActive, onCodeScanned, onError}: ScannerViewProps) {
-    useErrorListener(onError);
+    useEffect(() => errorEmitter.subscribe(onError), [onError]);
     useEffect(() => {
       if (!isActive || getState().permission !== 'granted') {
         return undefined;
@@ -58,7 +50,7 @@ export function createCameraStandIn({
   }
 
   function PhotoView({ref, isActive, onError}: PhotoViewProps) {
-    useErrorListener(onError);
+    useEffect(() => errorEmitter.subscribe(onError), [onError]);
     useImperativeHandle(ref, () => ({
       async capturePhoto() {
         const {permission} = getState();
@@ -95,8 +87,7 @@ export function createCameraStandIn({
     },
     /** Fails the mounted views, as when another app takes the camera. */
     failSession() {
-      const error = new Error('The camera is in use by another app');
-      [...errorListeners].forEach(listener => listener(error));
+      errorEmitter.emit(new Error('The camera is in use by another app'));
     },
   };
 

@@ -1,3 +1,4 @@
+import {v4 as createUuid} from 'uuid';
 import type {Devices} from '../../src/devices/devices';
 import {createCameraStandIn} from './camera';
 import {createConnectivityStandIn} from './connectivity';
@@ -23,7 +24,11 @@ export function createMemoryDevices(storage = createMemoryStorage()) {
 
   const devices: Devices = {
     storage,
-    authStorage: createMemoryStorage(),
+    authStorage: {
+      namespace: createUuid(),
+      loadPersistence: async () =>
+        (await import('firebase/auth')).inMemoryPersistence,
+    },
     photoFiles: createPhotoFilesStandIn(createMemoryStorage()),
     printer: printer.device,
     camera: camera.device,

@@ -1,3 +1,5 @@
+import {createEmitter} from '../../src/utils/emitter';
+
 /** The shape that React's `useSyncExternalStore` reads. */
 export interface ObservableState<State> {
   getState(): State;
@@ -8,18 +10,13 @@ export function createObservableState<State extends object>(
   initialState: State,
 ) {
   let state = initialState;
-  const listeners = new Set<() => void>();
+  const emitter = createEmitter();
   return {
     getState: () => state,
-    subscribe(listener: () => void) {
-      listeners.add(listener);
-      return () => {
-        listeners.delete(listener);
-      };
-    },
+    subscribe: emitter.subscribe,
     setState(changes: Partial<State>) {
       state = {...state, ...changes};
-      [...listeners].forEach(listener => listener());
+      emitter.emit();
     },
   };
 }

@@ -1,3 +1,4 @@
+import type {AuthStorage} from './auth-storage';
 import type {Camera} from './camera';
 import type {Connectivity} from './connectivity';
 import type {CrashReporter} from './crash-reporter';
@@ -13,8 +14,7 @@ import type {SystemSettings} from './system-settings';
 /** Everything the app needs from the phone. The entry file provides it. */
 export interface Devices {
   storage: KeyValueStorage;
-  /** A separate database that holds only the Firebase session. */
-  authStorage: KeyValueStorage;
+  authStorage: AuthStorage;
   printer: PrinterTransport;
   camera: Camera;
   scanFeedback: ScanFeedback;

@@ -18,7 +18,6 @@ export type BrowserControls = ReturnType<
 /** One phone's devices in a browser. Each `phoneName` has its own databases. */
 export function createBrowserDevices(phoneName: string) {
   const storage = createBrowserStorage(`lacinota-${phoneName}-records`);
-  const authStorage = createBrowserStorage(`lacinota-${phoneName}-auth`);
   const photoStorage = createBrowserStorage(`lacinota-${phoneName}-photos`);
   const printer = createPrinterStandIn();
   const camera = createBrowserCamera();
@@ -28,7 +27,11 @@ export function createBrowserDevices(phoneName: string) {
 
   const devices: Devices = {
     storage: storage.device,
-    authStorage: authStorage.device,
+    authStorage: {
+      namespace: phoneName,
+      loadPersistence: async () =>
+        (await import('firebase/auth')).browserLocalPersistence,
+    },
     photoFiles: createPhotoFilesStandIn(photoStorage.device),
     printer: printer.device,
     camera: camera.device,
@@ -49,8 +52,10 @@ export function createBrowserDevices(phoneName: string) {
     /** Removes what uninstalling the app would. Reload the page afterwards. */
     async eraseAppData() {
       await storage.controls.clearDatabase();
-      await authStorage.controls.clearDatabase();
       await photoStorage.controls.clearDatabase();
+      Object.keys(localStorage)
+        .filter(key => key.includes(`:${phoneName}/`))
+        .forEach(key => localStorage.removeItem(key));
     },
   };
 

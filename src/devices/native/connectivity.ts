@@ -1,9 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
 import {AppState} from 'react-native';
+import {createEmitter} from '../../utils/emitter';
 import type {Connectivity} from '../connectivity';
 
 export function createConnectivity(): Connectivity {
-  const networkListeners = new Set<(isOnline: boolean) => void>();
+  const networkEmitter = createEmitter<[isOnline: boolean]>();
   let isOnline = true;
 
   // On iOS the reachability check would poll a third-party server.
@@ -13,18 +14,13 @@ export function createConnectivity(): Connectivity {
     // null means unknown, in which case a request is worth trying.
     isOnline = isConnected !== false;
     if (isOnline !== wasOnline) {
-      networkListeners.forEach(listener => listener(isOnline));
+      networkEmitter.emit(isOnline);
     }
   });
 
   return {
     isOnline: () => isOnline,
-    subscribeToNetwork(listener) {
-      networkListeners.add(listener);
-      return () => {
-        networkListeners.delete(listener);
-      };
-    },
+    subscribeToNetwork: networkEmitter.subscribe,
     subscribeToForeground(listener) {
       const subscription = AppState.addEventListener('change', appState => {
         // iOS is `inactive` behind a system prompt, with the app still visible.

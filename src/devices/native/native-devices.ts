@@ -1,6 +1,7 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {Platform} from 'react-native';
 import type {Devices} from '../devices';
+import {authStorage} from './auth-storage';
 import {createConnectivity} from './connectivity';
 import {createCrashReporter} from './crash-reporter';
 import {createLazyComponent} from './lazy-component';
@@ -20,7 +21,7 @@ export function createNativeDevices(sentryDsn?: string): Devices {
   return {
     crashReporter: createCrashReporter(sentryDsn),
     storage: createAsyncStorage('records'),
-    authStorage: createAsyncStorage('auth'),
+    authStorage,
     connectivity: createConnectivity(),
     scanFeedback,
     systemSettings,
