@@ -1,0 +1,93 @@
+import {assertPermission} from '../domain/permissions';
+import {createMethodSnapshot} from '../domain/tender';
+import type {Money} from '../models/common.model';
+import type {MethodAmount} from '../models/sale.model';
+import {
+  CASH_METHOD_ID,
+  DEFAULT_PAYMENT_METHOD,
+  PAYMENT_METHOD_TYPES,
+  type PaymentMethod,
+  type PaymentMethodFields,
+} from '../models/settings.model';
+import {TABLES} from '../storage/tables';
+import {AppError} from '../utils/app-error';
+import {getEntity} from './entities';
+import {commitRecords, createPatches} from './records';
+import type {StoreContext} from './store-context';
+
+/** What a customer hands over by one method; for cash, change included. */
+export interface Tender {
+  methodId: string;
+  amount: Money;
+}
+
+function sortPaymentMethods(
+  rows: ReadonlyMap<string, PaymentMethod>,
+): PaymentMethod[] {
+  const getRank = (method: PaymentMethod) =>
+    method.id === CASH_METHOD_ID
+      ? -1
+      : PAYMENT_METHOD_TYPES.indexOf(method.type);
+  const methods = Array.from(rows.values()).sort(
+    (a, b) => getRank(a) - getRank(b) || (a.id < b.id ? -1 : 1),
+  );
+  // Two phones can each switch off a different last method.
+  const hasActiveMethod = methods.some(method => method.active);
+  return hasActiveMethod
+    ? methods
+    : methods.map(method => ({
+        ...method,
+        active: method.id === CASH_METHOD_ID,
+      }));
+}
+
+/** Cash comes first, and at least one method is active. */
+export function listPaymentMethods(
+  context: StoreContext,
+): readonly PaymentMethod[] {
+  return context.view.deriveFromTable(
+    TABLES.paymentMethods,
+    sortPaymentMethods,
+  );
+}
+
+export function resolveTender(
+  context: StoreContext,
+  {methodId, amount}: Tender,
+): MethodAmount {
+  const method = listPaymentMethods(context).find(
+    ({id, active}) => active && id === methodId,
+  );
+  if (!method) {
+    throw new AppError('methodInactive', `methodId=${methodId} is not active`);
+  }
+  return {...createMethodSnapshot(method), amount};
+}
+
+/** Creates a method when `methodId` is absent. Returns its id. */
+export async function savePaymentMethod(
+  context: StoreContext,
+  fields: Partial<PaymentMethodFields>,
+  methodId?: string,
+): Promise<string> {
+  assertPermission(context.access, 'owner');
+  const base = methodId
+    ? getEntity(context, TABLES.paymentMethods, methodId)
+    : {...DEFAULT_PAYMENT_METHOD, id: context.createId()};
+  if (
+    fields.active === false &&
+    !listPaymentMethods(context).some(
+      ({id, active}) => active && id !== base.id,
+    )
+  ) {
+    throw new AppError(
+      'lastActiveMethod',
+      `methodId=${base.id} is the only active method`,
+    );
+  }
+  await commitRecords(
+    context,
+    createPatches(context, 'paymentMethod', base, fields),
+  );
+  return base.id;
+}
