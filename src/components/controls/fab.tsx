@@ -42,7 +42,7 @@ const LONG_ARC = [
 function FanItem({label, icon, tone = 'brand', onPress}: IconAction) {
   return (
     <Touchable onPress={onPress} className="flex-row items-center gap-2">
-      <View className="max-w-44 rounded-field bg-surface px-3 py-2">
+      <View className="max-w-44 rounded-field bg-raised px-3 py-2">
         <AppText variant="bodyStrong" numberOfLines={2}>
           {label}
         </AppText>

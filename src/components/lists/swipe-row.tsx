@@ -5,7 +5,7 @@ import {
   type PropsWithChildren,
   type RefObject,
 } from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -18,6 +18,9 @@ import {FILL_CLASSES, FILL_TEXT_TONES} from '../base/tone';
 import {Touchable} from '../base/touchable';
 
 const ACTION_WIDTH = 80;
+
+// The release of a swipe must not press the row.
+const styles = StyleSheet.create({swiped: {pointerEvents: 'none'}});
 
 // Only one row in the app is open at a time.
 let openRowRef: RefObject<SwipeableMethods | null> | undefined;
@@ -98,7 +101,7 @@ export function SwipeRow({itemId, actions, children}: SwipeRowProps) {
       onSwipeableOpenStartDrag={markOpen}
       onSwipeableWillOpen={markOpen}
       onSwipeableClose={() => setOpenItemId(undefined)}>
-      {children}
+      <View style={openItemId === itemId && styles.swiped}>{children}</View>
     </Swipeable>
   );
 }

@@ -72,7 +72,7 @@ export function Sheet({
           fromY={240}
           style={[styles.panel, isFullHeight && styles.fullHeight]}>
           <View
-            className="shrink grow overflow-hidden rounded-t-sheet bg-canvas"
+            className="-mx-px shrink grow overflow-hidden rounded-t-sheet border border-b-0 border-hairline bg-canvas"
             style={{paddingBottom: bottom}}>
             <View className="flex-row items-center gap-3 px-4 pb-2 pt-5">
               {icon && <IconTile name={icon} tone={tone} size="large" />}
