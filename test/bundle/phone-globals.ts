@@ -1,0 +1,13 @@
+import {TextEncoder} from '@exodus/bytes/encoding-lite.js';
+
+// Only built-ins that a phone's Hermes has and Hermes 0.12 predates belong
+// here. Anything that a phone lacks too belongs in src/polyfills.ts.
+Object.assign(globalThis, {TextEncoder});
+
+for (const prototype of [Array.prototype, String.prototype]) {
+  Object.defineProperty(prototype, 'at', {
+    value(index: number) {
+      return this[index < 0 ? this.length + index : index];
+    },
+  });
+}
