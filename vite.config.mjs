@@ -20,13 +20,13 @@ const extensions = [
 // Several React Native libraries ship JSX in `.js` files.
 const moduleTypes = {'.js': 'jsx'};
 
-/** Compiles the app's Reanimated worklets, as Babel does for the phone. */
+/** Compiles the worklets of the app and the swipeable row, as Babel does for the phone. */
 const workletsPlugin = {
   name: 'worklets',
   enforce: 'pre',
   transform: {
     filter: {
-      id: {include: /\.tsx?$/, exclude: /node_modules/},
+      id: [/\.tsx?$/, /ReanimatedSwipeable\.js$/],
       code: /react-native-(reanimated|gesture-handler)|'worklet'/,
     },
     async handler(source, filename) {
@@ -60,7 +60,11 @@ export default defineConfig(({mode}) => ({
   css: {postcss: {plugins: [tailwind()]}},
   optimizeDeps: {
     include: ['nativewind/jsx-dev-runtime', 'nativewind/jsx-runtime'],
-    rolldownOptions: {resolve: {extensions}, moduleTypes},
+    rolldownOptions: {
+      resolve: {extensions},
+      moduleTypes,
+      plugins: [workletsPlugin],
+    },
   },
   build: {
     outDir: resolvePath('out/web'),

@@ -1,1 +1,75 @@
-export const storesMessages = {};
+export const storesMessages = {
+  profile: 'Profil Toko',
+  addStore: 'Tambah toko',
+  addStoreHint:
+    'Tiap toko punya produk, stok, dan buku kas sendiri. Membuat toko perlu internet.',
+  create: 'Buat toko',
+  saved: 'Profil toko disimpan.',
+  switcher: {
+    title: 'Ganti toko',
+    open: 'Ganti toko: {{storeName}}',
+  },
+  firstStore: {
+    title: 'Buat toko Anda',
+    subtitle: 'Cukup isi nama toko. Yang lain bisa menyusul.',
+    employeeHint: 'Anda karyawan? Minta pemilik toko mengundang {{email}}.',
+    checkInvitation: 'Cek undangan',
+  },
+  noAccess: {
+    title: 'Akses Anda dinonaktifkan',
+    message:
+      '{{email}} tidak lagi punya akses ke toko mana pun. Hubungi pemilik toko untuk mengaktifkannya lagi.',
+    checkAgain: 'Cek lagi',
+    createOwn: 'Buat toko sendiri',
+    stillNone: 'Belum ada toko yang memberi Anda akses.',
+    unsent_one:
+      '{{count}} data belum masuk ke toko dan masih tersimpan di HP ini. Jangan hapus aplikasi.',
+    unsent_other:
+      '{{count}} data belum masuk ke toko dan masih tersimpan di HP ini. Jangan hapus aplikasi.',
+  },
+  sections: {
+    receipt: 'Tampil di struk',
+    tax: 'Pajak',
+    till: 'Kasir',
+  },
+  fields: {
+    name: 'Nama toko',
+    namePlaceholder: 'Misalnya Toko Berkah',
+    address: 'Alamat',
+    phone: 'Nomor telepon',
+    receiptFooter: 'Pesan di bawah struk',
+    receiptFooterPlaceholder: 'Misalnya Terima kasih sudah berbelanja',
+    ownerName: 'Nama Anda',
+    ownerNameHint: 'Tampil sebagai nama kasir di struk.',
+    taxRate: 'Tarif pajak',
+    taxRateHint: 'Biarkan 0 jika toko tidak memungut pajak.',
+    taxName: 'Nama pajak',
+    taxNamePlaceholder: 'Misalnya PPN atau PB1',
+    taxIncluded: 'Harga sudah termasuk pajak',
+    taxIncludedHint: 'Pajak dihitung dari dalam harga, bukan ditambahkan.',
+    currency: 'Mata uang',
+    currencyHint: 'Tidak bisa diganti setelah ada produk.',
+    currencyFixedHint: 'Tidak bisa diganti karena toko sudah punya harga.',
+    cashRounding: 'Pembulatan tunai',
+    cashRoundingHint: 'Hanya untuk pembayaran tunai, dan tercetak di struk.',
+    shifts: 'Pakai shift',
+    shiftsHint: 'Kasir mencatat kas awal dan menghitung laci saat tutup.',
+  },
+  cashRounding: {
+    '0': 'Tanpa pembulatan',
+    '100': 'Ke Rp100 terdekat',
+    '500': 'Ke bawah, kelipatan Rp500',
+    '1000': 'Ke bawah, kelipatan Rp1.000',
+  },
+  currencies: {
+    IDR: 'Rupiah (IDR)',
+    USD: 'Dolar AS (USD)',
+    SGD: 'Dolar Singapura (SGD)',
+    MYR: 'Ringgit Malaysia (MYR)',
+    EUR: 'Euro (EUR)',
+  },
+  errors: {
+    tooManyStores: 'Satu akun bisa membuat paling banyak {{limit}} toko.',
+    storeUnavailable: 'Anda tidak lagi punya akses ke toko ini.',
+  },
+};

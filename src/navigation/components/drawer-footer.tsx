@@ -1,0 +1,26 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Button} from '../../components';
+import {useSignOut} from '../../hooks/use-sign-out';
+
+/** The actions that change who is using the phone. */
+export function DrawerFooter() {
+  const {t} = useTranslation('auth');
+  const {bottom} = useSafeAreaInsets();
+  const signOut = useSignOut();
+  return (
+    <View className="border-t border-hairline" style={{paddingBottom: bottom}}>
+      <View className="gap-2 p-3">
+        <Button
+          variant="tinted"
+          tone="negative"
+          size="small"
+          icon="log-out-outline"
+          label={t('signOut.action')}
+          onPress={signOut}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,7 @@
+import type {Routes} from '../route-definition';
+
+export type SyncParamList = {
+  Sync: undefined;
+};
+
+export const syncRoutes: Routes<SyncParamList> = {};

@@ -1,0 +1,36 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {useTranslation} from 'react-i18next';
+import {useStoreContext} from '../context/store.context';
+import {NAMESPACES} from '../locales';
+import {renderScreenBoundary} from './components/screen-boundary';
+import {TabBar} from './components/tab-bar';
+import {getInitialTab, listTabRoutes, loadScreen} from './permitted-routes';
+import type {TabParamList} from './types';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator() {
+  const {t} = useTranslation(NAMESPACES);
+  const {access} = useStoreContext();
+  const routes = listTabRoutes(access);
+  if (routes.length === 0) {
+    return null;
+  }
+  return (
+    <Tab.Navigator
+      initialRouteName={getInitialTab(access)}
+      backBehavior="initialRoute"
+      screenLayout={renderScreenBoundary}
+      screenOptions={{headerShown: false}}
+      tabBar={props => <TabBar {...props} />}>
+      {routes.map(route => (
+        <Tab.Screen
+          key={route.name}
+          name={route.name}
+          getComponent={() => loadScreen(route)}
+          options={{title: t(route.title)}}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,20 @@
+import * as z from 'zod';
+import {CALLABLES} from '../../models/api.model';
+
+const requestFields = CALLABLES.verifyCode.request.shape;
+
+/** Applies the server's rule, and reports any failure of it as `errorCode`. */
+function withErrorCode(schema: z.ZodType<string, string>, errorCode: string) {
+  return z
+    .string()
+    .refine(text => schema.safeParse(text).success, errorCode)
+    .pipe(schema);
+}
+
+export const emailFormSchema = z.object({
+  email: withErrorCode(requestFields.email, 'emailInvalid'),
+});
+
+export const codeFormSchema = z.object({
+  code: withErrorCode(requestFields.code, 'codeIncomplete'),
+});
