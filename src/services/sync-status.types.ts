@@ -3,7 +3,7 @@ import type {RefusalReason, SetAsideRecord} from '../sync/sync.types';
 
 /** The active account's sync. Immutable, for `useSyncExternalStore`. */
 export interface SyncStatus {
-  /** Unsent records of every store, refused ones included. */
+  /** Unsent units of every store, refused ones included. */
   pendingCount: number;
   refusedCount: number;
   /** Records of the active store that failed validation. */
@@ -36,4 +36,8 @@ export interface SyncStatusService {
   listSetAsideRecords(): SetAsideRecord[];
   /** Pushes, refused units included, and pulls, without waiting for the backoff. */
   sendNow(): Promise<void>;
+  /** Sends the active account's waiting units. */
+  pushNow(): Promise<void>;
+  /** Reads what is new in the open stores, as after a Function has written records. */
+  pullNow(): Promise<void>;
 }

@@ -45,8 +45,8 @@ export type Unsubscribe = () => void;
  * code is a `BackendErrorCode` or a callable's refusal code.
  */
 export interface BackendSession {
-  /** Resolves to the user id. The session then survives restarts. */
-  signIn(customToken: string): Promise<string>;
+  /** The session then survives restarts. */
+  signIn(customToken: string): Promise<void>;
   /** Works without a network. */
   signOut(): Promise<void>;
   /** Releases connections and timers. The person stays signed in. */
@@ -64,16 +64,17 @@ export interface BackendSession {
   queryRecords(query: RecordQuery, limit: number): Promise<PackEntry[]>;
   countRecords(query: RecordQuery): Promise<number>;
   readPack(key: CollectionKey, packIndex: number): Promise<PackEntry[]>;
-  /** Delivers the documents that match `query` now, then each one that is added. */
+  /**
+   * Delivers, in order, each document that enters the first `limit` results of
+   * `query`, starting with the present ones.
+   */
   listenToRecords(
     query: RecordQuery,
+    limit: number,
     observer: Observer<PackEntry[]>,
   ): Unsubscribe;
-  /** Delivers the person's own member document now and after each change. */
-  listenToMember(
-    storeId: string,
-    observer: Observer<Member | null>,
-  ): Unsubscribe;
+  /** Delivers all the person's member documents now and after each change. */
+  listenToMembers(observer: Observer<Member[]>): Unsubscribe;
 }
 
 export interface Backend {

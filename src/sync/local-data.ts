@@ -1,9 +1,12 @@
 import type {KeyValueStorage} from '../devices/key-value-storage';
 import type {Access} from '../models/access.model';
+import {COLLECTION_BY_KIND, COLLECTIONS} from '../models/collection.model';
+import type {StoreRecord} from '../models/record.model';
 import {StoreDatabase} from '../storage/store-database';
 import {StoreView} from '../storage/store-view';
 import {getOrInsert, groupBy} from '../utils/collections';
-import {Outbox, type OutboxUnit} from './outbox';
+import {createSerialQueue} from '../utils/serial-queue';
+import {Outbox, type OutboxEntry, type OutboxUnit} from './outbox';
 import {ReceiptCounter} from './receipt-counter';
 
 /** Long enough for the receipt to appear before its sale is folded. */
@@ -25,6 +28,10 @@ export interface StoreMembership {
   access: Access;
 }
 
+function isSharedRecord({kind}: StoreRecord): boolean {
+  return COLLECTIONS[COLLECTION_BY_KIND[kind]].audience === 'members';
+}
+
 /** Opens a value once; a failed attempt is forgotten so that it can be retried. */
 function openOnce<Value>(
   cache: Map<string, Promise<Value>>,
@@ -44,6 +51,8 @@ export class LocalData {
   private readonly databases = new Map<string, Promise<StoreDatabase>>();
   private readonly outboxPromises = new Map<string, Promise<Outbox>>();
   private readonly outboxes: Outbox[] = [];
+  /** Keeps a replay from putting back a record that is being retracted. */
+  private readonly enqueueOwnChange = createSerialQueue();
   private foldTimer: ReturnType<typeof setTimeout> | undefined;
   private isClosed = false;
 
@@ -105,7 +114,7 @@ export class LocalData {
     ]);
     await database.attachUser(userId, access, utcOffsetMinutes);
     const view = new StoreView(database, userId, () => this.foldAll());
-    await this.replayOutbox(outbox, storeId, view);
+    await this.enqueueOwnChange(() => this.replayOutbox(outbox, storeId, view));
     // With a full disk the store still opens; the next read reports the failure.
     await this.foldAll().catch(this.reportError);
     return {view, outbox, receiptCounter: this.receiptCounter};
@@ -115,6 +124,22 @@ export class LocalData {
   async detachUser(storeId: string, userId: string): Promise<void> {
     await this.foldAll();
     await (await this.openDatabase(storeId)).detachUser(userId);
+  }
+
+  /** Takes a person's unsent records out of the figures. */
+  retractEntries(
+    userId: string,
+    entries: readonly OutboxEntry[],
+  ): Promise<void> {
+    return this.changeEntries(userId, entries, 'retractions');
+  }
+
+  /** Undoes `retractEntries`; records that were not retracted are unaffected. */
+  restoreEntries(
+    userId: string,
+    entries: readonly OutboxEntry[],
+  ): Promise<void> {
+    return this.changeEntries(userId, entries, 'records');
   }
 
   async foldAll(): Promise<void> {
@@ -131,6 +156,31 @@ export class LocalData {
     if (this.foldTimer !== undefined) {
       clearTimeout(this.foldTimer);
     }
+  }
+
+  private changeEntries(
+    userId: string,
+    entries: readonly OutboxEntry[],
+    change: 'records' | 'retractions',
+  ): Promise<void> {
+    return this.enqueueOwnChange(async () => {
+      for (const [storeId, storeEntries] of groupBy(
+        entries,
+        entry => entry.storeId,
+      )) {
+        const database = await this.openDatabase(storeId);
+        const records = storeEntries.map(entry => entry.record);
+        const attachedUserIds = database.listUserIds();
+        if (attachedUserIds.includes(userId)) {
+          await database.ingest(userId, {[change]: records});
+        } else if (attachedUserIds[0] !== undefined) {
+          // A former member's shared records are still in their colleagues' figures.
+          await database.ingest(attachedUserIds[0], {
+            [change]: records.filter(isSharedRecord),
+          });
+        }
+      }
+    });
   }
 
   private scheduleFold(outbox: Outbox): void {
@@ -165,7 +215,7 @@ export class LocalData {
     }
   }
 
-  /** A new private partition gets back the unsent records that the last one held. */
+  /** A new private partition gets back the unsent records that the last one held, except those that await an owner. */
   private async replayOutbox(
     outbox: Outbox,
     storeId: string,
@@ -179,6 +229,7 @@ export class LocalData {
     do {
       units = await outbox.readUnits('unsent', minIndex, REPLAY_UNIT_COUNT);
       const entries = units
+        .filter(({refusal}) => refusal === undefined || refusal === 'rejected')
         .flatMap(unit => unit.entries)
         .filter(entry => entry.storeId === storeId);
       await view.ingest({records: entries.map(entry => entry.record)});

@@ -15,6 +15,7 @@ import {
   type IntegerRanges,
 } from '../utils/integer-ranges';
 import {createSerialQueue} from '../utils/serial-queue';
+import type {RefusalReason} from './sync.types';
 
 export interface OutboxEntry {
   storeId: string;
@@ -26,14 +27,14 @@ export interface OutboxUnit {
   index: number;
   entries: OutboxEntry[];
   /** Why the server refused the unit. */
-  refusal?: string;
+  refusal?: RefusalReason;
 }
 
 interface OutboxState {
   /** Units from this index on may not be in their stores' databases yet. */
   foldedCount: number;
-  unsent: IntegerRanges;
-  /** A subset of `unsent`. */
+  /** Each unsent unit is in exactly one of these two sets. */
+  waiting: IntegerRanges;
   refused: IntegerRanges;
 }
 
@@ -47,7 +48,7 @@ export class Outbox {
   readonly changes = createEmitter();
   private readonly enqueueWrite = createSerialQueue();
   private readonly enqueueFold = createSerialQueue();
-  private state: OutboxState = {foldedCount: 0, unsent: [], refused: []};
+  private state: OutboxState = {foldedCount: 0, waiting: [], refused: []};
   private unfoldedUnits: OutboxUnit[] = [];
 
   private constructor(
@@ -69,7 +70,7 @@ export class Outbox {
 
   /** Includes the refused units. */
   countUnsent(): number {
-    return countRangeValues(this.state.unsent);
+    return countRangeValues(this.state.waiting) + this.countRefused();
   }
 
   countRefused(): number {
@@ -116,13 +117,18 @@ export class Outbox {
 
   /** Reads at most `limit` units of a set, oldest first, from `minIndex` on. */
   readUnits(
-    set: 'unsent' | 'refused',
+    set: 'waiting' | 'refused' | 'unsent',
     minIndex: number,
     limit: number,
   ): Promise<OutboxUnit[]> {
-    return this.enqueueWrite(() =>
-      this.readIndexes(listRangeValues(this.state[set], minIndex, limit)),
-    );
+    const subsets =
+      set === 'unsent' ? (['waiting', 'refused'] as const) : [set];
+    return this.enqueueWrite(() => {
+      const indexes = subsets
+        .flatMap(subset => listRangeValues(this.state[subset], minIndex, limit))
+        .sort((a, b) => a - b);
+      return this.readIndexes(indexes.slice(0, limit));
+    });
   }
 
   /** Drops units that the server has. */
@@ -134,7 +140,7 @@ export class Outbox {
       await this.enqueueWrite(() =>
         this.saveState(
           {
-            unsent: chunk.reduce(removeFromRanges, this.state.unsent),
+            waiting: chunk.reduce(removeFromRanges, this.state.waiting),
             refused: chunk.reduce(removeFromRanges, this.state.refused),
           },
           Object.fromEntries(keys.map(key => [key, ''])),
@@ -145,16 +151,28 @@ export class Outbox {
     }
   }
 
-  /** Marks an unsent unit as refused, or with no `refusal` clears the mark. */
+  /** Marks one batch of unsent units as refused. */
   async setRefusal(
-    unit: OutboxUnit,
-    refusal: string | undefined,
+    units: readonly OutboxUnit[],
+    refusal: RefusalReason,
   ): Promise<void> {
-    const updateRanges = refusal === undefined ? removeFromRanges : addToRanges;
+    if (units.length === 0) {
+      return;
+    }
+    await this.fold();
+    const indexes = units.map(unit => unit.index);
     await this.enqueueWrite(() =>
       this.saveState(
-        {refused: updateRanges(this.state.refused, unit.index)},
-        {[this.prefix + unit.index]: JSON.stringify({...unit, refusal})},
+        {
+          waiting: indexes.reduce(removeFromRanges, this.state.waiting),
+          refused: indexes.reduce(addToRanges, this.state.refused),
+        },
+        Object.fromEntries(
+          units.map(unit => [
+            this.prefix + unit.index,
+            JSON.stringify({...unit, refusal}),
+          ]),
+        ),
       ),
     );
     this.changes.emit();
@@ -180,7 +198,7 @@ export class Outbox {
 
   private trackUnit(unit: OutboxUnit): void {
     this.unfoldedUnits.push(unit);
-    this.state.unsent = addToRanges(this.state.unsent, unit.index);
+    this.state.waiting = addToRanges(this.state.waiting, unit.index);
   }
 
   private async readIndexes(indexes: readonly number[]): Promise<OutboxUnit[]> {

@@ -2,11 +2,11 @@ import type {CollectionName} from '../models/collection.model';
 
 /**
  * Why the server refused a unit. `notMember`: deactivated or removed from the
- * store. `notPermitted`: the role or grant is missing. `handOverFull`: the owner
+ * store. `notPermitted`: the role or grant is missing. `handoverFull`: the owner
  * must review earlier records first. `rejected`: any other rule.
  */
 export type RefusalReason =
-  'notMember' | 'notPermitted' | 'handOverFull' | 'rejected';
+  'notMember' | 'notPermitted' | 'handoverFull' | 'rejected';
 
 /** A document that is on the server but counts on no phone of this release. */
 export interface SetAsideRecord {
@@ -20,3 +20,10 @@ export interface SetAsideRecord {
   /** Technical; empty for `newerFormat`. */
   reason: string;
 }
+
+/**
+ * `catalogue`: the store cannot be used yet. `history`: the till works, but
+ * stock and reports are partial. `progress` is from 0 to 1.
+ */
+export type LoadState =
+  {phase: 'catalogue' | 'history'; progress: number} | {phase: 'complete'};

@@ -8,6 +8,8 @@ import type {Language} from '../../models/common.model';
 import type {Membership} from '../../models/member.model';
 import type {PhotoRecord} from '../../models/photo.model';
 import type {Backend} from '../../sync/backend';
+import type {LoadState} from '../../sync/sync.types';
+import type {System} from '../../sync/system';
 import type {StoreContext} from '../store-context';
 import type {SyncStatusService} from '../sync-status.types';
 
@@ -20,12 +22,7 @@ export interface Account {
   isOwner: boolean;
 }
 
-/**
- * `catalogue`: the store cannot be used yet. `history`: the till works, but
- * stock and reports are partial. `progress` is from 0 to 1.
- */
-export type LoadState =
-  {phase: 'catalogue' | 'history'; progress: number} | {phase: 'complete'};
+export type {LoadState};
 
 export interface ActiveStore {
   membership: Membership;
@@ -41,11 +38,13 @@ export interface ActiveStore {
 export interface SessionSnapshot {
   /** `starting` lasts until local storage is read; it never waits for the network. */
   status: 'starting' | 'signedOut' | 'signedIn';
-  /** Everyone signed in on this phone. */
+  /** Everyone signed in on this phone. After a sign-out nobody is active until `switchAccount`. */
   accounts: readonly Account[];
   activeAccount: Account | null;
   /** The active account's active memberships. Empty for a first-time owner. */
   memberships: readonly Membership[];
+  /** The active account was deactivated in, or removed from, some store. */
+  hasFormerStores: boolean;
   activeStore: ActiveStore | null;
   /** Device time before which `requestCode` and `verifyCode` are refused. */
   signInRetryAt: {requestCode: number; verifyCode: number};
@@ -75,6 +74,8 @@ export interface AppRuntime {
   getUnsentCount(userId?: string): number;
   /** Unsent records stay on the phone for the person's return. */
   signOut(userId?: string): Promise<void>;
+  /** Deletes the active account on the server, then all that it left on this phone. */
+  deleteAccount(code: string): Promise<void>;
 
   /** Creates the store, or finds it after a lost reply, and makes it active. */
   createStore(input: CreateStoreInput): Promise<void>;
@@ -108,4 +109,9 @@ export interface RuntimeOptions {
     'storage' | 'photoFiles' | 'connectivity' | 'crashReporter'
   >;
   backend: Backend;
+  /** Shown to owners in their list of phones. */
+  deviceName?: string;
+  system?: System;
+  /** Times the records. Defaults to the phone's clock, corrected by the server's. */
+  recordClock?: StoreContext['clock'];
 }

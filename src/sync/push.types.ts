@@ -1,0 +1,19 @@
+import type {Membership} from '../models/member.model';
+import type {BackendSession} from './backend';
+import type {LocalData} from './local-data';
+import type {Outbox} from './outbox';
+import type {PhotoCache} from './photo-cache';
+
+/** What sending one person's outbox needs. */
+export interface PushContext {
+  userId: string;
+  session: BackendSession;
+  outbox: Outbox;
+  localData: LocalData;
+  photos: PhotoCache;
+  /** Checks the session, and reads the present and former memberships from the server. */
+  fetchMemberships(): Promise<readonly Membership[]>;
+  /** Stores that have taken all the handovers they can, as learned during this push. */
+  fullHandoverStoreIds: Set<string>;
+  reportError(error: unknown): void;
+}
