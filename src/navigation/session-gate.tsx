@@ -2,7 +2,7 @@ import {useSession} from '../hooks/use-session';
 import {SignInFlow} from '../screens/auth/sign-in-flow';
 import {FirstSyncScreen} from '../screens/startup/first-sync.screen';
 import {SplashScreen} from '../screens/startup/splash.screen';
-import {FirstStoreScreen} from '../screens/stores/first-store.screen';
+import {NoStoreScreen} from '../screens/stores/no-store.screen';
 import {DrawerNavigator} from './drawer.navigator';
 import {StoreScope} from './store-scope';
 
@@ -20,7 +20,7 @@ export function SessionGate() {
     return <SignInFlow />;
   }
   if (!hasStore) {
-    return <FirstStoreScreen />;
+    return <NoStoreScreen />;
   }
   if (!context) {
     return isStoreOpen ? <FirstSyncScreen /> : <SplashScreen />;

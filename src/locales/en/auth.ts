@@ -8,6 +8,7 @@ export const authMessages: typeof indonesian = {
     email: 'Email',
     emailPlaceholder: 'name@email.com',
     sendCode: 'Send code',
+    haveCode: 'I already have a code',
     hint: 'No password: we email you a 6-digit code. New users start here too.',
   },
   code: {

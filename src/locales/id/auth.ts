@@ -6,6 +6,7 @@ export const authMessages = {
     email: 'Email',
     emailPlaceholder: 'nama@email.com',
     sendCode: 'Kirim kode',
+    haveCode: 'Saya sudah punya kode',
     hint: 'Tanpa kata sandi: kami kirim kode 6 angka ke email Anda. Pengguna baru juga mulai dari sini.',
   },
   code: {

@@ -2,8 +2,17 @@ import {useState} from 'react';
 import {useRuntime} from '../../context/runtime.context';
 import {selectLanguage} from '../../features/session.slice';
 import {useAppSelector} from '../../hooks/use-redux';
+import {AppError} from '../../utils/app-error';
 import {CodeStep} from './components/code-step';
 import {EmailStep} from './components/email-step';
+
+/** Both refusals mean that a valid code was mailed moments ago. */
+function isCodeAlreadySent(error: unknown): boolean {
+  return (
+    error instanceof AppError &&
+    ['resendTooSoon', 'signInWait'].includes(error.code)
+  );
+}
 
 interface SignInFlowProps {
   initialEmail?: string;
@@ -20,33 +29,41 @@ export function SignInFlow({
 }: SignInFlowProps) {
   const runtime = useRuntime();
   const language = useAppSelector(selectLanguage);
-  const [recipient, setRecipient] = useState<string>();
-  const [isEditingEmail, setIsEditingEmail] = useState(false);
+  const [email, setEmail] = useState(initialEmail);
+  const [step, setStep] = useState<'email' | 'code'>('email');
 
-  async function submitEmail(email: string) {
-    // Going back and forward again must not invalidate the code that was sent.
-    if (email !== recipient) {
-      await runtime.requestCode(email, language);
-      setRecipient(email);
-    }
-    setIsEditingEmail(false);
+  function showCodeStep(recipient: string) {
+    setEmail(recipient);
+    setStep('code');
   }
 
-  if (recipient === undefined || isEditingEmail) {
+  async function sendCode(recipient: string) {
+    try {
+      await runtime.requestCode(recipient, language);
+    } catch (error) {
+      if (!isCodeAlreadySent(error)) {
+        throw error;
+      }
+    }
+    showCodeStep(recipient);
+  }
+
+  if (step === 'email') {
     return (
       <EmailStep
-        initialEmail={recipient ?? initialEmail}
-        onSubmit={submitEmail}
+        initialEmail={email}
+        onSendCode={sendCode}
+        onEnterCode={showCodeStep}
         onBack={onCancel}
       />
     );
   }
   return (
     <CodeStep
-      email={recipient}
-      onSubmit={code => runtime.verifyCode(recipient, code).then(onSignedIn)}
-      onResend={() => runtime.requestCode(recipient, language)}
-      onBack={() => setIsEditingEmail(true)}
+      email={email}
+      onSubmit={code => runtime.verifyCode(email, code).then(onSignedIn)}
+      onResend={() => runtime.requestCode(email, language)}
+      onBack={() => setStep('email')}
     />
   );
 }

@@ -14,15 +14,22 @@ import {AuthLayout} from './auth-layout';
 
 interface EmailStepProps {
   initialEmail: string;
-  onSubmit(email: string): Promise<void>;
+  onSendCode(email: string): Promise<void>;
+  /** For a user whose app was closed while they read their mail. */
+  onEnterCode(email: string): void;
   onBack?(): void;
 }
 
-export function EmailStep({initialEmail, onSubmit, onBack}: EmailStepProps) {
+export function EmailStep({
+  initialEmail,
+  onSendCode,
+  onEnterCode,
+  onBack,
+}: EmailStepProps) {
   const {t} = useTranslation(['auth', 'common']);
   const form = useZodForm(emailFormSchema, {email: initialEmail});
   const {submit, isBusy, error} = useFormSubmit(form, ({email}) =>
-    onSubmit(email),
+    onSendCode(email),
   );
   return (
     <AuthLayout
@@ -56,6 +63,13 @@ export function EmailStep({initialEmail, onSubmit, onBack}: EmailStepProps) {
       <AppText variant="caption" tone="muted" className="text-center">
         {t('signIn.hint')}
       </AppText>
+      <Button
+        variant="plain"
+        size="small"
+        label={t('signIn.haveCode')}
+        className="-my-2"
+        onPress={form.handleSubmit(({email}) => onEnterCode(email))}
+      />
     </AuthLayout>
   );
 }

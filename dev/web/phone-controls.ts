@@ -1,0 +1,14 @@
+import type {Language} from '../../src/models/common.model';
+import type {BrowserControls} from '../stand-ins/browser/browser-devices';
+
+export interface PhoneControls extends BrowserControls {
+  /** Shows the app in `language` without saving the choice. */
+  previewLanguage(language: Language): Promise<void>;
+}
+
+declare global {
+  interface Window {
+    /** How the dev panel and the browser journeys drive this phone's stand-ins. */
+    phoneControls: PhoneControls;
+  }
+}

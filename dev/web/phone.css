@@ -1,0 +1,36 @@
+@font-face {
+  font-family: PlusJakartaSans-Medium;
+  src: url('../../src/assets/fonts/PlusJakartaSans-Medium.ttf');
+}
+
+@font-face {
+  font-family: PlusJakartaSans-SemiBold;
+  src: url('../../src/assets/fonts/PlusJakartaSans-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: PlusJakartaSans-Bold;
+  src: url('../../src/assets/fonts/PlusJakartaSans-Bold.ttf');
+}
+
+@font-face {
+  font-family: PlusJakartaSans-ExtraBold;
+  src: url('../../src/assets/fonts/PlusJakartaSans-ExtraBold.ttf');
+}
+
+@font-face {
+  font-family: Ionicons;
+  src: url('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}

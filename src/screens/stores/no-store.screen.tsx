@@ -1,0 +1,63 @@
+import {useTranslation} from 'react-i18next';
+import {Banner, Button, EmptyState, ScrollScreen} from '../../components';
+import {useBackHandler} from '../../hooks/use-back-handler';
+import {useDisclosure} from '../../hooks/use-disclosure';
+import {useSession} from '../../hooks/use-session';
+import {useSignOut} from '../../hooks/use-sign-out';
+import {useSyncStatus} from '../../hooks/use-sync-status';
+import {CanvasStatusBar} from '../startup/canvas-status-bar';
+import {FirstStoreScreen} from './first-store.screen';
+import {useCheckAccess} from './use-check-access';
+
+/** For an account without a store: a new owner, or a deactivated employee. */
+export function NoStoreScreen() {
+  const {t} = useTranslation(['stores', 'auth']);
+  const email = useSession(session => session.activeAccount?.email);
+  const hasFormerStores = useSession(session => session.hasFormerStores);
+  const {pendingCount} = useSyncStatus();
+  const storeForm = useDisclosure();
+  const checkAccess = useCheckAccess();
+  const signOut = useSignOut();
+  useBackHandler(storeForm.isOpen, storeForm.close);
+
+  if (!hasFormerStores || storeForm.isOpen) {
+    return <FirstStoreScreen />;
+  }
+  return (
+    <ScrollScreen
+      isHeaderless
+      isCentered
+      footer={
+        <Button
+          variant="outlined"
+          icon="log-out-outline"
+          label={t('auth:signOut.action')}
+          onPress={signOut}
+        />
+      }>
+      <CanvasStatusBar />
+      <EmptyState
+        icon="lock-closed-outline"
+        tone="caution"
+        title={t('noAccess.title')}
+        message={t('noAccess.message', {email})}
+        action={{
+          label: t('noAccess.checkAgain'),
+          icon: 'refresh',
+          onPress: checkAccess,
+        }}
+        secondaryAction={{
+          label: t('noAccess.createOwn'),
+          onPress: storeForm.open,
+        }}
+      />
+      {pendingCount > 0 && (
+        <Banner
+          tone="caution"
+          icon="cloud-upload"
+          message={t('noAccess.unsent', {count: pendingCount})}
+        />
+      )}
+    </ScrollScreen>
+  );
+}
