@@ -1,3 +1,4 @@
+import {createContext, useContext} from 'react';
 import {
   Pressable,
   View,
@@ -5,6 +6,9 @@ import {
   type ViewProps,
 } from 'react-native';
 import {joinClassNames} from '../../utils/class-names';
+
+/** True inside a swiped row, so that releasing the swipe does not press it. */
+export const IgnorePressContext = createContext(false);
 
 export interface TouchableProps
   extends ViewProps, Pick<PressableProps, 'disabled'> {
@@ -20,6 +24,7 @@ export function Touchable({
   className,
   ...viewProps
 }: TouchableProps) {
+  const ignoresPress = useContext(IgnorePressContext);
   if (!onPress) {
     return <View className={className} {...viewProps} />;
   }
@@ -27,7 +32,7 @@ export function Touchable({
     <Pressable
       role="button"
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={ignoresPress ? undefined : () => onPress()}
       onLongPress={onLongPress}
       className={joinClassNames('active:opacity-60', className)}
       {...viewProps}

@@ -5,7 +5,7 @@ import {
   type PropsWithChildren,
   type RefObject,
 } from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -15,12 +15,9 @@ import type {IconAction} from '../base/action';
 import {AppText} from '../base/app-text';
 import {Icon} from '../base/icon';
 import {FILL_CLASSES, FILL_TEXT_TONES} from '../base/tone';
-import {Touchable} from '../base/touchable';
+import {IgnorePressContext, Touchable} from '../base/touchable';
 
 const ACTION_WIDTH = 80;
-
-// The release of a swipe must not press the row.
-const styles = StyleSheet.create({swiped: {pointerEvents: 'none'}});
 
 // Only one row in the app is open at a time.
 let openRowRef: RefObject<SwipeableMethods | null> | undefined;
@@ -101,7 +98,9 @@ export function SwipeRow({itemId, actions, children}: SwipeRowProps) {
       onSwipeableOpenStartDrag={markOpen}
       onSwipeableWillOpen={markOpen}
       onSwipeableClose={() => setOpenItemId(undefined)}>
-      <View style={openItemId === itemId && styles.swiped}>{children}</View>
+      <IgnorePressContext value={openItemId === itemId}>
+        {children}
+      </IgnorePressContext>
     </Swipeable>
   );
 }
