@@ -94,6 +94,7 @@ const rowProblemSchema = z.object({
     'numberTooPrecise',
     'numberTooLarge',
     'otherCurrency',
+    'thousandsLost',
     'codeDigitsLost',
     'flagInvalid',
     'formulaError',

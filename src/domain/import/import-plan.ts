@@ -8,12 +8,12 @@ import {
   type RowProblem,
 } from '../../models/import.model';
 import type {Product, ProductFields} from '../../models/product.model';
-import {getOrInsert} from '../../utils/collections';
 import {normalizeBarcode, normalizeSku} from '../product-code';
 import {createTooManyRowsError} from './import-errors';
 import {matchProducts} from './match-products';
-import {parseRow, type ParsedRow, type RowValues} from './parse-row';
+import type {ParsedRow, RowValues} from './parse-row';
 import {cleanText} from './sheet';
+import {validateRows} from './validate-rows';
 
 export type RowStatus = 'new' | 'update' | 'unchanged' | 'invalid';
 
@@ -65,7 +65,10 @@ function findChangedFields(
       normalizeValue(field, values[field]) !==
         normalizeValue(field, product?.[field]),
   );
-  return Object.fromEntries(changedFields.map(field => [field, values[field]]));
+  return {
+    ...Object.fromEntries(changedFields.map(field => [field, values[field]])),
+    ...(product?.archived && {archived: false}),
+  };
 }
 
 function findChanges(
@@ -124,23 +127,6 @@ function planRow(
   };
 }
 
-function markRepeatedSkus(rows: readonly ParsedRow[]): ParsedRow[] {
-  const firstRowBySku = new Map<string, ParsedRow>();
-  return rows.map(row => {
-    const {sku} = row.values;
-    const firstRow =
-      sku && getOrInsert(firstRowBySku, normalizeSku(sku), () => row);
-    if (!firstRow || firstRow === row) {
-      return row;
-    }
-    const params = {value: sku, rowNumber: firstRow.rowNumber};
-    return {
-      ...row,
-      errors: [...row.errors, {code: 'skuRepeated', field: 'sku', params}],
-    };
-  });
-}
-
 /** Decides what each row does to `catalogue`. The preview and the Function both run it. */
 export function planImport(
   input: ImportInput,
@@ -149,7 +135,7 @@ export function planImport(
   if (input.rows.length > IMPORT_LIMITS.rowCount) {
     throw createTooManyRowsError(input.rows.length);
   }
-  const rows = markRepeatedSkus(input.rows.map(row => parseRow(row, input)));
+  const rows = validateRows(input);
   const matches = matchProducts(rows, catalogue);
   return rows.map(row => planRow(row, matches.get(row), input.options));
 }

@@ -11,15 +11,16 @@ const getBarcodeKey: KeyFunction = ({barcode}) =>
   normalizeBarcode(barcode ?? '');
 const getNameKey: KeyFunction = ({name}) => cleanText(name ?? '').toLowerCase();
 const getCategoryKey: KeyFunction = ({category}) => category ?? '';
-const getUnitKey: KeyFunction = ({unit}) => unit ?? '';
+const getDetailsKey: KeyFunction = ({name, unit, minStock, trackStock}) =>
+  [cleanText(name ?? ''), unit, minStock, trackStock].join('\n');
 const getPriceKey: KeyFunction = ({sellPrice}) => String(sellPrice);
 
 const IDENTITY_KEYS = [getSkuKey, getBarcodeKey, getNameKey];
 
 /** Where rows or products share an identity, the most alike are paired first. */
 const TIE_BREAKERS: KeyFunction[][] = [
-  [...IDENTITY_KEYS, getCategoryKey, getUnitKey, getPriceKey],
-  [...IDENTITY_KEYS, getCategoryKey, getUnitKey],
+  [...IDENTITY_KEYS, getCategoryKey, getDetailsKey, getPriceKey],
+  [...IDENTITY_KEYS, getCategoryKey, getDetailsKey],
   [...IDENTITY_KEYS, getCategoryKey, getPriceKey],
   [...IDENTITY_KEYS, getCategoryKey],
   [getNameKey, getPriceKey],

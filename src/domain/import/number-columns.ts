@@ -95,7 +95,8 @@ function isDecimalInQuantity(
   if (evidence !== 0 || ambiguousCells.length === 0) {
     return evidence > 0;
   }
-  const hasFixedDecimals = ambiguousCells.length === column.length;
+  const filledRows = rows.filter(({cells}) => /\d/.test(`${cells[field]}`));
+  const hasFixedDecimals = ambiguousCells.length === filledRows.length;
   const hasUngroupedThousands = column.some(digits => /^\d{4,}$/.test(digits));
   const isMeasured = rows
     .filter(({cells}) => String(cells[field]).includes(mark))

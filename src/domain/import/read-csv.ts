@@ -5,12 +5,20 @@ import {AppError} from '../../utils/app-error';
 import {countRecognizedFields, HEADER_SEARCH_ROW_COUNT} from './header-names';
 import {cleanRows, type Sheet} from './sheet';
 
+/** Control characters that the first kilobyte of a text file may have. */
+const MAX_CONTROL_COUNT = 16;
 const DELIMITERS = [',', ';', '\t', '|'];
 /** Excel obeys this first line and does not show it as a row. */
 const DELIMITER_DIRECTIVE = /^"?sep=([^\n"])"?[,;\t]*\n/i;
 
 export function decodeText(bytes: Uint8Array): string {
   return legacyHookDecode(bytes, detect(bytes) ?? undefined);
+}
+
+/** Photos and PDFs of price lists are the usual wrong files. */
+function isBinary(text: string): boolean {
+  const controls = text.slice(0, 1024).match(/[^\P{Cc}\s\0]/gu) ?? [];
+  return text.startsWith('%PDF') || controls.length > MAX_CONTROL_COUNT;
 }
 
 /**
@@ -37,7 +45,7 @@ function chooseDelimiter(text: string): string {
 }
 
 export function readCsv(fileText: string): Sheet {
-  if (fileText.startsWith('%PDF') || /\0[^\0]/.test(fileText)) {
+  if (isBinary(fileText)) {
     throw new AppError('importFileUnsupported', 'The file is not text');
   }
   const normalizedText = fileText.replace(/\r{1,2}\n|\r/g, '\n');

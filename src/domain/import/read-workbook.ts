@@ -10,6 +10,7 @@ import {IMPORT_LIMITS, type Cell} from '../../models/import.model';
 import {AppError} from '../../utils/app-error';
 import {getOrInsert} from '../../utils/collections';
 import {cleanRows, type Sheet, type SheetRow} from './sheet';
+import {unpackXls} from './unpack-xls';
 import {unpackXlsx} from './unpack-xlsx';
 
 const PARSING_OPTIONS: ParsingOptions = {
@@ -102,10 +103,10 @@ export function readXlsx(bytes: Uint8Array): Sheet[] {
   return readVisibleSheets(unpackXlsx(bytes));
 }
 
-/** An encrypted .xlsx has the same container as an .xls, so it arrives here too. */
 export function readXls(bytes: Uint8Array): Sheet[] {
+  const stream = unpackXls(bytes);
   try {
-    return readVisibleSheets(bytes);
+    return readVisibleSheets(stream);
   } catch (error) {
     throw /password|encrypt/i.test(String(error))
       ? new AppError('importFileEncrypted', 'The workbook is encrypted')
