@@ -34,6 +34,7 @@ import {transferStock} from '../../src/services/stock-transfer.service';
 import {getToday} from '../../src/services/store-context';
 import {saveSupplier} from '../../src/services/supplier.service';
 import {voidSale} from '../../src/services/void.service';
+import {UNSETTLED_SALES} from '../../src/storage/lists';
 import {GROUPS} from '../../src/storage/record-groups';
 import {TABLES} from '../../src/storage/tables';
 import {AppError} from '../../src/utils/app-error';
@@ -88,6 +89,8 @@ function createActions(context, random, otherStore) {
   };
   const pickSale = () =>
     pickGroup(GROUPS.sales, ({records}) => records.some(isSaleRoot));
+  const pickUnsettledSale = field =>
+    pickGroup(UNSETTLED_SALES, sale => sale[field] > 0);
   const createQty = () =>
     nextBoolean(0.6) ? nextInt(1, 6) * 1000 : nextInt(1, 4000);
   const createAmount = () => nextInt(1, 30_000);
@@ -181,13 +184,22 @@ function createActions(context, random, otherStore) {
     voidSale: [2, async () => voidSale(context, await pickSale(), 'Random')],
     addPayment: [
       3,
-      async () => addPayment(context, await pickSale(), createTender()),
+      async () =>
+        addPayment(context, await pickUnsettledSale('owed'), createTender()),
     ],
     settleRefundDue: [
       1,
-      async () => settleRefundDue(context, await pickSale(), pickMethodId()),
+      async () =>
+        settleRefundDue(
+          context,
+          await pickUnsettledSale('refundDue'),
+          pickMethodId(),
+        ),
     ],
-    writeOffDebt: [1, async () => writeOffDebt(context, await pickSale(), '')],
+    writeOffDebt: [
+      1,
+      async () => writeOffDebt(context, await pickUnsettledSale('owed'), ''),
+    ],
     correctPayment: [
       1,
       async () => {

@@ -41,7 +41,6 @@ export async function createRandomHistory(seed, actionCount = 80) {
   const receiveRecords = async ({context}) =>
     context.view.ingest({records: await readAllRecords()});
 
-  const actionNames = [];
   for (let index = 0; index < actionCount; index++) {
     clock.time += random.nextBoolean(0.2)
       ? random.nextInt(1, 72) * HOUR_MS
@@ -54,7 +53,7 @@ export async function createRandomHistory(seed, actionCount = 80) {
       phone.branch && index >= 5 && random.nextBoolean(0.15)
         ? [phone.branch, phone.context]
         : [phone.context, phone.branch];
-    actionNames.push(await performRandomAction(store, random, otherStore));
+    await performRandomAction(store, random, otherStore);
   }
   await Promise.all(phones.map(receiveRecords));
 
@@ -77,6 +76,5 @@ export async function createRandomHistory(seed, actionCount = 80) {
     branch: phones[0].branch,
     records,
     branchRecords,
-    actionNames,
   };
 }
