@@ -75,6 +75,8 @@ function ParsedInput<Value>({
   return (
     <Input
       autoCorrect={false}
+      // Selection can lag the focus, and would then take the first typed digit.
+      selectTextOnFocus={text !== '' && !isTyping}
       value={text}
       hint={[reading && t('fields.readAs', {value: reading}), hint]
         .filter(Boolean)
@@ -107,7 +109,6 @@ export function MoneyInput({allowNegative, ...inputProps}: MoneyInputProps) {
     <ParsedInput<Money>
       prefix={CURRENCY_FORMATS[currency].symbol}
       keyboardType={allowNegative ? SIGNED_KEYBOARD : 'decimal-pad'}
-      selectTextOnFocus
       invalidValue={NaN}
       parse={text => parseMoney(text, currency, {allowNegative})}
       format={amount => formatMoneyDigits(amount, currency)}
@@ -132,7 +133,6 @@ export function QuantityInput({
     <ParsedInput<Quantity>
       suffix={unit}
       keyboardType={allowNegative ? SIGNED_KEYBOARD : 'decimal-pad'}
-      selectTextOnFocus
       invalidValue={NaN}
       parse={text => parseQuantity(text, {allowNegative})}
       format={formatQuantity}
@@ -157,7 +157,6 @@ export function PercentInput(inputProps: ValueInputProps<BasisPoints>) {
     <ParsedInput<BasisPoints>
       suffix="%"
       keyboardType="decimal-pad"
-      selectTextOnFocus
       invalidValue={NaN}
       parse={parseRate}
       format={rate => formatPercent(rate, language)}
