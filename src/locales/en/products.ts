@@ -1,3 +1,10 @@
 import type {productsMessages as indonesian} from '../id/products';
 
-export const productsMessages: typeof indonesian = {};
+export const productsMessages: typeof indonesian = {
+  badge: {
+    inStock: 'Stock {{qty}}',
+    canMake: 'Can make {{qty}}',
+    low: 'Only {{qty}} left',
+    out: 'Out of stock',
+  },
+};

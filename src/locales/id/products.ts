@@ -1,1 +1,8 @@
-export const productsMessages = {};
+export const productsMessages = {
+  badge: {
+    inStock: 'Stok {{qty}}',
+    canMake: 'Bisa dibuat {{qty}}',
+    low: 'Sisa {{qty}}',
+    out: 'Stok habis',
+  },
+};

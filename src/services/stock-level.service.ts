@@ -1,0 +1,42 @@
+import {hasOwnStock} from '../domain/product';
+import {
+  calculateAvailableStock,
+  getStockStatus,
+  type AvailableStock,
+  type StockTables,
+} from '../domain/stock-status';
+import type {Product} from '../models/product.model';
+import {TABLES} from '../storage/tables';
+import type {StoreContext} from './store-context';
+
+export interface LowStockProduct extends AvailableStock {
+  product: Product;
+}
+
+export function getStockTables({view}: StoreContext): StockTables {
+  return {
+    products: view.getTable(TABLES.products),
+    stockLevels: view.getTable(TABLES.stockLevels),
+  };
+}
+
+/** Returns null for a product whose sale no stock limits. Reads memory only. */
+export function getAvailableStock(
+  context: StoreContext,
+  product: Product,
+): AvailableStock | null {
+  return calculateAvailableStock(product, getStockTables(context));
+}
+
+/** Lists the active products whose own stock is under `minStock`, lowest stock first. */
+export function listLowStockProducts(context: StoreContext): LowStockProduct[] {
+  const {products, stockLevels} = getStockTables(context);
+  const rows: LowStockProduct[] = [];
+  products.forEach(product => {
+    const qty = stockLevels.get(product.id) ?? 0;
+    if (qty < product.minStock && !product.archived && hasOwnStock(product)) {
+      rows.push({product, qty, status: getStockStatus(qty, product.minStock)});
+    }
+  });
+  return rows.sort((a, b) => a.qty - b.qty);
+}
