@@ -3,6 +3,7 @@ import * as signIn from './auth/sign-in.service';
 import {defineCallable, definePublicCallable} from './callable';
 import * as handoverReview from './handovers/review.service';
 import * as handoverSubmission from './handovers/submission.service';
+import * as productImport from './import/import.service';
 import {smtpMailer} from './mail/smtp-mailer';
 import * as employees from './members/employee.service';
 import * as invitations from './members/invitation.service';
@@ -70,6 +71,12 @@ export const buildPacks = defineCallable('buildPacks', packs.buildPacks, {
   memory: '1GiB',
   concurrency: 4,
 });
+
+export const importProducts = defineCallable(
+  'importProducts',
+  productImport.importProducts,
+  {memory: '1GiB', concurrency: 4, timeoutSeconds: 300},
+);
 
 export const previewAccountDeletion = defineCallable(
   'previewAccountDeletion',

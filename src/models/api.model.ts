@@ -8,6 +8,7 @@ import {
   pendingHandoverSchema,
   recordKeySchema,
 } from './handover.model';
+import {importProductsRequestSchema, importSummarySchema} from './import.model';
 import {LIMITS} from './limits';
 import {
   accessSchema,
@@ -191,6 +192,12 @@ export const CALLABLES = {
       manifests: z.partialRecord(collectionSchema, packManifestSchema),
       complete: z.boolean(),
     }),
+  },
+
+  /** Owners only. Writes the valid rows, all or none. Refuses with `importTooManyRows`. */
+  importProducts: {
+    request: importProductsRequestSchema,
+    response: importSummarySchema,
   },
 
   /** A store is deleted with the account when it has no other active owner. */

@@ -31,7 +31,7 @@ export interface PlannedRow extends ParsedRow {
   changes: RowChanges;
 }
 
-const PATCHED_FIELDS = [
+export const PATCHED_FIELDS = [
   'name',
   'sellPrice',
   'sku',

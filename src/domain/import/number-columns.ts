@@ -3,6 +3,7 @@ import {
   MONEY_FIELDS,
   NUMBER_FIELDS,
   type DecimalMarks,
+  type ImportField,
   type ImportRow,
   type NumberField,
 } from '../../models/import.model';
@@ -26,7 +27,7 @@ export function getOtherMark(mark: string): DecimalMark {
   return mark === '.' ? ',' : '.';
 }
 
-export function isMoneyField(field: NumberField): boolean {
+export function isMoneyField(field: ImportField): boolean {
   return MONEY_FIELDS.some(moneyField => moneyField === field);
 }
 

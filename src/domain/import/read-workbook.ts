@@ -9,6 +9,7 @@ import {
 import {IMPORT_LIMITS, type Cell} from '../../models/import.model';
 import {AppError} from '../../utils/app-error';
 import {getOrInsert} from '../../utils/collections';
+import {filterXlsRecords} from './filter-xls-records';
 import {cleanRows, type Sheet, type SheetRow} from './sheet';
 import {unpackXls} from './unpack-xls';
 import {unpackXlsx} from './unpack-xlsx';
@@ -104,14 +105,7 @@ export function readXlsx(bytes: Uint8Array): Sheet[] {
 }
 
 export function readXls(bytes: Uint8Array): Sheet[] {
-  const stream = unpackXls(bytes);
-  try {
-    return readVisibleSheets(stream);
-  } catch (error) {
-    throw /password|encrypt/i.test(String(error))
-      ? new AppError('importFileEncrypted', 'The workbook is encrypted')
-      : error;
-  }
+  return readVisibleSheets(filterXlsRecords(unpackXls(bytes)));
 }
 
 export function readMarkup(text: string): Sheet[] {

@@ -80,6 +80,10 @@ export const importMessages: typeof indonesian = {
     value: '{{field}} {{value}}',
     change: '{{field}}: {{before}} → {{after}}',
     restored: 'Restored from the archive',
+    lowPrices_one:
+      '{{count}} product has a price of 0 or nearly 0. Check the sell price column.',
+    lowPrices_other:
+      '{{count}} products have a price of 0 or nearly 0. Check the sell price column.',
     totalsSkipped: 'Rows of totals left out: {{rowNumbers}}.',
     empty: 'No products in these columns',
     emptyHint: 'Change the columns, or choose another file.',
@@ -87,9 +91,10 @@ export const importMessages: typeof indonesian = {
   status: {
     all: 'All',
     new: 'New',
-    update: 'Updated',
+    update: 'Update',
     unchanged: 'Unchanged',
     invalid: 'Has errors',
+    warning: 'To check',
   },
   submit: {
     label_one: 'Import {{count}} product',
@@ -103,6 +108,7 @@ export const importMessages: typeof indonesian = {
   summary: {
     title: 'Import finished',
     created: 'New products',
+    updated: 'Products updated',
     skipped: 'Rows skipped',
     skippedTitle: 'Rows to correct',
     skippedHint:

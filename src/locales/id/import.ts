@@ -78,6 +78,10 @@ export const importMessages = {
     value: '{{field}} {{value}}',
     change: '{{field}}: {{before}} → {{after}}',
     restored: 'Dipulihkan dari arsip',
+    lowPrices_one:
+      '{{count}} produk berharga 0 atau hampir 0. Periksa kolom harga jualnya.',
+    lowPrices_other:
+      '{{count}} produk berharga 0 atau hampir 0. Periksa kolom harga jualnya.',
     totalsSkipped: 'Baris total dilewati: {{rowNumbers}}.',
     empty: 'Tidak ada produk di kolom ini',
     emptyHint: 'Ubah kolomnya, atau pilih berkas lain.',
@@ -88,6 +92,7 @@ export const importMessages = {
     update: 'Diperbarui',
     unchanged: 'Tidak berubah',
     invalid: 'Bermasalah',
+    warning: 'Perlu dicek',
   },
   submit: {
     label_one: 'Impor {{count}} produk',
@@ -101,6 +106,7 @@ export const importMessages = {
   summary: {
     title: 'Impor selesai',
     created: 'Produk baru',
+    updated: 'Produk diperbarui',
     skipped: 'Baris dilewati',
     skippedTitle: 'Baris yang perlu diperbaiki',
     skippedHint:
