@@ -172,8 +172,13 @@ export const tillMessages: typeof indonesian = {
       '{{limit}} orders are already on hold. Finish or delete one.',
     heldCartsTooLarge: 'The held orders are too large. Finish or delete one.',
     tooManyTenders: 'A sale holds up to {{limit}} payments.',
-    saleNotSaved:
-      'The sale was not saved. The cart is intact. Free some space on the phone and try again.',
+    saveFailed:
+      'Could not save. What you entered is still here. Free some space on the phone and try again.',
+    notFound: 'This record is not on this phone.',
+    tooManyLines: 'The limit is {{limit}} lines. Split this in two.',
+    recordInvalid:
+      'Something here cannot be saved. Check the quantities and amounts.',
+    recordTooLarge: 'This is too large to save at once. Split it in two.',
     qrisInvalid: 'This is not a QRIS code. Scan your shop’s QRIS sticker.',
     qrisChecksum: 'The QRIS code is damaged or incomplete. Scan it again.',
     qrisDynamic:

@@ -170,8 +170,13 @@ export const tillMessages = {
     heldCartsTooLarge:
       'Pesanan tersimpan sudah terlalu besar. Selesaikan atau hapus salah satunya.',
     tooManyTenders: 'Satu transaksi memuat paling banyak {{limit}} pembayaran.',
-    saleNotSaved:
-      'Penjualan belum tersimpan. Keranjang masih utuh. Kosongkan sebagian memori HP, lalu coba lagi.',
+    saveFailed:
+      'Gagal menyimpan. Isian Anda masih ada. Kosongkan sebagian memori HP, lalu coba lagi.',
+    notFound: 'Data ini tidak ada di HP ini.',
+    tooManyLines: 'Paling banyak {{limit}} baris. Bagi menjadi dua.',
+    recordInvalid:
+      'Ada isian yang tidak bisa disimpan. Periksa jumlah dan nominalnya.',
+    recordTooLarge: 'Terlalu besar untuk disimpan sekaligus. Bagi menjadi dua.',
     qrisInvalid: 'Ini bukan kode QRIS. Pindai stiker QRIS toko Anda.',
     qrisChecksum: 'Kode QRIS rusak atau tidak lengkap. Pindai ulang.',
     qrisDynamic:
