@@ -99,7 +99,10 @@ export class MemoryDatabase {
   usage = createEmptyUsage();
   private userCount = 0;
 
-  constructor(readonly getTime: () => number) {}
+  constructor(
+    readonly getTime: () => number,
+    readonly packSize: {min: number; max: number},
+  ) {}
 
   getOrCreateUserId(email: string): string {
     return getOrInsert(

@@ -8,6 +8,9 @@ import {
 import {openMemorySession, type ServerFaults} from './memory-session';
 import type {TestServer} from './test-server';
 
+/** Records in a pack that `buildPacks` writes. */
+const FUNCTION_PACK_SIZE = {min: 25, max: 500};
+
 export interface MemoryServer extends TestServer {
   /** Set a property to inject that fault. */
   faults: ServerFaults;
@@ -26,10 +29,12 @@ export interface MemoryServer extends TestServer {
 }
 
 /** An in-memory stand-in for Firestore, its rules and the callables. It has no rate limits. */
-export function createMemoryServer(): MemoryServer {
+export function createMemoryServer({
+  packSize = FUNCTION_PACK_SIZE,
+} = {}): MemoryServer {
   let clockOffsetMs = 0;
   const getTime = () => Date.now() + clockOffsetMs;
-  const database = new MemoryDatabase(getTime);
+  const database = new MemoryDatabase(getTime, packSize);
   const faults: ServerFaults = {};
 
   return {

@@ -2,8 +2,9 @@ import type {KeyValueStorage} from '../devices/key-value-storage';
 import type {Access} from '../models/access.model';
 import {COLLECTION_BY_KIND, COLLECTIONS} from '../models/collection.model';
 import type {StoreRecord} from '../models/record.model';
-import {StoreDatabase} from '../storage/store-database';
+import {StoreDatabase, type IngestRequest} from '../storage/store-database';
 import {StoreView} from '../storage/store-view';
+import {TABLES} from '../storage/tables';
 import {getOrInsert, groupBy} from '../utils/collections';
 import {createSerialQueue} from '../utils/serial-queue';
 import {Outbox, type OutboxEntry, type OutboxUnit} from './outbox';
@@ -12,6 +13,8 @@ import {ReceiptCounter} from './receipt-counter';
 /** Long enough for the receipt to appear before its sale is folded. */
 const FOLD_DELAY_MS = 150;
 const REPLAY_UNIT_COUNT = 500;
+/** No user id starts with an underscore. */
+const FORMER_MEMBER_ID = '_formerMember';
 const OUTBOX_REPLAYED = 'outboxReplayed';
 
 /** What one person reads and writes one store through. */
@@ -30,6 +33,23 @@ export interface StoreMembership {
 
 function isSharedRecord({kind}: StoreRecord): boolean {
   return COLLECTIONS[COLLECTION_BY_KIND[kind]].audience === 'members';
+}
+
+/** A former member has no partition, but their shared records are still in their colleagues' figures. */
+async function ingestAsFormerMember(
+  database: StoreDatabase,
+  request: IngestRequest,
+): Promise<void> {
+  const view = new StoreView(database, FORMER_MEMBER_ID);
+  const isStoreOnPhone = view.getTable(TABLES.settings).size > 0;
+  if (isStoreOnPhone) {
+    await database.attachUser(
+      FORMER_MEMBER_ID,
+      {role: 'cashier', grants: []},
+      database.engine.metadata.utcOffsetMinutes,
+    );
+    await view.ingest(request);
+  }
 }
 
 /** Opens a value once; a failed attempt is forgotten so that it can be retried. */
@@ -51,8 +71,8 @@ export class LocalData {
   private readonly databases = new Map<string, Promise<StoreDatabase>>();
   private readonly outboxPromises = new Map<string, Promise<Outbox>>();
   private readonly outboxes: Outbox[] = [];
-  /** Keeps a replay from putting back a record that is being retracted. */
-  private readonly enqueueOwnChange = createSerialQueue();
+  /** Keeps replays, retractions and wipes from interleaving. */
+  private readonly runExclusively = createSerialQueue();
   private foldTimer: ReturnType<typeof setTimeout> | undefined;
   private isClosed = false;
 
@@ -114,7 +134,7 @@ export class LocalData {
     ]);
     await database.attachUser(userId, access, utcOffsetMinutes);
     const view = new StoreView(database, userId, () => this.foldAll());
-    await this.enqueueOwnChange(() => this.replayOutbox(outbox, storeId, view));
+    await this.runExclusively(() => this.replayOutbox(outbox, storeId, view));
     // With a full disk the store still opens; the next read reports the failure.
     await this.foldAll().catch(this.reportError);
     return {view, outbox, receiptCounter: this.receiptCounter};
@@ -123,7 +143,13 @@ export class LocalData {
   /** Wipes a person's private partition. Their outbox stays, and so do their shared records. */
   async detachUser(storeId: string, userId: string): Promise<void> {
     await this.foldAll();
-    await (await this.openDatabase(storeId)).detachUser(userId);
+    const database = await this.openDatabase(storeId);
+    await this.runExclusively(() => database.detachUser(userId));
+  }
+
+  async destroyStore(storeId: string): Promise<void> {
+    const database = await this.openDatabase(storeId);
+    await this.runExclusively(() => database.destroy());
   }
 
   /** Takes a person's unsent records out of the figures. */
@@ -163,19 +189,17 @@ export class LocalData {
     entries: readonly OutboxEntry[],
     change: 'records' | 'retractions',
   ): Promise<void> {
-    return this.enqueueOwnChange(async () => {
+    return this.runExclusively(async () => {
       for (const [storeId, storeEntries] of groupBy(
         entries,
         entry => entry.storeId,
       )) {
         const database = await this.openDatabase(storeId);
         const records = storeEntries.map(entry => entry.record);
-        const attachedUserIds = database.listUserIds();
-        if (attachedUserIds.includes(userId)) {
+        if (database.listUserIds().includes(userId)) {
           await database.ingest(userId, {[change]: records});
-        } else if (attachedUserIds[0] !== undefined) {
-          // A former member's shared records are still in their colleagues' figures.
-          await database.ingest(attachedUserIds[0], {
+        } else {
+          await ingestAsFormerMember(database, {
             [change]: records.filter(isSharedRecord),
           });
         }

@@ -129,8 +129,10 @@ async function sendBatch(
     await sendBatch(context, units.slice(middle));
   } else if (units[0]?.refusal !== 'rejected') {
     await context.outbox.setRefusal(units, 'rejected');
+  } else {
+    // A first refusal can also come from access that changed around the request.
     context.reportError(
-      new AppError('unitRejected', 'The rules refused a permitted unit'),
+      new AppError('unitRejected', 'The rules refused a permitted unit twice'),
     );
   }
 }

@@ -20,9 +20,6 @@ import {
   type MemoryDatabase,
 } from '../memory-database';
 
-// The same sizes as in the Function.
-const MAX_PACK_RECORD_COUNT = 500;
-const MIN_PACK_RECORD_COUNT = 25;
 const MAX_PACKS_PER_CALL = 6;
 
 export function getStoreName(store: MemoryStore): string {
@@ -51,13 +48,13 @@ function appendPack(
   collection: MemoryCollection,
 ): boolean {
   const documents = collection
-    .selectDocuments({after: collection.manifest.cursor}, MAX_PACK_RECORD_COUNT)
+    .selectDocuments({after: collection.manifest.cursor}, database.packSize.max)
     .filter(
       ({cursor}) =>
         getCursorTime(cursor) <= database.getTime() - SETTLE_DELAY_MS,
     );
   database.usage.packingReads += Math.max(1, documents.length);
-  const hasEnough = documents.length >= MIN_PACK_RECORD_COUNT;
+  const hasEnough = documents.length >= database.packSize.min;
   if (hasEnough) {
     collection.addPack(documents);
   }

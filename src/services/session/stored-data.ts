@@ -84,7 +84,7 @@ export async function removeUnusedStores({
   const {accounts, storeIds} = stateStore.getState();
   for (const storeId of storeIds) {
     if (!accounts.some(account => findActiveMembership(account, storeId))) {
-      await (await localData.openDatabase(storeId)).destroy();
+      await localData.destroyStore(storeId);
       await photos.removeGroup({storeId, kind: 'photo'});
       await stateStore.updateState(state => ({
         storeIds: state.storeIds.filter(otherId => otherId !== storeId),

@@ -1,0 +1,72 @@
+import assert from 'node:assert/strict';
+import {hasDuplicates} from '../../../src/utils/collections';
+import {computeExpectedFigures, readFigures} from '../../replay/figures';
+import {getRecordKey, STORE_ID} from './world';
+
+// JSON text has no -0 and no prototypes.
+const assertSameJson = (actual, expected) =>
+  assert.deepEqual(
+    JSON.parse(JSON.stringify(actual)),
+    JSON.parse(JSON.stringify(expected)),
+  );
+
+/** An error that the simulation itself caused. */
+export function isInjectedError(error): boolean {
+  return (
+    ['noConnection', 'permissionDenied'].includes(error.code) ||
+    /killed|disk is full/i.test(error.message)
+  );
+}
+
+export function assertServerRecords(world) {
+  const records = world.server
+    .listRecords(STORE_ID)
+    .filter(record => record.deviceCode !== '');
+  const keys = new Set(records.map(getRecordKey));
+  const lostKeys = [...world.confirmedKeys].filter(
+    key => !keys.has(key) && !world.rejectedKeys.has(key),
+  );
+  assert.equal(lostKeys.length, 0, `Confirmed records were lost: ${lostKeys}`);
+  assertSameJson(
+    records,
+    records.map(record => world.attemptedRecords.get(getRecordKey(record))),
+  );
+  const receiptNumbers = records
+    .filter(({kind}) => kind === 'sale')
+    .map(({deviceCode, sequence}) => `${deviceCode}-${sequence}`);
+  assert.ok(
+    !hasDuplicates(receiptNumbers),
+    `A receipt number repeats: ${receiptNumbers}`,
+  );
+}
+
+export async function assertPhoneState(world, phone) {
+  const {activeAccount, accounts, activeStore} = phone.runtime.getSnapshot();
+  for (const {userId} of accounts) {
+    assert.equal(
+      phone.runtime.getUnsentCount(userId),
+      0,
+      `${userId} has unsent records`,
+    );
+  }
+  const {errorReports} = phone.controls.systemLog.getState();
+  assert.ifError(
+    errorReports.find(({error}) => !isInjectedError(error))?.error,
+  );
+  if (!activeAccount.isOwner) {
+    const costEntry = [...phone.disk.entries].find(([, value]) =>
+      value.includes('"unitCost"'),
+    );
+    assert.equal(costEntry, undefined);
+  }
+  if (activeStore) {
+    assert.equal(activeStore.load.phase, 'complete');
+    assertSameJson(
+      await readFigures(activeStore.context),
+      computeExpectedFigures(
+        world.server.listRecords(STORE_ID),
+        activeStore.membership.role,
+      ),
+    );
+  }
+}
