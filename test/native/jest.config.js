@@ -4,9 +4,20 @@ module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testMatch: ['**/*.test.tsx', '**/*.native.test.ts'],
+  testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+  testEnvironmentOptions: {customExportConditions: ['require', 'react-native']},
   resolver: 'react-native-reanimated/jest/resolver',
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
-  transform: {'\\.mjs$': 'babel-jest'},
+  globalSetup: '<rootDir>/test/native/compile-styles.js',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+    '@shopify/react-native-skia/jestSetup.js',
+    '<rootDir>/test/native/setup.js',
+  ],
+  transform: {
+    '\\.mjs$': 'babel-jest',
+    '\\.css$': '<rootDir>/test/native/css-transformer.js',
+  },
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|standard-navigation|nativewind|@shopify|uuid|@?firebase|immer|react-redux|@reduxjs|@exodus|@noble|@point-of-sale|@sentry|react-error-boundary))',
   ],

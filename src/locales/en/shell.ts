@@ -19,6 +19,7 @@ export const shellMessages: typeof indonesian = {
   syncCapsule: {
     label: 'Sync: {{status}}',
     sent: 'All sent',
+    loading: 'Loading',
     offline: 'Offline',
     pending: '{{pendingCount}} not sent',
   },

@@ -17,6 +17,7 @@ export const shellMessages = {
   syncCapsule: {
     label: 'Sinkronisasi: {{status}}',
     sent: 'Terkirim',
+    loading: 'Memuat',
     offline: 'Offline',
     pending: '{{pendingCount}} belum terkirim',
   },

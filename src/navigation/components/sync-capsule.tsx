@@ -1,19 +1,32 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText, Icon, Touchable} from '../../components';
+import {AppText, Icon, Touchable, type IconName} from '../../components';
 import {useAppNavigation} from '../../hooks/use-app-navigation';
+import {useIsHistoryLoaded} from '../../hooks/use-session';
 import {useSyncStatus} from '../../hooks/use-sync-status';
 import type {SyncStatus} from '../../services/sync-status.types';
 import {joinClassNames} from '../../utils/class-names';
 
-function getIconName({refusedCount, pendingCount, isOnline}: SyncStatus) {
-  if (refusedCount > 0) {
-    return 'warning';
+type CapsuleState = 'pending' | 'offline' | 'loading' | 'sent';
+
+const STATE_ICONS: Record<CapsuleState, IconName> = {
+  pending: 'cloud-upload',
+  offline: 'cloud-offline',
+  loading: 'cloud-download',
+  sent: 'cloud-done',
+};
+
+function getCapsuleState(
+  {pendingCount, isOnline}: SyncStatus,
+  isHistoryLoaded: boolean,
+): CapsuleState {
+  if (pendingCount > 0) {
+    return 'pending';
   }
   if (!isOnline) {
-    return 'cloud-offline';
+    return 'offline';
   }
-  return pendingCount > 0 ? 'cloud-upload' : 'cloud-done';
+  return isHistoryLoaded ? 'sent' : 'loading';
 }
 
 /** The count of unsent records. When compact it shows the number without words. */
@@ -23,9 +36,9 @@ export function SyncCapsule({isCompact}: {isCompact: boolean}) {
   const status = useSyncStatus();
   const {pendingCount, refusedCount, isOnline} = status;
 
-  const idleLabel = isOnline ? t('syncCapsule.sent') : t('syncCapsule.offline');
-  const label =
-    pendingCount > 0 ? t('syncCapsule.pending', {pendingCount}) : idleLabel;
+  const state = getCapsuleState(status, useIsHistoryLoaded());
+  const label = t(`syncCapsule.${state}`, {pendingCount});
+  const icon = STATE_ICONS[isOnline ? state : 'offline'];
   const tone = refusedCount > 0 ? 'onCaution' : 'onFill';
 
   return (
@@ -38,7 +51,11 @@ export function SyncCapsule({isCompact}: {isCompact: boolean}) {
           'min-h-8 flex-row items-center gap-1.5 rounded-full px-2.5',
           refusedCount > 0 ? 'bg-caution-fill' : 'bg-shade',
         )}>
-        <Icon name={getIconName(status)} size={16} tone={tone} />
+        <Icon
+          name={refusedCount > 0 ? 'warning' : icon}
+          size={16}
+          tone={tone}
+        />
         {(!isCompact || pendingCount > 0) && (
           <AppText
             isTabular

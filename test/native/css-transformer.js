@@ -1,0 +1,2 @@
+// Metro compiles global.css into NativeWind's registry; in Jest, native-styles.ts does.
+module.exports = {process: () => ({code: ''})};
