@@ -8,7 +8,8 @@ import {
   getWebPort,
 } from './test/emulator/config';
 
-const baseURL = `http://${EMULATOR_HOST}:${getWebPort()}`;
+const webPort = process.env.LACINOTA_WEB_PORT ?? getWebPort();
+const baseURL = `http://${EMULATOR_HOST}:${webPort}`;
 const devConfig: DevConfig = {
   settings: getEmulatorAppSettings(),
   dataSetId: 'journeys',
@@ -39,7 +40,7 @@ export default defineConfig({
     launchOptions: getChromiumOptions(),
   },
   webServer: {
-    command: `npx vite build --logLevel error && npx vite preview --host ${EMULATOR_HOST} --port ${getWebPort()} --strictPort`,
+    command: `npx vite build --logLevel error && npx vite preview --host ${EMULATOR_HOST} --port ${webPort} --strictPort`,
     url: baseURL,
     env: {NODE_OPTIONS: '', VITE_DEV_CONFIG: JSON.stringify(devConfig)},
     timeout: 300_000,
