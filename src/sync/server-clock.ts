@@ -80,19 +80,23 @@ export class ServerClock {
   /** `requestSample` was taken just before the request that returned `serverTime`. */
   recordContact(serverTime: number, requestSample: ClockSample): void {
     const sample = this.takeSample();
-    const roundTripMs = sample.monotonicTime - requestSample.monotonicTime;
+    // Only the device time shows a sleep between the request and its reply.
+    const roundTripMs = Math.max(
+      sample.monotonicTime - requestSample.monotonicTime,
+      sample.deviceTime - requestSample.deviceTime,
+    );
     // The server read its clock at an unknown point of the round trip.
     const maxSkewMs = sample.deviceTime - serverTime;
-    const isClockRight =
-      maxSkewMs > -MIN_CORRECTED_SKEW_MS &&
-      maxSkewMs - roundTripMs < MIN_CORRECTED_SKEW_MS;
+    const isPossible = (skewMs: number) =>
+      skewMs < maxSkewMs + MIN_CORRECTED_SKEW_MS &&
+      skewMs > maxSkewMs - roundTripMs - MIN_CORRECTED_SKEW_MS;
     this.state = {
-      skewMs: isClockRight ? 0 : maxSkewMs,
+      skewMs: [0, this.state.skewMs].find(isPossible) ?? maxSkewMs,
       lastContactAt: serverTime,
     };
     this.lastSample = sample;
     this.contactSample = sample;
-    if (this.lastRecordTime > serverTime + roundTripMs + JUMP_TOLERANCE_MS) {
+    if (this.lastRecordTime > this.now() + JUMP_TOLERANCE_MS) {
       // The last record was timed by a wrong clock; later ones must not follow it.
       this.lastRecordTime = serverTime;
     }
