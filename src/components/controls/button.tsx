@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {useAsyncAction} from '../../hooks/use-async-action';
 import {joinClassNames} from '../../utils/class-names';
 import type {Action, IconAction} from '../base/action';
@@ -8,6 +9,7 @@ import {
   FILL_CLASSES,
   FILL_TEXT_TONES,
   WASH_CLASSES,
+  type TextTone,
   type Tone,
 } from '../base/tone';
 import {Touchable} from '../base/touchable';
@@ -32,31 +34,61 @@ const SIZES = {
   },
 } as const;
 
-function getAppearance(variant: ButtonVariant, tone: Tone) {
+interface CommonButtonProps extends Action {
+  variant?: ButtonVariant;
+  isBusy?: boolean;
+  isDisabled?: boolean;
+  /** Draws white content, for use on the header or another fill. */
+  isOnFill?: boolean;
+  /** Defaults to `label`. */
+  accessibilityLabel?: string;
+  className?: string;
+  testID?: string;
+}
+
+interface BaseButtonProps extends CommonButtonProps {
+  variant: ButtonVariant;
+  tone: Tone;
+  iconSize: number;
+  renderLabel?(tone: TextTone): ReactNode;
+}
+
+function BaseButton(props: BaseButtonProps) {
+  const {variant, tone, icon, isDisabled} = props;
+  const action = useAsyncAction(props.onPress);
+  const isBusy = props.isBusy || action.isBusy;
+  const variantTone = variant === 'filled' ? FILL_TEXT_TONES[tone] : tone;
+  const contentTone = props.isOnFill ? 'onFill' : variantTone;
   const backgroundClasses = {
     filled: FILL_CLASSES[tone],
     tinted: WASH_CLASSES[tone],
     outlined: 'border border-outline',
     plain: undefined,
   };
-  return {
-    backgroundClass: backgroundClasses[variant],
-    textTone: variant === 'filled' ? FILL_TEXT_TONES[tone] : tone,
-  };
+  return (
+    <Touchable
+      aria-label={props.accessibilityLabel ?? props.label}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
+      testID={props.testID}
+      onPress={action.run}
+      className={joinClassNames(
+        'flex-row items-center justify-center',
+        backgroundClasses[variant],
+        isDisabled && 'opacity-40',
+        props.className,
+      )}>
+      {isBusy && <Spinner tone={contentTone} />}
+      {icon && !isBusy && (
+        <Icon name={icon} size={props.iconSize} tone={contentTone} />
+      )}
+      {props.renderLabel?.(contentTone)}
+    </Touchable>
+  );
 }
 
-interface ButtonStateProps {
-  variant?: ButtonVariant;
-  isBusy?: boolean;
-  isDisabled?: boolean;
-  className?: string;
-  testID?: string;
-}
-
-export interface ButtonProps extends Action, ButtonStateProps {
+export interface ButtonProps extends CommonButtonProps {
   size?: keyof typeof SIZES;
-  /** Defaults to `label`. */
-  accessibilityLabel?: string;
 }
 
 /**
@@ -64,95 +96,59 @@ export interface ButtonProps extends Action, ButtonStateProps {
  * tap runs it once and a rejection is shown as a toast.
  */
 export function Button({
-  label,
-  accessibilityLabel = label,
-  icon,
   variant = 'filled',
   tone = variant === 'outlined' ? 'neutral' : 'brand',
   size = 'medium',
-  isBusy,
-  isDisabled,
   className,
-  testID,
-  onPress,
+  ...buttonProps
 }: ButtonProps) {
-  const action = useAsyncAction(onPress);
-  const showsSpinner = isBusy || action.isBusy;
-  const {backgroundClass, textTone} = getAppearance(variant, tone);
   return (
-    <Touchable
-      aria-label={accessibilityLabel}
-      aria-busy={showsSpinner}
-      disabled={isDisabled || showsSpinner}
-      testID={testID}
-      onPress={action.run}
+    <BaseButton
+      variant={variant}
+      tone={tone}
+      iconSize={SIZES[size].iconSize}
       className={joinClassNames(
-        'flex-row items-center justify-center rounded-button py-2',
+        'rounded-button py-2',
         SIZES[size].className,
-        backgroundClass,
-        isDisabled && 'opacity-40',
         className,
-      )}>
-      {showsSpinner && <Spinner tone={textTone} />}
-      {icon && !showsSpinner && (
-        <Icon name={icon} size={SIZES[size].iconSize} tone={textTone} />
       )}
-      <AppText
-        variant={SIZES[size].variant}
-        tone={textTone}
-        className="shrink text-center">
-        {label}
-      </AppText>
-    </Touchable>
+      renderLabel={labelTone => (
+        <AppText
+          variant={SIZES[size].variant}
+          tone={labelTone}
+          className="shrink text-center">
+          {buttonProps.label}
+        </AppText>
+      )}
+      {...buttonProps}
+    />
   );
 }
 
-export interface IconButtonProps extends IconAction, ButtonStateProps {
-  size?: 'medium' | 'large';
-  /** Draws a white icon, for use on the header or another fill. */
-  isOnFill?: boolean;
-}
+type IconButtonProps = CommonButtonProps &
+  IconAction & {size?: 'medium' | 'large'};
 
 /** A Button that shows only `icon`. Screen readers read `label`. */
 export function IconButton({
-  label,
-  icon,
+  size,
   variant = 'plain',
-  tone = variant === 'plain' ? 'neutral' : 'brand',
-  size = 'medium',
-  isOnFill,
-  isBusy,
-  isDisabled,
+  tone,
   className,
-  testID,
-  onPress,
+  ...buttonProps
 }: IconButtonProps) {
-  const action = useAsyncAction(onPress);
-  const showsSpinner = isBusy || action.isBusy;
-  const {backgroundClass, textTone} = getAppearance(variant, tone);
-  const iconTone = isOnFill ? 'onFill' : textTone;
   const isLarge = size === 'large';
   return (
-    <Touchable
-      aria-label={label}
-      aria-busy={showsSpinner}
-      disabled={isDisabled || showsSpinner}
-      testID={testID}
-      onPress={action.run}
+    <BaseButton
+      variant={variant}
+      tone={tone ?? (variant === 'plain' ? 'neutral' : 'brand')}
+      iconSize={isLarge ? 26 : 22}
       className={joinClassNames(
-        'items-center justify-center',
         isLarge
           ? 'h-[60px] w-[60px] rounded-button'
           : 'h-11 w-11 rounded-field',
-        backgroundClass,
-        isDisabled && 'opacity-40',
         className,
-      )}>
-      {showsSpinner ? (
-        <Spinner tone={iconTone} />
-      ) : (
-        <Icon name={icon} size={isLarge ? 26 : 22} tone={iconTone} />
       )}
-    </Touchable>
+      {...buttonProps}
+    />
   );
 }
