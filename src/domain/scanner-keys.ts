@@ -53,3 +53,8 @@ export function createScanDetector() {
     },
   };
 }
+
+/** True for the digits of an EAN-8, UPC-A, EAN-13 or GTIN-14. */
+export function looksLikeBarcode(text: string): boolean {
+  return /^(\d{8}|\d{12,14})$/.test(text);
+}

@@ -1,12 +1,13 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {
+  createSelector,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import {sumProductQuantities} from '../domain/cart';
+import {NO_CARTS, type Carts} from '../domain/held-carts';
 
-export interface Cart {
-  /** Fixed when the cart starts, so that one cart cannot become two sales. */
-  saleId: string;
-}
-
-/** Each person has one cart in each store, under `getCartKey`. */
-type CartState = Record<string, Cart>;
+/** Keyed by `getCartKey`. */
+type CartState = Record<string, Carts>;
 
 export function getCartKey(userId: string, storeId: string): string {
   return `${userId}/${storeId}`;
@@ -14,12 +15,28 @@ export function getCartKey(userId: string, storeId: string): string {
 
 const initialState: CartState = {};
 
+/** Stores each person's carts in each store. The rules that change them are in the domain. */
 export const cartSlice = createSlice({
   name: 'cart',
   initialState,
   reducers: {
-    clearCart(state, action: PayloadAction<{cartKey: string}>) {
-      delete state[action.payload.cartKey];
+    setCarts(state, action: PayloadAction<{cartKey: string; carts: Carts}>) {
+      const {cartKey, carts} = action.payload;
+      if (carts.active || carts.held.length > 0) {
+        state[cartKey] = carts;
+      } else {
+        delete state[cartKey];
+      }
     },
   },
+  selectors: {
+    selectCarts: (state, cartKey: string) => state[cartKey] ?? NO_CARTS,
+    selectProductQuantities: createSelector(
+      [(state: CartState, cartKey: string) => state[cartKey]?.active?.lines],
+      lines => sumProductQuantities(lines ?? []),
+    ),
+  },
 });
+
+export const {setCarts} = cartSlice.actions;
+export const {selectCarts, selectProductQuantities} = cartSlice.selectors;

@@ -1,8 +1,8 @@
-import {normalizeBarcode} from '../domain/product-code';
+import {normalizeBarcode, normalizeSku} from '../domain/product-code';
 import {createTextSearch} from '../domain/text-search';
 import type {ExtraUnit, Product} from '../models/product.model';
 import {TABLES} from '../storage/tables';
-import {getOrInsert} from '../utils/collections';
+import {getOrInsert, groupBy} from '../utils/collections';
 import type {StoreContext} from './store-context';
 
 // These read memory only. Each index is built at its first use after the catalogue changed.
@@ -92,4 +92,49 @@ export function findByBarcode(
 
 export function listCategories(context: StoreContext): readonly string[] {
   return context.view.deriveFromTable(TABLES.products, collectCategories);
+}
+
+function isMostlyPhotographed(products: Products): boolean {
+  const activeProducts = listActiveProducts(products);
+  const photoCount = activeProducts.filter(
+    product => product.photoId !== null,
+  ).length;
+  return photoCount * 2 > activeProducts.length;
+}
+
+/** True when more than half of the active products have a photo. */
+export function isPhotoCatalogue(context: StoreContext): boolean {
+  return context.view.deriveFromTable(TABLES.products, isMostlyPhotographed);
+}
+
+export function findProduct(
+  context: StoreContext,
+  productId: string | null,
+): Product | undefined {
+  return productId === null
+    ? undefined
+    : context.view.getTable(TABLES.products).get(productId);
+}
+
+function createSkuIndex(products: Products): Map<string, Product[]> {
+  return groupBy(
+    listActiveProducts(products).filter(product => product.sku),
+    product => normalizeSku(product.sku ?? ''),
+  );
+}
+
+/** Falls back to the SKU, which shops print on labels of their own. */
+export function findByCode(
+  context: StoreContext,
+  code: string,
+): readonly BarcodeMatch[] {
+  const barcodeMatches = findByBarcode(context, code);
+  if (barcodeMatches.length > 0) {
+    return barcodeMatches;
+  }
+  const skuIndex = context.view.deriveFromTable(
+    TABLES.products,
+    createSkuIndex,
+  );
+  return (skuIndex.get(normalizeSku(code)) ?? []).map(product => ({product}));
 }

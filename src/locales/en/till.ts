@@ -2,13 +2,12 @@ import type {tillMessages as indonesian} from '../id/till';
 
 export const tillMessages: typeof indonesian = {
   title: 'Cashier',
-  search: 'Search name or code',
+  search: 'Search products',
   grid: {
     addProduct: 'Add product',
     emptyTitle: 'No products yet',
     emptyOwner: 'Add your first product to start selling.',
     emptyCashier: 'Ask the owner to add products.',
-    showAll: 'Show all',
     options: 'Choose a unit or quantity of {{name}}',
     inCart: '{{quantity}} in the cart',
   },
@@ -32,12 +31,12 @@ export const tillMessages: typeof indonesian = {
     stockWarning: 'Not enough {{name}} in stock. You can still sell it.',
     changedWarning:
       'A product in the cart has changed. Check it before taking payment.',
-    review: 'Check the cart',
     alreadySold: 'The last sale was saved. Its cart has been emptied.',
   },
   customer: {
     label: 'Customer',
     select: 'Choose a customer',
+    none: 'Not chosen yet',
     change: 'Customer: {{name}}',
     remove: 'Remove customer {{name}}',
   },
@@ -45,6 +44,7 @@ export const tillMessages: typeof indonesian = {
     label: 'Discount',
     type: 'Discount type',
     saleTitle: 'Sale discount',
+    remainder: 'After discount',
     saleSubtitle: 'From a subtotal of {{amount}}',
   },
   line: {
@@ -68,6 +68,7 @@ export const tillMessages: typeof indonesian = {
     stockShort: 'Not enough stock',
   },
   typedLine: {
+    sell: 'Sell a custom item',
     title: 'Custom item',
     subtitle: 'Sold once, and not added to your products.',
     name: 'Item name',
@@ -105,7 +106,8 @@ export const tillMessages: typeof indonesian = {
     title: 'Payment',
     amountDue: 'Amount due',
     remainingDue: 'Still to pay',
-    rounding: 'Rounding',
+    total: 'Total {{amount}}',
+    rounding: 'Rounding {{amount}}',
     confirm: 'Confirm',
     addMethod: 'Add a method',
     removeTender: 'Remove the {{name}} payment',
@@ -125,6 +127,7 @@ export const tillMessages: typeof indonesian = {
   payLater: {
     title: 'Pay later',
     subtitle: 'What is unpaid is recorded as the customer’s debt.',
+    remainder: 'Pay rest later',
     paidNow: 'Paid now',
     newDebt: 'New debt',
     currentDebt: 'Earlier debt',
@@ -163,11 +166,11 @@ export const tillMessages: typeof indonesian = {
     methodInactive: 'This payment method has been turned off. Choose another.',
     cartFull:
       'A sale holds up to {{limit}} lines. Take payment, then start another sale.',
-    cartTotalTooLarge:
-      'The total is too large. Check the quantity and the price.',
+    cartLineTooLarge:
+      'This line is too large. Check the quantity and the price.',
     cartLineUnavailable:
-      'An item is no longer available. Remove it from the cart first.',
-    amountBuysNothing: 'This amount is too small for that price.',
+      '{{name}} is no longer available. Remove it from the cart first.',
+    amountOutOfRange: 'This amount is too small or too large for the price.',
     tooManyHeldCarts:
       '{{limit}} orders are already on hold. Finish or delete one.',
     heldCartsTooLarge: 'The held orders are too large. Finish or delete one.',

@@ -1,12 +1,11 @@
 export const tillMessages = {
   title: 'Kasir',
-  search: 'Cari nama atau kode',
+  search: 'Cari produk',
   grid: {
     addProduct: 'Tambah produk',
     emptyTitle: 'Belum ada produk',
     emptyOwner: 'Tambahkan produk pertama Anda untuk mulai berjualan.',
     emptyCashier: 'Minta pemilik toko menambahkan produk.',
-    showAll: 'Tampilkan semua',
     options: 'Pilih satuan atau jumlah {{name}}',
     inCart: '{{quantity}} di keranjang',
   },
@@ -30,12 +29,12 @@ export const tillMessages = {
     stockWarning: 'Stok {{name}} tidak cukup. Tetap bisa dijual.',
     changedWarning:
       'Ada produk di keranjang yang berubah. Periksa sebelum dibayar.',
-    review: 'Periksa keranjang',
     alreadySold: 'Penjualan terakhir sudah tersimpan. Keranjang dikosongkan.',
   },
   customer: {
     label: 'Pelanggan',
     select: 'Pilih pelanggan',
+    none: 'Belum dipilih',
     change: 'Pelanggan: {{name}}',
     remove: 'Lepas pelanggan {{name}}',
   },
@@ -43,6 +42,7 @@ export const tillMessages = {
     label: 'Diskon',
     type: 'Jenis diskon',
     saleTitle: 'Diskon transaksi',
+    remainder: 'Setelah diskon',
     saleSubtitle: 'Dari subtotal {{amount}}',
   },
   line: {
@@ -66,6 +66,7 @@ export const tillMessages = {
     stockShort: 'Stok kurang',
   },
   typedLine: {
+    sell: 'Jual barang manual',
     title: 'Barang manual',
     subtitle: 'Dijual sekali, tanpa masuk daftar produk.',
     name: 'Nama barang',
@@ -104,7 +105,8 @@ export const tillMessages = {
     title: 'Pembayaran',
     amountDue: 'Total tagihan',
     remainingDue: 'Sisa tagihan',
-    rounding: 'Pembulatan',
+    total: 'Total {{amount}}',
+    rounding: 'Pembulatan {{amount}}',
     confirm: 'Konfirmasi',
     addMethod: 'Tambah metode',
     removeTender: 'Batalkan pembayaran {{name}}',
@@ -124,6 +126,7 @@ export const tillMessages = {
   payLater: {
     title: 'Kasbon',
     subtitle: 'Sisa tagihan dicatat sebagai utang pelanggan.',
+    remainder: 'Kasbon sisanya',
     paidNow: 'Dibayar sekarang',
     newDebt: 'Kasbon baru',
     currentDebt: 'Utang sebelumnya',
@@ -160,11 +163,11 @@ export const tillMessages = {
     methodInactive: 'Metode pembayaran ini sudah nonaktif. Pilih yang lain.',
     cartFull:
       'Satu transaksi memuat paling banyak {{limit}} baris. Bayar dulu, lalu mulai transaksi baru.',
-    cartTotalTooLarge:
-      'Total belanja terlalu besar. Periksa jumlah dan harganya.',
+    cartLineTooLarge: 'Baris ini terlalu besar. Periksa jumlah dan harganya.',
     cartLineUnavailable:
-      'Ada barang yang tidak tersedia lagi. Hapus dari keranjang dulu.',
-    amountBuysNothing: 'Nominal ini terlalu kecil untuk harga tersebut.',
+      '{{name}} tidak tersedia lagi. Hapus dari keranjang dulu.',
+    amountOutOfRange:
+      'Nominal ini terlalu kecil atau terlalu besar untuk harganya.',
     tooManyHeldCarts:
       'Sudah ada {{limit}} pesanan tersimpan. Selesaikan atau hapus salah satunya.',
     heldCartsTooLarge:
