@@ -14,7 +14,8 @@ import {getExactCash} from '../scenario/sale-steps';
 import type {SeededRandom} from '../seeded-random';
 
 const BANKNOTE = 10_000;
-const REORDER_LEVEL = 22 * ONE_UNIT;
+const REORDER_LEVEL = 38 * ONE_UNIT;
+const RESTOCKED_LEVEL = 64 * ONE_UNIT;
 
 export function sellRandomCart(
   context: StoreContext,
@@ -65,7 +66,9 @@ export async function purchaseLowStock(
     )
     .map(({id}) => ({
       productId: id,
-      qty: 36 * ONE_UNIT,
+      qty:
+        RESTOCKED_LEVEL -
+        Math.floor(getStockLevel(context, id) / ONE_UNIT) * ONE_UNIT,
       unitCost: (getAverageCost(context, id) ?? 0) + 50,
     }));
   if (lines.length > 0) {

@@ -166,7 +166,7 @@ export async function seedSampleShop(
           customerIds,
         );
       }
-      if (dayIndex % 6 === 5 && dayIndex < DAY_COUNT - 1) {
+      if (dayIndex % 6 === 1) {
         await shop.syncAll();
         await recordWeeklyEvents(owner, random, customerIds);
         await purchaseLowStock(
