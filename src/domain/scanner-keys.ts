@@ -3,7 +3,7 @@
 /** Unsubmitted keys older than this are not part of the next code. */
 const STALE_KEY_MS = 2000;
 /** People do not sustain intervals this short. */
-const MAX_BURST_INTERVAL_MS = 50;
+const MAX_BURST_INTERVAL_MS = 80;
 const MIN_BURST_KEY_COUNT = 5;
 
 /**

@@ -1,6 +1,7 @@
 import type {Ref} from 'react';
 import {TextInput, type TextInputProps, type TextStyle} from 'react-native';
 import {useTheme} from '../../context/theme.context';
+import {useReportFieldFocus} from '../../hooks/use-field-focus';
 import {joinClassNames} from '../../utils/class-names';
 import {MAX_FONT_SCALE} from './app-text';
 
@@ -20,6 +21,7 @@ export function BaseTextInput({
   ...inputProps
 }: BaseTextInputProps) {
   const {colors, scheme} = useTheme();
+  const reportFieldFocus = useReportFieldFocus();
   return (
     <TextInput
       maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -27,10 +29,12 @@ export function BaseTextInput({
       placeholderTextColor={colors.inkMuted}
       cursorColor={colors.brandInk}
       onFocus={event => {
+        reportFieldFocus(true);
         onFocusChange(true);
         onFocus?.(event);
       }}
       onBlur={event => {
+        reportFieldFocus(false);
         onFocusChange(false);
         onBlur?.(event);
       }}

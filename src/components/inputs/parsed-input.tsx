@@ -11,6 +11,7 @@ import {
   type ParseResult,
 } from '../../domain/parse-number';
 import {formatPhoneNumber, parsePhoneNumber} from '../../domain/phone-number';
+import {createScanDetector} from '../../domain/scanner-keys';
 import {useDraftText} from '../../hooks/use-draft-text';
 import {useErrorMessage} from '../../hooks/use-error-message';
 import type {BasisPoints, Money, Quantity} from '../../models/common.model';
@@ -44,12 +45,14 @@ function ParsedInput<Value>({
   error,
   onChange,
   onBlur,
+  onSubmitEditing,
   ...inputProps
 }: ParsedInputProps<Value>) {
   const {t} = useTranslation();
   const getErrorMessage = useErrorMessage();
   const [draftText, setDraft] = useDraftText(value);
   const [isTyping, setIsTyping] = useState(false);
+  const [scanDetector] = useState(createScanDetector);
   const hasValue = value !== null && !Object.is(value, invalidValue);
   const text = draftText ?? (hasValue ? format(value) : '');
   const result = text.trim() === '' ? undefined : parse(text);
@@ -82,7 +85,19 @@ function ParsedInput<Value>({
         .filter(Boolean)
         .join(' · ')}
       error={showsParseError ? getErrorMessage(result.code) : error}
-      onChange={changeText}
+      onChange={nextText => {
+        scanDetector.trackKey(text, Date.now());
+        changeText(nextText);
+      }}
+      onSubmitEditing={event => {
+        // A hardware scanner types into whichever field has the focus.
+        const textBeforeScan = scanDetector.getTextBeforeScan(Date.now());
+        if (textBeforeScan === undefined) {
+          onSubmitEditing?.(event);
+        } else {
+          changeText(textBeforeScan);
+        }
+      }}
       onBlur={event => {
         setIsTyping(false);
         if (result?.ok !== false) {
