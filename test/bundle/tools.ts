@@ -1,5 +1,6 @@
 import {execFile} from 'node:child_process';
 import {mkdirSync} from 'node:fs';
+import {availableParallelism} from 'node:os';
 import path from 'node:path';
 import {promisify} from 'node:util';
 
@@ -47,6 +48,7 @@ export async function buildBundle(
     `--config=${path.resolve(PROJECT_DIRECTORY, configPath)}`,
     `--entry-file=${entryPath}`,
     `--platform=${platform}`,
+    `--max-workers=${availableParallelism()}`,
     '--dev=false',
     '--minify=false',
     `--bundle-output=${bundlePath}`,
@@ -55,12 +57,12 @@ export async function buildBundle(
   return bundlePath;
 }
 
-/** Compiles with the hermesc that the native builds use. */
+/** Uses the native builds' hermesc, without its slow optimiser. */
 export async function compileBytecode(bundlePath: string): Promise<string> {
   const bytecodePath = `${bundlePath}.hbc`;
   await runExecutable(
     `hermes-compiler/hermesc/${HERMES_BINARY_DIRECTORY}/hermesc`,
-    ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath],
+    ['-emit-binary', '-O0', '-w', '-out', bytecodePath, bundlePath],
   );
   return bytecodePath;
 }
