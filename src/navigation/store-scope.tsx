@@ -1,5 +1,6 @@
-import type {PropsWithChildren} from 'react';
+import {useEffect, type PropsWithChildren} from 'react';
 import {FormatProvider} from '../context/format.context';
+import {useNotice} from '../context/notice.context';
 import {StoreProvider, useStoreContext} from '../context/store.context';
 import {useStoreSettings} from '../hooks/use-store-selector';
 import type {StoreContext} from '../services/store-context';
@@ -26,6 +27,17 @@ export function StoreScope({
   children,
 }: PropsWithChildren<{context: StoreContext}>) {
   const {userId, storeId, access} = context;
+  const {dismissToast, resolveConfirmation} = useNotice();
+
+  // An open notice can hold an action that would run as the previous person.
+  useEffect(
+    () => () => {
+      dismissToast();
+      resolveConfirmation(false);
+    },
+    [userId, dismissToast, resolveConfirmation],
+  );
+
   return (
     <StoreProvider
       key={[userId, storeId, access.role, ...access.grants].join('/')}

@@ -6,6 +6,7 @@ import {
   render,
   screen,
   waitFor,
+  within,
 } from '@testing-library/react-native';
 import {Profiler} from 'react';
 import {createMemoryServer} from '../../dev/backend/memory-server';
@@ -18,6 +19,7 @@ import {
 import {AppProviders} from '../../src/app-providers';
 import {setLanguage} from '../../src/features/session.slice';
 import {AppHeader} from '../../src/navigation/components/app-header';
+import {DrawerContent} from '../../src/navigation/components/drawer-content';
 import {RuntimeRoot} from '../../src/navigation/runtime-root';
 import {TAB_ICONS} from '../../src/navigation/tab-icons';
 import type {AppNavigation, RouteName} from '../../src/navigation/types';
@@ -28,8 +30,8 @@ import './native-styles';
 const openShops: Shop[] = [];
 const consoleErrors: string[] = [];
 
-// The first render of a screen also transforms its modules.
-configure({asyncUtilTimeout: 30_000});
+// A busy machine needs more than the default second.
+configure({asyncUtilTimeout: 15_000});
 
 beforeEach(() => {
   jest.spyOn(console, 'error').mockImplementation((...values) => {
@@ -103,4 +105,11 @@ export async function renderScreen(
 ): Promise<void> {
   await renderApp(phone);
   await openScreen(name, params);
+}
+
+/** The drawer is revealed by an animation, so in Jest `screen` queries never see it. */
+export function queryDrawerText(text: string | RegExp) {
+  return within(screen.UNSAFE_getByType(DrawerContent)).queryByText(text, {
+    includeHiddenElements: true,
+  });
 }
