@@ -1,8 +1,14 @@
-const {getDefaultConfig} = require('@react-native/metro-config');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 const {withSentryConfig} = require('@sentry/react-native/metro');
 const {withNativeWind} = require('nativewind/metro');
 
-const styledConfig = withNativeWind(getDefaultConfig(__dirname), {
+const baseConfig = mergeConfig(getDefaultConfig(__dirname), {
+  // Cached modules hold absolute paths and .env values, so two checkouts must
+  // not share entries of the machine-wide cache.
+  cacheVersion: __dirname,
+});
+
+const styledConfig = withNativeWind(baseConfig, {
   input: './global.css',
   inlineRem: 16,
 });
