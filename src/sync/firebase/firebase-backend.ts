@@ -6,7 +6,7 @@ import type {FirebaseClient} from './firebase-client';
 import {toBackendError} from './firebase-error';
 import type {FirestoreListeners} from './firestore-listeners';
 
-const REQUEST_TIMEOUT_MS = 20_000;
+const REQUEST_TIMEOUT_MS = 30_000;
 const TRANSFER_TIMEOUT_MS = 60_000;
 
 const SLOW_CALLABLES = new Set([

@@ -9,6 +9,7 @@ import {
 import {
   connectFirestoreEmulator,
   initializeFirestore,
+  setLogLevel,
 } from 'firebase/firestore/lite';
 import {
   connectFunctionsEmulator,
@@ -35,6 +36,8 @@ export function createFirebaseClient(
   appName: string,
   persistence: Persistence,
 ) {
+  // The SDK's warning for a failed request holds its documents, costs included.
+  setLogLevel('error');
   const app = initializeApp(firebase, appName);
   const auth = initializeAuth(app, {persistence});
   const firestore = initializeFirestore(app, {ignoreUndefinedProperties: true});
