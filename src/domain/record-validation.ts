@@ -106,7 +106,19 @@ function findPurchaseError(purchase: Purchase): string | undefined {
   return hasEmptyLine ? 'line has a base quantity of 0' : undefined;
 }
 
-function findMovementError({type, lines}: StockMovement): string | undefined {
+function findMovementError({
+  type,
+  lines,
+  at,
+}: StockMovement): string | undefined {
+  if (
+    lines.some(
+      ({countedAt}) =>
+        countedAt !== undefined && (type !== 'count' || countedAt > at),
+    )
+  ) {
+    return 'line countedAt is later than at, or type is not count';
+  }
   const hasWrongSign = lines.some(({qty}) => {
     switch (type) {
       case 'purchase':

@@ -20,6 +20,8 @@ export interface StockEntry extends Position {
   qty: Quantity;
   /** The real time of an opening entry. */
   recordedAt?: number;
+  /** The time of the record, on a count entry that stands at its `countedAt`. */
+  confirmedAt?: number;
   reason?: AdjustmentReason;
   imported?: true;
   /** A service or a bundle: the entry is valued but moves no stock. */
@@ -58,7 +60,7 @@ export function calculateQtyChange(
 /** The position of the sale, purchase or movement that `entry` comes from. */
 export function getEntrySource(entry: StockEntry): Position {
   const {at, id} = entry.origin ?? entry;
-  return {at: entry.recordedAt ?? at, id: getRecordId(id)};
+  return {at: entry.recordedAt ?? entry.confirmedAt ?? at, id: getRecordId(id)};
 }
 
 export interface ProductStockEntry {
@@ -72,18 +74,21 @@ export function listMovementEntries(
 ): ProductStockEntry[] {
   const {type, employeeId, reason} = movement;
   const {at} = getPosition(movement);
-  return movement.lines.map(({productId, qty, untracked}, index) => ({
-    productId,
-    entry: {
-      ...(type === 'opening' ? {at: OPENING_AT, recordedAt: at} : {at}),
-      id: createPartId(movement.id, index),
-      type,
-      employeeId,
-      qty,
-      reason,
-      imported: movement.imported || undefined,
-      untracked: untracked || undefined,
-      cancelled: isCancelled || undefined,
-    },
-  }));
+  return movement.lines.map(
+    ({productId, qty, untracked, countedAt}, index) => ({
+      productId,
+      entry: {
+        ...(type === 'opening' ? {at: OPENING_AT, recordedAt: at} : {at}),
+        ...(countedAt !== undefined && {at: countedAt, confirmedAt: at}),
+        id: createPartId(movement.id, index),
+        type,
+        employeeId,
+        qty,
+        reason,
+        imported: movement.imported || undefined,
+        untracked: untracked || undefined,
+        cancelled: isCancelled || undefined,
+      },
+    }),
+  );
 }

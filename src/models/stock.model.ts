@@ -37,6 +37,8 @@ const movementLineSchema = z.strictObject({
   qty: signedQuantitySchema,
   /** Set on a purchase of a product whose stock is not tracked. */
   untracked: z.boolean().optional(),
+  /** On a count: when this product was counted, if before the record's time. */
+  countedAt: timestampSchema.optional(),
 });
 export type MovementLine = z.infer<typeof movementLineSchema>;
 

@@ -52,6 +52,13 @@ export const SUPPLIER_PURCHASES = defineList<Position>(
   200,
 );
 
+/** The positions of the purchases with money owed. */
+export const UNPAID_PURCHASES = defineList<Position>(
+  'unpaidPurchases',
+  ['private'],
+  200,
+);
+
 /** Per device code. Here `at` is the receipt's sequence number. */
 export const RECEIPT_INDEX = defineList<Position & {saleAt: number}>(
   'receiptIndex',

@@ -1,4 +1,5 @@
 import type {Position} from '../models/common.model';
+import {splitIntoChunks} from '../utils/collections';
 import {readJson} from './bulk-operations';
 import type {
   ListDefinition,
@@ -6,12 +7,16 @@ import type {
   TableDefinition,
   TotalsDefinition,
 } from './definitions';
+import {MAX_POSITION} from './paged-list';
 import {readMergedPage, type Page, type PageQuery} from './read-page';
 import {readTotals, type TotalsQuery, type TotalsResult} from './read-totals';
 import type {GroupDefinition, Topic} from './record-groups';
 import type {IngestRequest, StoreDatabase} from './store-database';
 import type {TableCache} from './table-cache';
 import {Transaction} from './transaction';
+
+/** Bounds the pages that `findLatestRows` holds in memory. */
+const LOOKUP_BATCH_SIZE = 250;
 
 export interface ListQuery<Row> extends PageQuery<Row> {
   /** The lists of a family to merge, such as one product's ledger or several books. */
@@ -67,6 +72,41 @@ export class StoreView {
       );
       await transaction.preload(lists.map(({key}) => key));
       return readMergedPage(lists, query, engine.metadata.utcOffsetMinutes);
+    });
+  }
+
+  /**
+   * Returns, for each lookup, the newest row of that list at or before `from` that
+   * passes `filter`. `list` must have one scope. The head pages are read together.
+   */
+  findLatestRows<Row extends Position>(
+    list: ListDefinition<Row>,
+    lookups: readonly {listKey: string; from?: Position}[],
+    filter: (row: Row) => boolean = () => true,
+  ): Promise<(Row | undefined)[]> {
+    const {engine} = this.database;
+    const [scope = 'shared'] = list.scopes;
+    return this.read(async () => {
+      const partition = engine.getPartition(scope, this.userId);
+      const rows: (Row | undefined)[] = [];
+      for (const chunk of splitIntoChunks(lookups, LOOKUP_BATCH_SIZE)) {
+        const transaction = new Transaction(engine.storage);
+        const scans = chunk.map(({listKey, from = MAX_POSITION}) => ({
+          pagedList: partition.openList(transaction, list, listKey),
+          from,
+        }));
+        await transaction.preload(scans.map(({pagedList}) => pagedList.key));
+        for (const {pagedList, from} of scans) {
+          let match: Row | undefined;
+          await pagedList.scan(from, 'newestFirst', row => {
+            match = filter(row) ? row : undefined;
+            return match === undefined;
+          });
+          rows.push(match);
+          await transaction.yieldIfBusy();
+        }
+      }
+      return rows;
     });
   }
 

@@ -7,6 +7,8 @@ const CANCELLATION_KINDS = [
   'purchaseCancellation',
   'entryCancellation',
 ];
+/** The offset of every store that is replayed. */
+const UTC_OFFSET_MS = 7 * 3_600_000;
 const LOSS_REASONS = ['damaged', 'lost', 'expired'];
 const FLOW_NAMES = {
   purchase: 'stockPurchased',
@@ -20,6 +22,24 @@ function sortByTime(records) {
   return [...records].sort(
     (a, b) =>
       getTime(a) - getTime(b) || Number(a.id > b.id) - Number(a.id < b.id),
+  );
+}
+
+/** Gives each line of a count a record of its own, at the time it was counted. */
+function splitCounts(records) {
+  return records.flatMap(record =>
+    record.type === 'count'
+      ? record.lines.map(line => ({
+          ...record,
+          ...(line.countedAt && {
+            at: line.countedAt,
+            day: new Date(line.countedAt + UTC_OFFSET_MS)
+              .toISOString()
+              .slice(0, 10),
+          }),
+          lines: [line],
+        }))
+      : record,
   );
 }
 
@@ -40,7 +60,7 @@ function dropCancelled(records) {
  * such as `productId` or `cashBookId`, and amounts.
  */
 export function replayRecords(allRecords) {
-  const records = sortByTime(dropCancelled(allRecords));
+  const records = sortByTime(splitCounts(dropCancelled(allRecords)));
   const facts = [];
   const addFact = ({day, employeeId}, fields) =>
     facts.push({day, employeeId, ...fields});

@@ -273,7 +273,17 @@ function createActions(context, random, otherStore) {
     ],
     countStock: [
       2,
-      () => recordStockCount(context, createList(createStockLine)),
+      () =>
+        recordStockCount(
+          context,
+          createList(() => ({
+            ...createStockLine(),
+            countedAt: createOptional(
+              0.5,
+              () => context.clock.now() - pickItem([1, 60_000, 30 * 3_600_000]),
+            ),
+          })),
+        ),
     ],
     transferStock: [
       otherStore ? 2 : 0,

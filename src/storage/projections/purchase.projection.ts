@@ -3,7 +3,7 @@ import {
   derivePurchaseState,
   type PurchaseRecord,
 } from '../../domain/purchase-state';
-import {COST_INPUTS, SUPPLIER_PURCHASES} from '../lists';
+import {COST_INPUTS, SUPPLIER_PURCHASES, UNPAID_PURCHASES} from '../lists';
 import type {Postings} from '../postings';
 import {TABLES} from '../tables';
 import {NO_ID, TOTALS} from '../totals';
@@ -33,6 +33,9 @@ export function projectPurchase(
     owed,
   });
   postings.addBalance(TABLES.supplierDebts, supplierId ?? NO_ID, owed);
+  if (owed > 0) {
+    postings.addRow(UNPAID_PURCHASES, {at, id});
+  }
   purchase.lines.forEach(({productId, qty, unitCost, unitFactor}, index) => {
     postings.addRow(
       COST_INPUTS,
