@@ -53,3 +53,10 @@ export function calculateAvailableStock(
     ? null
     : {qty, status: getStockStatus(qty, product.minStock)};
 }
+
+export function isUnderMinimum(
+  product: Product,
+  stockLevel: Quantity,
+): boolean {
+  return stockLevel < product.minStock && hasOwnStock(product);
+}

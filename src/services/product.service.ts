@@ -1,3 +1,4 @@
+import {calculateBundleCost} from '../domain/average-cost';
 import {assertPermission} from '../domain/permissions';
 import {hasOwnStock, isBundle} from '../domain/product';
 import type {Money, Quantity} from '../models/common.model';
@@ -32,6 +33,14 @@ export function getProduct(context: StoreContext, productId: string): Product {
   return getEntity(context, TABLES.products, productId);
 }
 
+/** A record can reach this phone before the product that it names. */
+export function findProduct(
+  context: StoreContext,
+  productId: string,
+): Product | undefined {
+  return context.view.getTable(TABLES.products).get(productId);
+}
+
 export function getStockLevel(
   context: StoreContext,
   productId: string,
@@ -47,6 +56,37 @@ export function getAverageCost(
   return (
     context.view.getTable(TABLES.productCosts).get(productId)?.averageCost ??
     null
+  );
+}
+
+/** Like `getAverageCost`, but a bundle costs the sum of its components. */
+export function getUnitCost(
+  context: StoreContext,
+  product: Pick<Product, 'id' | 'components'>,
+): Money | null {
+  return isBundle(product)
+    ? getBundleCost(context, product.components)
+    : getAverageCost(context, product.id);
+}
+
+export function getBundleCost(
+  context: StoreContext,
+  components: readonly BundleItem[],
+): Money | null {
+  return calculateBundleCost(components, productId =>
+    getAverageCost(context, productId),
+  );
+}
+
+/** Lists the active bundles that have `productId` as a component. */
+export function listParentBundles(
+  context: StoreContext,
+  productId: string,
+): Product[] {
+  return Array.from(context.view.getTable(TABLES.products).values()).filter(
+    product =>
+      !product.archived &&
+      product.components.some(component => component.productId === productId),
   );
 }
 
@@ -70,15 +110,8 @@ function assertComponentsValid(
       `Components of productId=${productId} repeat a product`,
     );
   }
-  const isComponent = Array.from(
-    context.view.getTable(TABLES.products).values(),
-  ).some(
-    other =>
-      !other.archived &&
-      other.components.some(component => component.productId === productId),
-  );
   if (
-    isComponent ||
+    listParentBundles(context, productId).length > 0 ||
     componentIds.some(id => isBundle(getProduct(context, id)))
   ) {
     throw new AppError(
@@ -162,4 +195,24 @@ export async function updateProduct(
     context,
     await createProductRecords(context, getProduct(context, productId), input),
   );
+}
+
+export function archiveProduct(
+  context: StoreContext,
+  productId: string,
+): Promise<void> {
+  return updateProduct(context, productId, {archived: true});
+}
+
+/** Refuses a bundle of which a component has become a bundle meanwhile. */
+export async function restoreProduct(
+  context: StoreContext,
+  productId: string,
+): Promise<void> {
+  assertComponentsValid(
+    context,
+    productId,
+    getProduct(context, productId).components,
+  );
+  await updateProduct(context, productId, {archived: false});
 }

@@ -1,7 +1,7 @@
-import {hasOwnStock} from '../domain/product';
 import {
   calculateAvailableStock,
   getStockStatus,
+  isUnderMinimum,
   type AvailableStock,
   type StockTables,
 } from '../domain/stock-status';
@@ -34,7 +34,7 @@ export function listLowStockProducts(context: StoreContext): LowStockProduct[] {
   const rows: LowStockProduct[] = [];
   products.forEach(product => {
     const qty = stockLevels.get(product.id) ?? 0;
-    if (qty < product.minStock && !product.archived && hasOwnStock(product)) {
+    if (!product.archived && isUnderMinimum(product, qty)) {
       rows.push({product, qty, status: getStockStatus(qty, product.minStock)});
     }
   });

@@ -9,7 +9,7 @@ import {getSettings} from './settings.service';
 import type {ProductQuantity} from './stock.service';
 import type {StoreContext} from './store-context';
 
-/** With a copy and a cost for each product, a transfer is still one Firestore batch. */
+/** With a copy of each product, a transfer is still one Firestore batch. */
 export const MAX_TRANSFER_LINE_COUNT = 200;
 
 function assertTransferable(
@@ -56,6 +56,8 @@ export async function transferStock(
     unitCost: getAverageCost(source, productId),
   }));
 
+  const copyRecords = await copier.createRecords();
+
   const outgoing = createEnvelope(source);
   const incoming = createEnvelope(target, getPosition(outgoing));
   const describeStore = (context: StoreContext) => ({
@@ -73,7 +75,7 @@ export async function transferStock(
       },
     ]),
     ...createOutboxEntries(target, [
-      ...copier.records,
+      ...copyRecords,
       {
         ...incoming,
         kind: 'stockMovement',

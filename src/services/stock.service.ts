@@ -1,10 +1,18 @@
 import {assertPermission} from '../domain/permissions';
 import {getPosition} from '../domain/position';
-import type {LedgerEntry} from '../domain/stock-entry';
+import {listMovementEntries, type LedgerEntry} from '../domain/stock-entry';
 import type {Position, Quantity} from '../models/common.model';
-import type {AdjustmentReason} from '../models/stock.model';
+import type {
+  AdjustmentReason,
+  MovementType,
+  StockMovement,
+} from '../models/stock.model';
+import type {Product} from '../models/product.model';
 import {STOCK_LEDGER} from '../storage/lists';
 import type {Page, PageRequest} from '../storage/read-page';
+import {GROUPS} from '../storage/record-groups';
+import {TABLES} from '../storage/tables';
+import {AppError} from '../utils/app-error';
 import {commitRecords, createEnvelope} from './records';
 import type {StoreContext} from './store-context';
 
@@ -36,13 +44,18 @@ export async function adjustStock(
   ]);
 }
 
-/** Records that there is `qty` of each product now. */
+/** Records that there was `qty` of each product at its `countedAt`, by default now. */
 export async function recordStockCount(
   context: StoreContext,
-  lines: ProductQuantity[],
+  lines: (ProductQuantity & {countedAt?: number})[],
 ): Promise<Position> {
   assertPermission(context.access, 'stockAdjustments');
-  const envelope = createEnvelope(context);
+  const envelope = createEnvelope(context, {
+    after: lines.map(({productId, countedAt = 0}) => ({
+      id: productId,
+      at: countedAt,
+    })),
+  });
   await commitRecords(context, [
     {...envelope, kind: 'stockMovement', type: 'count', lines},
   ]);
@@ -60,4 +73,70 @@ export function readStockCard(
     listKeys: [productId],
     filter: entry => !entry.untracked,
   });
+}
+
+/** Newest first; every type when `types` is absent. */
+export async function readStockMovements(
+  context: StoreContext,
+  {types, ...page}: PageRequest & {types?: readonly MovementType[]} = {},
+): Promise<Page<StockMovement>> {
+  const {rows, nextCursor} = await context.view.readPage(
+    GROUPS.stockMovements,
+    {
+      ...page,
+      filter: ({records}) =>
+        records.some(
+          record =>
+            record.kind === 'stockMovement' &&
+            (!types || types.includes(record.type)),
+        ),
+    },
+  );
+  return {
+    rows: rows.flatMap(({records}) =>
+      records.filter(record => record.kind === 'stockMovement'),
+    ),
+    nextCursor,
+  };
+}
+
+export interface StockMovementDetail {
+  movement: StockMovement;
+  isCancelled: boolean;
+  /** Omits a line whose product has not reached this phone. */
+  lines: {product: Product; entry: LedgerEntry}[];
+}
+
+export async function readStockMovement(
+  context: StoreContext,
+  position: Position,
+): Promise<StockMovementDetail> {
+  const {view} = context;
+  const [records = []] = await view.readGroups(GROUPS.stockMovements, [
+    position,
+  ]);
+  const movement = records.find(record => record.kind === 'stockMovement');
+  if (!movement) {
+    throw new AppError(
+      'notFound',
+      `No stock movement with id=${position.id} at=${position.at}`,
+    );
+  }
+  const isCancelled = records.some(
+    record => record.kind === 'stockCancellation',
+  );
+  const stockEntries = listMovementEntries(movement, isCancelled);
+  const ledgerEntries = await view.findLatestRows(
+    STOCK_LEDGER,
+    stockEntries.map(({productId, entry}) => ({
+      listKey: productId,
+      from: entry,
+    })),
+  );
+  const lines = stockEntries.flatMap(({productId}, index) => {
+    const product = view.getTable(TABLES.products).get(productId);
+    const entry = ledgerEntries[index];
+    return product && entry ? {product, entry} : [];
+  });
+  return {movement, isCancelled, lines};
 }
