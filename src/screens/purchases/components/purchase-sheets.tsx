@@ -1,0 +1,126 @@
+import {useTranslation} from 'react-i18next';
+import * as z from 'zod';
+import {
+  Banner,
+  FormSheet,
+  MoneyField,
+  SelectField,
+  TextField,
+} from '../../../components';
+import {useFormat} from '../../../context/format.context';
+import {useNotice} from '../../../context/notice.context';
+import {useStoreContext} from '../../../context/store.context';
+import {getPosition} from '../../../domain/position';
+import type {PurchaseState} from '../../../domain/purchase-state';
+import {useZodForm} from '../../../hooks/use-zod-form';
+import {
+  idSchema,
+  noteSchema,
+  positiveMoneySchema,
+} from '../../../models/common.model';
+import type {BookAmount} from '../../../models/purchase.model';
+import {cancelPurchase, payPurchase} from '../../../services/purchase.service';
+import {useCashBookOptions} from '../use-cash-book-options';
+
+interface PurchaseSheetProps {
+  state: PurchaseState;
+  onClose(): void;
+}
+
+export function PayPurchaseSheet({
+  state: {purchase, owed},
+  onClose,
+}: PurchaseSheetProps) {
+  const {t} = useTranslation(['purchases', 'common']);
+  const {formatMoney} = useFormat();
+  const {showSuccess} = useNotice();
+  const context = useStoreContext();
+  const bookOptions = useCashBookOptions();
+  const form = useZodForm(
+    z.object({
+      amount: positiveMoneySchema.refine(
+        amount => amount <= owed,
+        'paidExceedsPurchase',
+      ),
+      cashBookId: idSchema,
+    }),
+    {amount: owed, cashBookId: bookOptions[0]?.value},
+  );
+
+  async function savePayment(payment: BookAmount) {
+    await payPurchase(context, getPosition(purchase), payment);
+    showSuccess(t('pay.saved'));
+    onClose();
+  }
+
+  return (
+    <FormSheet
+      title={t('pay.title')}
+      subtitle={t('list.owed', {amount: formatMoney(owed)})}
+      icon="wallet-outline"
+      form={form}
+      submitLabel={t('pay.submit')}
+      submitTone="positive"
+      onSubmit={savePayment}
+      onClose={onClose}>
+      <MoneyField
+        control={form.control}
+        name="amount"
+        label={t('common:labels.amount')}
+        hint={t('pay.hint')}
+        variant="large"
+      />
+      <SelectField
+        control={form.control}
+        name="cashBookId"
+        label={t('form.cashBook')}
+        options={bookOptions}
+      />
+    </FormSheet>
+  );
+}
+
+const cancellationSchema = z.object({reason: noteSchema.min(1)});
+
+export function CancelPurchaseSheet({
+  state: {purchase, paid},
+  onClose,
+}: PurchaseSheetProps) {
+  const {t} = useTranslation(['purchases', 'common']);
+  const {formatMoney} = useFormat();
+  const {showSuccess} = useNotice();
+  const context = useStoreContext();
+  const form = useZodForm(cancellationSchema, {reason: ''});
+  const effects = [
+    t('cancel.effect'),
+    paid > 0 && t('cancel.cashEffect', {amount: formatMoney(paid)}),
+  ];
+
+  async function saveCancellation({
+    reason,
+  }: z.output<typeof cancellationSchema>) {
+    await cancelPurchase(context, getPosition(purchase), reason);
+    showSuccess(t('cancel.saved'));
+    onClose();
+  }
+
+  return (
+    <FormSheet
+      title={t('cancel.title')}
+      icon="close-circle-outline"
+      tone="negative"
+      form={form}
+      submitLabel={t('common:actions.confirm')}
+      submitTone="negative"
+      onSubmit={saveCancellation}
+      onClose={onClose}>
+      <Banner tone="caution" message={effects.filter(Boolean).join(' ')} />
+      <TextField
+        control={form.control}
+        name="reason"
+        label={t('common:labels.reason')}
+        suggestions={[t('cancel.mistyped'), t('cancel.duplicate')]}
+      />
+    </FormSheet>
+  );
+}

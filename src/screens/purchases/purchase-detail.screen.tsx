@@ -1,0 +1,257 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {
+  Amount,
+  Banner,
+  Button,
+  Card,
+  Divider,
+  List,
+  ListRow,
+  PlainRow,
+  QueryScreen,
+  Screen,
+  SectionLabel,
+  SettingsGroup,
+  SummaryRow,
+} from '../../components';
+import {useFormat} from '../../context/format.context';
+import {useStoreContext} from '../../context/store.context';
+import {multiplyPrice} from '../../domain/arithmetic';
+import type {PurchaseState} from '../../domain/purchase-state';
+import {useAppNavigation} from '../../hooks/use-app-navigation';
+import {useDisclosure} from '../../hooks/use-disclosure';
+import {useStoreQuery} from '../../hooks/use-store-query';
+import type {PurchaseLine} from '../../models/purchase.model';
+import type {ScreenProps} from '../../navigation/types';
+import type {CostIncrease} from '../../services/purchase-effects.service';
+import {getPurchase} from '../../services/purchase.service';
+import {TABLES} from '../../storage/tables';
+import {MarginWarning} from './components/margin-warning';
+import {PurchaseStatusBadge} from './components/purchase-row';
+import {
+  CancelPurchaseSheet,
+  PayPurchaseSheet,
+} from './components/purchase-sheets';
+import type {PurchaseFormLine} from './purchase-form';
+
+function toFormLine({
+  productId,
+  qty,
+  unitCost,
+  unit,
+  unitFactor,
+}: PurchaseLine): PurchaseFormLine {
+  return {
+    productId,
+    qty,
+    unitCost,
+    extraUnit:
+      unitFactor === undefined ? null : {name: unit, factor: unitFactor},
+  };
+}
+
+function PurchaseSummary({
+  state: {purchase, status, paid, owed},
+}: {
+  state: PurchaseState;
+}) {
+  const {t} = useTranslation(['purchases', 'stock', 'common']);
+  const {formatDay, formatDateTime} = useFormat();
+  const navigation = useAppNavigation();
+  const {view} = useStoreContext();
+  const supplier = view
+    .getTable(TABLES.suppliers)
+    .get(purchase.supplierId ?? '');
+  const overpaid = status === 'paid' ? paid - purchase.total : 0;
+  return (
+    <Card>
+      <View className="items-center gap-1">
+        <Amount value={purchase.total} variant="headline" />
+        <PurchaseStatusBadge status={status} />
+      </View>
+      <Divider className="mb-1 mt-4" />
+      <SummaryRow
+        label={t('supplier')}
+        value={purchase.supplierName ?? t('noSupplier')}
+        onPress={
+          supplier &&
+          (() => navigation.push('SupplierDetail', {supplierId: supplier.id}))
+        }
+      />
+      <SummaryRow
+        label={t('common:labels.date')}
+        value={
+          purchase.effectiveAt
+            ? formatDay(purchase.day)
+            : formatDateTime(purchase.at)
+        }
+      />
+      <SummaryRow
+        label={t('stock:movement.recordedBy')}
+        value={purchase.employeeName}
+      />
+      {purchase.note !== '' && (
+        <SummaryRow label={t('common:labels.note')} value={purchase.note} />
+      )}
+      {owed > 0 && (
+        <SummaryRow
+          isTotal
+          testID="purchase-owed"
+          label={t('detail.owed')}
+          amount={owed}
+          tone="negative"
+        />
+      )}
+      {overpaid > 0 && (
+        <SummaryRow
+          isTotal
+          label={t('detail.overpaid')}
+          amount={overpaid}
+          tone="caution"
+        />
+      )}
+    </Card>
+  );
+}
+
+function PaymentList({state}: {state: PurchaseState}) {
+  const {t} = useTranslation('purchases');
+  const {formatDate} = useFormat();
+  const cashBooks = useStoreContext().view.getTable(TABLES.cashBooks);
+  return (
+    <SettingsGroup title={t('detail.payments')}>
+      {state.payments.map(payment => (
+        <PlainRow
+          key={payment.id}
+          icon="wallet-outline"
+          tone={state.cancellation ? 'neutral' : 'positive'}
+          title={cashBooks.get(payment.cashBookId)?.name ?? t('form.payment')}
+          subtitle={`${formatDate(payment.at)} · ${payment.employeeName}`}
+          trailing={
+            <Amount
+              value={payment.amount}
+              className={state.cancellation ? 'line-through' : undefined}
+            />
+          }
+        />
+      ))}
+    </SettingsGroup>
+  );
+}
+
+function PurchaseDetail({
+  state,
+  costIncreases,
+}: {
+  state: PurchaseState;
+  costIncreases: readonly CostIncrease[];
+}) {
+  const {t} = useTranslation(['purchases', 'products']);
+  const {formatDateTime, formatMoney, formatQuantity} = useFormat();
+  const navigation = useAppNavigation();
+  const paySheet = useDisclosure();
+  const cancelSheet = useDisclosure();
+  const {purchase, cancellation} = state;
+
+  function repeatPurchase() {
+    navigation.push('PurchaseForm', {
+      supplierId: purchase.supplierId,
+      lines: purchase.lines.map(toFormLine),
+    });
+  }
+
+  return (
+    <Screen
+      footer={
+        state.owed > 0 && (
+          <Button
+            tone="positive"
+            icon="wallet-outline"
+            label={t('pay.title')}
+            onPress={paySheet.open}
+          />
+        )
+      }>
+      <List
+        items={purchase.lines}
+        getKey={(_line, index) => String(index)}
+        header={
+          <>
+            {cancellation ? (
+              <Banner
+                tone="negative"
+                title={t('detail.cancelledBy', {
+                  name: cancellation.employeeName,
+                })}
+                message={`${formatDateTime(cancellation.at)} · ${cancellation.reason}`}
+              />
+            ) : (
+              costIncreases.map(increase => (
+                <MarginWarning key={increase.productId} increase={increase} />
+              ))
+            )}
+            <PurchaseSummary state={state} />
+            <SectionLabel
+              title={t('products:list.count', {count: purchase.lines.length})}
+              className="pt-2"
+            />
+          </>
+        }
+        renderItem={line => (
+          <ListRow
+            title={line.name}
+            subtitle={`${formatQuantity(line.qty, line.unit)} × ${formatMoney(line.unitCost)}`}
+            trailing={<Amount value={multiplyPrice(line.qty, line.unitCost)} />}
+            onPress={() =>
+              navigation.push('StockCard', {productId: line.productId})
+            }
+          />
+        )}
+        footer={
+          <>
+            {state.payments.length > 0 && <PaymentList state={state} />}
+            <SettingsGroup>
+              <PlainRow
+                icon="repeat-outline"
+                title={
+                  cancellation ? t('detail.enterAgain') : t('detail.buyAgain')
+                }
+                onPress={repeatPurchase}
+              />
+              {!cancellation && (
+                <PlainRow
+                  icon="close-circle-outline"
+                  tone="negative"
+                  title={t('cancel.title')}
+                  onPress={cancelSheet.open}
+                />
+              )}
+            </SettingsGroup>
+          </>
+        }
+        empty={null}
+      />
+      {paySheet.isOpen && (
+        <PayPurchaseSheet state={state} onClose={paySheet.close} />
+      )}
+      {cancelSheet.isOpen && (
+        <CancelPurchaseSheet state={state} onClose={cancelSheet.close} />
+      )}
+    </Screen>
+  );
+}
+
+export function PurchaseDetailScreen({route}: ScreenProps<'PurchaseDetail'>) {
+  const {purchase, costIncreases = []} = route.params;
+  const query = useStoreQuery({
+    key: ['purchase', purchase.id],
+    topics: ['purchases'],
+    read: context => getPurchase(context, purchase),
+  });
+  return (
+    <QueryScreen query={query}>
+      {state => <PurchaseDetail state={state} costIncreases={costIncreases} />}
+    </QueryScreen>
+  );
+}

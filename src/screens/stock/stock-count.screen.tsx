@@ -1,0 +1,267 @@
+import {useCallback, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {
+  AppText,
+  Badge,
+  Banner,
+  Button,
+  ChipRow,
+  EmptyState,
+  IconButton,
+  List,
+  ListRow,
+  NoResultsState,
+  ProgressBar,
+  QueryScreen,
+  ScannerSheet,
+  Screen,
+  SearchBar,
+} from '../../components';
+import {HardwareScannerInput} from '../../components/inputs/hardware-scanner-input';
+import {useFormat} from '../../context/format.context';
+import {useNotice} from '../../context/notice.context';
+import {useStoreContext} from '../../context/store.context';
+import {hasOwnStock} from '../../domain/product';
+import {useAppNavigation} from '../../hooks/use-app-navigation';
+import {useDisclosure} from '../../hooks/use-disclosure';
+import type {Product} from '../../models/product.model';
+import {
+  addCountedQty,
+  type CountLine,
+} from '../../services/stock-count.service';
+import {CategoryChip} from '../products/components/category-chip';
+import {ProductAvatar} from '../products/components/product-avatar';
+import {useProductList} from '../products/use-product-list';
+import {useProductScan} from '../products/use-product-scan';
+import {HistoryGate} from '../startup/history-gate';
+import {CountLineSheet} from './components/count-line-sheet';
+import {useCountDraft, useSetCachedDraft} from './use-count-draft';
+
+const FILTERS = ['all', 'uncounted', 'counted'] as const;
+
+function CountFooter({countedCount}: {countedCount: number}) {
+  const {t} = useTranslation('stock');
+  const navigation = useAppNavigation();
+  const {showInfo} = useNotice();
+  const productCount = Math.max(
+    countedCount,
+    useProductList({}, hasOwnStock).length,
+  );
+  const progressText = t('count.progress', {
+    counted: countedCount,
+    total: productCount,
+  });
+
+  function pauseCount() {
+    showInfo(t('count.paused'));
+    navigation.goBack();
+  }
+
+  return (
+    <>
+      <AppText variant="captionStrong" tone="muted">
+        {progressText}
+      </AppText>
+      <ProgressBar
+        progress={countedCount / productCount}
+        label={progressText}
+      />
+      <View className="flex-row gap-3 pt-1">
+        <Button
+          variant="outlined"
+          icon="pause"
+          label={t('count.pause')}
+          onPress={pauseCount}
+        />
+        <Button
+          label={t('count.review')}
+          className="flex-1"
+          onPress={() => navigation.navigate('StockCountReview')}
+        />
+      </View>
+    </>
+  );
+}
+
+function CountRow({
+  product,
+  line,
+  onPress,
+}: {
+  product: Product;
+  line: CountLine | undefined;
+  onPress(): void;
+}) {
+  const {t} = useTranslation('stock');
+  const {formatDateTime, formatQuantity} = useFormat();
+  return (
+    <ListRow
+      title={product.name}
+      subtitle={
+        line ? formatDateTime(line.countedAt) : (product.sku ?? undefined)
+      }
+      leading={<ProductAvatar product={product} />}
+      isSelected={line !== undefined}
+      trailing={
+        line ? (
+          <AppText variant="heading" tone="brand" isTabular>
+            {formatQuantity(line.qty, product.unit)}
+          </AppText>
+        ) : (
+          <Badge label={t('count.notCounted')} />
+        )
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+function CountList({draft}: {draft: readonly CountLine[]}) {
+  const {t} = useTranslation(['stock', 'products', 'common']);
+  const {formatQuantity} = useFormat();
+  const {showError} = useNotice();
+  const context = useStoreContext();
+  const setCachedDraft = useSetCachedDraft();
+  const scanner = useDisclosure();
+  const [text, setText] = useState('');
+  const [category, setCategory] = useState<string>();
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+  const [editedProduct, setEditedProduct] = useState<Product>();
+  const [scannedProduct, setScannedProduct] = useState<Product>();
+  const linesByProductId = useMemo(
+    () => new Map(draft.map(line => [line.productId, line])),
+    [draft],
+  );
+  const isListed = useCallback(
+    (product: Product) =>
+      hasOwnStock(product) &&
+      (filter === 'all' ||
+        linesByProductId.has(product.id) === (filter === 'counted')),
+    [filter, linesByProductId],
+  );
+  const products = useProductList({text, category}, isListed);
+  const {scanCode, scanIfBarcode, choiceSheet} = useProductScan(
+    hasOwnStock,
+    ({product, extraUnit}) => {
+      setScannedProduct(product);
+      addCountedQty(context, product.id, extraUnit?.factor).then(
+        setCachedDraft,
+        showError,
+      );
+    },
+  );
+
+  const scannedLine = scannedProduct && linesByProductId.get(scannedProduct.id);
+  const lastScanBanner = scannedLine && (
+    <Banner
+      tone="positive"
+      message={`${scannedProduct.name}: ${formatQuantity(scannedLine.qty, scannedProduct.unit)}`}
+      action={{
+        label: t('count.typeQty'),
+        onPress: () => setEditedProduct(scannedProduct),
+      }}
+    />
+  );
+  const sheets = (
+    <>
+      {choiceSheet}
+      {editedProduct && (
+        <CountLineSheet
+          product={editedProduct}
+          line={linesByProductId.get(editedProduct.id)}
+          onClose={() => setEditedProduct(undefined)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      footer={draft.length > 0 && <CountFooter countedCount={draft.length} />}
+      toolbar={
+        <>
+          <SearchBar
+            placeholder={t('products:list.search')}
+            value={text}
+            onChange={setText}
+            onSubmitEditing={event =>
+              scanIfBarcode(event.nativeEvent.text) && setText('')
+            }
+            trailing={
+              <IconButton
+                icon="barcode-outline"
+                variant="filled"
+                label={t('common:scanner.title')}
+                onPress={scanner.open}
+              />
+            }
+          />
+          <ChipRow
+            options={FILTERS.map(value => ({
+              value,
+              label: t(`count.filters.${value}`),
+            }))}
+            value={filter}
+            onChange={setFilter}>
+            <CategoryChip value={category} onChange={setCategory} />
+          </ChipRow>
+          {!scanner.isOpen && lastScanBanner}
+        </>
+      }>
+      <List
+        items={products}
+        getKey={product => product.id}
+        header={
+          draft.length === 0 &&
+          products.length > 0 && (
+            <Banner tone="brand" message={t('count.intro')} />
+          )
+        }
+        renderItem={product => (
+          <CountRow
+            product={product}
+            line={linesByProductId.get(product.id)}
+            onPress={() => setEditedProduct(product)}
+          />
+        )}
+        empty={
+          text === '' ? (
+            <EmptyState
+              icon="clipboard-outline"
+              title={t(`count.empty.${filter}`)}
+            />
+          ) : (
+            <NoResultsState />
+          )
+        }
+      />
+      <HardwareScannerInput onScan={scanCode} />
+      {scanner.isOpen ? (
+        <ScannerSheet
+          subtitle={t('count.scanHint')}
+          footer={
+            <Button label={t('common:actions.done')} onPress={scanner.close} />
+          }
+          onScan={scanCode}
+          onClose={scanner.close}>
+          {lastScanBanner}
+          {sheets}
+        </ScannerSheet>
+      ) : (
+        sheets
+      )}
+    </Screen>
+  );
+}
+
+export function StockCountScreen() {
+  const query = useCountDraft();
+  return (
+    <HistoryGate isScreen>
+      <QueryScreen query={query}>
+        {draft => <CountList draft={draft} />}
+      </QueryScreen>
+    </HistoryGate>
+  );
+}
