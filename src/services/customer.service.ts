@@ -6,6 +6,7 @@ import {
   type CustomerFields,
 } from '../models/contact.model';
 import {TABLES} from '../storage/tables';
+import {AppError} from '../utils/app-error';
 import {getEntity} from './entities';
 import {commitRecords, createPatches} from './records';
 import type {StoreContext} from './store-context';
@@ -39,4 +40,20 @@ export async function saveCustomer(
   }
   await commitRecords(context, patches);
   return base.id;
+}
+
+/** Hides a customer from the lists and pickers. Their history stays. */
+export async function archiveCustomer(
+  context: StoreContext,
+  customerId: string,
+): Promise<void> {
+  await context.view.flush();
+  const debt = getCustomerDebt(context, customerId);
+  if (debt > 0) {
+    throw new AppError(
+      'customerHasDebt',
+      `customerId=${customerId} has debt=${debt}`,
+    );
+  }
+  await saveCustomer(context, {archived: true}, customerId);
 }

@@ -1,29 +1,31 @@
+import {allocateRepayment} from '../domain/debt';
 import {assertPermission} from '../domain/permissions';
 import {getPosition} from '../domain/position';
 import type {Day, Money, Position} from '../models/common.model';
-import type {Payment} from '../models/sale-event.model';
-import {UNSETTLED_SALES, type UnsettledSale} from '../storage/lists';
+import type {Payment, WriteOff} from '../models/sale-event.model';
+import {OPEN_DEBTS, type UnsettledSale} from '../storage/lists';
 import {AppError} from '../utils/app-error';
-import {sumBy} from '../utils/collections';
+import {splitIntoChunks, sumBy} from '../utils/collections';
 import {getCustomer} from './customer.service';
 import type {Tender} from './payment-method.service';
 import {settleDebt} from './payment.service';
 import {commitRecords, createEnvelope, createEventEnvelope} from './records';
+import {readSales, type StoredSale} from './sale-list.service';
 import {getSale} from './sale.service';
 import type {StoreContext} from './store-context';
 
-/** A repayment is one Firestore batch and one stored value. */
-const MAX_SALES_PER_REPAYMENT = 500;
+/** A unit, such as a repayment, is one Firestore batch and one stored value. */
+const MAX_SALES_PER_UNIT = 500;
 
 /** The sales and opening debts on which a customer owes, oldest first. */
 export async function listOpenDebts(
   context: StoreContext,
   customerId: string,
 ): Promise<UnsettledSale[]> {
-  const {rows} = await context.view.readPage(UNSETTLED_SALES, {
+  const {rows} = await context.view.readPage(OPEN_DEBTS, {
+    listKeys: [customerId],
     order: 'oldestFirst',
     limit: Infinity,
-    filter: sale => sale.customerId === customerId && sale.owed > 0,
   });
   return rows;
 }
@@ -70,30 +72,37 @@ export async function repayDebts(
   );
   const {at, id: repaymentId} = createEnvelope(context);
 
-  const records: Payment[] = [];
-  let remaining = payment.amount;
-  for (const debt of debts) {
-    const amount = Math.min(remaining, debt.owed);
-    if (amount > 0) {
-      records.push({
-        ...createEnvelope(context, {at, after: [debt]}),
-        kind: 'payment',
-        target: getPosition(debt),
-        payment: {...payment, amount},
-        repaymentId,
-      });
-      remaining -= amount;
-    }
-  }
-  if (records.length > MAX_SALES_PER_REPAYMENT) {
+  const records = allocateRepayment(debts, payment.amount).map(
+    ({debt, amount}): Payment => ({
+      ...createEnvelope(context, {at, after: [debt]}),
+      kind: 'payment',
+      target: getPosition(debt),
+      payment: {...payment, amount},
+      repaymentId,
+    }),
+  );
+  if (records.length > MAX_SALES_PER_UNIT) {
     throw new AppError(
       'repaymentTooLarge',
       `Repayment covers ${records.length} sales`,
-      {limit: MAX_SALES_PER_REPAYMENT},
+      {limit: MAX_SALES_PER_UNIT},
     );
   }
   await commitRecords(context, records);
   return {change};
+}
+
+function createWriteOff(
+  context: StoreContext,
+  {root, records, owed}: StoredSale,
+  reason: string,
+): WriteOff {
+  return {
+    ...createEventEnvelope(context, root, records),
+    kind: 'writeOff',
+    amount: owed,
+    reason,
+  };
 }
 
 /** Writes off all that is owed on a sale: an expense that moves no cash. */
@@ -103,16 +112,28 @@ export async function writeOffDebt(
   reason: string,
 ): Promise<void> {
   assertPermission(context.access, 'owner');
-  const {root, records, owed} = await getSale(context, sale);
-  if (owed === 0) {
+  const state = await getSale(context, sale);
+  if (state.owed === 0) {
     throw new AppError('nothingOwed', `Sale id=${sale.id} has owed=0`);
   }
-  await commitRecords(context, [
-    {
-      ...createEventEnvelope(context, root, records),
-      kind: 'writeOff',
-      amount: owed,
-      reason,
-    },
-  ]);
+  await commitRecords(context, [createWriteOff(context, state, reason)]);
+}
+
+export async function writeOffCustomerDebts(
+  context: StoreContext,
+  customerId: string,
+  reason: string,
+): Promise<void> {
+  assertPermission(context.access, 'owner');
+  const debts = await listOpenDebts(context, customerId);
+  if (debts.length === 0) {
+    throw new AppError('nothingOwed', `customerId=${customerId} owes nothing`);
+  }
+  for (const chunk of splitIntoChunks(debts, MAX_SALES_PER_UNIT)) {
+    const sales = await readSales(context, chunk);
+    await commitRecords(
+      context,
+      sales.map(sale => createWriteOff(context, sale, reason)),
+    );
+  }
 }

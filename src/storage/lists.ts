@@ -1,4 +1,5 @@
 import type {CostInput} from '../domain/average-cost';
+import type {SaleFacets} from '../domain/sale-filter';
 import type {SaleBalance, SaleStatus} from '../domain/sale-state';
 import type {LedgerEntry} from '../domain/stock-entry';
 import type {Valuation} from '../domain/valuation';
@@ -22,8 +23,8 @@ export const COST_INPUTS = defineList<CostInput>('costInputs', ['private'], 20);
 /** Per product. */
 export const VALUATIONS = defineList<Valuation>('valuations', ['private'], 40);
 
-/** Per customer: the positions of their sales and opening debts. */
-export const CUSTOMER_SALES = defineList<Position>(
+/** Per customer: their sales and opening debts. */
+export const CUSTOMER_SALES = defineList<SaleFacets>(
   'customerSales',
   ['shared'],
   200,
@@ -34,14 +35,21 @@ export const EMPLOYEE_SALES = defineList<Position>(
   ['shared'],
   200,
 );
-/** Per payment method: the positions of the sales with a payment by it. */
+/** Per `getMethodListKey`: the positions of the sales with a payment by the method. */
 export const METHOD_SALES = defineList<Position>(
   'methodSales',
   ['shared'],
   200,
 );
-export const VOIDED_SALES = defineList<Position>(
-  'voidedSales',
+export function getMethodListKey(
+  methodId: string,
+  employeeId?: string,
+): string {
+  return employeeId ? `${methodId}:${employeeId}` : methodId;
+}
+/** Per `SaleCondition` other than `paid`: sales and opening debts. */
+export const STATUS_SALES = defineList<SaleFacets>(
+  'statusSales',
   ['shared'],
   200,
 );
@@ -75,6 +83,13 @@ export interface UnsettledSale extends Position, SaleBalance {
 /** Sales and opening debts with money owed, due back or over-refunded. */
 export const UNSETTLED_SALES = defineList<UnsettledSale>(
   'unsettledSales',
+  ['shared'],
+  200,
+);
+
+/** Per customer: the sales and opening debts on which they owe. */
+export const OPEN_DEBTS = defineList<UnsettledSale>(
+  'openDebts',
   ['shared'],
   200,
 );

@@ -1,5 +1,5 @@
 import type {CashBook, OpeningBalanceFields} from '../models/cash-book.model';
-import type {Entity, Money, Quantity} from '../models/common.model';
+import type {Day, Entity, Money, Quantity} from '../models/common.model';
 import type {Customer, Supplier} from '../models/contact.model';
 import type {Product} from '../models/product.model';
 import type {PaymentMethod, StoreSettings} from '../models/settings.model';
@@ -30,6 +30,11 @@ export const TABLES = {
   customers: defineTable<Customer>('customers', 'shared', 16),
   stockLevels: defineTable<Quantity>('stockLevels', 'shared', 32),
   customerDebts: defineTable<Money>('customerDebts', 'shared', 4),
+  /** Per customer: how many of their open debts fall due on each day. */
+  customerDueDays: defineTable<Record<Day, number>>(
+    'customerDueDays',
+    'shared',
+  ),
   /** Per cash book: payments less refunds. */
   salesCash: defineTable<Money>('salesCash', 'shared'),
   /** Per employee: the name on their newest shared record. */

@@ -1,3 +1,73 @@
 import type {customersMessages as indonesian} from '../id/customers';
 
-export const customersMessages: typeof indonesian = {};
+export const customersMessages: typeof indonesian = {
+  title: 'Customers',
+  detailTitle: 'Customer',
+  search: 'Search by name or number',
+  add: 'Add customer',
+  edit: 'Edit customer',
+  chat: 'Chat',
+  noPhone: 'No mobile number',
+  debt: 'Debt',
+  overdue: 'Overdue',
+  overLimit: 'Over limit',
+  creditLimit: 'Credit limit',
+  totalDebt: 'Total debt',
+  debtorCount_one: '{{count}} customer',
+  debtorCount_other: '{{count}} customers',
+  filters: {
+    all: 'All',
+    owing: 'With debt',
+    overdue: 'Overdue',
+    archived: 'Archived',
+  },
+  empty: {
+    all: 'No customers yet',
+    hint: 'Save customers to keep their debts and send receipts by WhatsApp.',
+    owing: 'Nobody owes anything',
+    overdue: 'No debt is overdue',
+    archived: 'No archived customers',
+    missing: 'This customer has not reached this phone yet',
+  },
+  picker: {
+    title: 'Choose a customer',
+    none: 'No customer',
+    all: 'All customers',
+  },
+  form: {
+    phoneHint: 'For WhatsApp. It is not saved to the phone’s contacts.',
+    phoneInUse: '{{name}} already has this number.',
+    creditLimitHint: 'The till warns when the debt goes past this amount.',
+    notePlaceholder: 'An address or a landmark',
+  },
+  detail: {
+    noDebt: 'No debt',
+    due: 'Due {{day}}',
+    overdueSince: 'Overdue since {{day}}',
+    limit: 'Limit {{amount}}',
+    overLimitBy: '{{amount}} over the limit of {{limit}}',
+    takePayment: 'Take payment',
+    remind: 'Remind',
+    statement: 'Statement',
+    history: 'History',
+    noHistory: 'No transactions yet',
+    noHistoryHint: 'Choose this customer in the cart when they buy something.',
+  },
+  statementTitle: 'Statement',
+  openingDebt: {
+    title: 'Add opening debt',
+    hint: 'Carry a debt over from the paper book',
+    overLimit: 'The debt becomes {{amount}}, past the limit of {{limit}}.',
+    done: 'Opening debt recorded.',
+  },
+  archive: {
+    open: 'Archive customer',
+    hint: 'Hide from the lists; the history stays',
+    done: 'Customer archived.',
+    notice: 'This customer is archived and is not offered at the till.',
+  },
+  errors: {
+    customerHasDebt:
+      'This customer still has a debt. Take payment or write it off first.',
+  },
+};

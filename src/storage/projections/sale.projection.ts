@@ -16,21 +16,12 @@ import {
 import type {Quantity} from '../../models/common.model';
 import type {Sale, SaleLine} from '../../models/sale.model';
 import {sumBy} from '../../utils/collections';
-import {addToRanges, removeFromRanges} from '../../utils/integer-ranges';
-import {
-  CUSTOMER_SALES,
-  EMPLOYEE_SALES,
-  ENTRY_ROWS,
-  METHOD_SALES,
-  RECEIPT_INDEX,
-  UNSETTLED_SALES,
-  VOIDED_SALES,
-  type RowSource,
-} from '../lists';
+import {ENTRY_ROWS, type RowSource} from '../lists';
 import type {Postings} from '../postings';
 import {TABLES} from '../tables';
 import {NO_ID, TOTALS} from '../totals';
 import {postBookRow} from './money.projection';
+import {postDebt, postFacets, postSaleIndexes} from './sale-index.projection';
 import {postStockEntries} from './stock.projection';
 
 interface LineRevenue extends LineShare {
@@ -152,46 +143,6 @@ function postMoney(
   }
 }
 
-function postDebt(
-  postings: Postings,
-  {root, status, owed, refundDue, overRefunded}: SaleState,
-): void {
-  const {at, id, customerId, employeeId, dueDay} = root;
-  if (customerId) {
-    postings.addRow(CUSTOMER_SALES, {at, id}, customerId);
-    postings.addBalance(TABLES.customerDebts, customerId, owed);
-  }
-  if (owed + refundDue + overRefunded > 0) {
-    postings.addRow(UNSETTLED_SALES, {
-      at,
-      id,
-      status,
-      customerId,
-      employeeId,
-      dueDay,
-      owed,
-      refundDue,
-      overRefunded,
-    });
-  }
-}
-
-function postIndexes(postings: Postings, sale: Sale, state: SaleState): void {
-  const {at, id, deviceCode, sequence} = sale;
-  postings.addRow(EMPLOYEE_SALES, {at, id}, sale.employeeId);
-  for (const methodId of new Set(
-    state.payments.map(payment => payment.methodId),
-  )) {
-    postings.addRow(METHOD_SALES, {at, id}, methodId);
-  }
-  postings.addRow(RECEIPT_INDEX, {at: sequence, id, saleAt: at}, deviceCode);
-  postings.updateValue(TABLES.receiptRanges, deviceCode, (ranges = [], sign) =>
-    sign === 1
-      ? addToRanges(ranges, sequence)
-      : removeFromRanges(ranges, sequence),
-  );
-}
-
 export function projectSale(
   records: readonly SaleRecord[],
   postings: Postings,
@@ -202,14 +153,14 @@ export function projectSale(
   }
   postMoney(postings, state);
   postDebt(postings, state);
+  postFacets(postings, state);
   const {root} = state;
   if (root.kind !== 'sale') {
     return;
   }
-  postIndexes(postings, root, state);
+  postSaleIndexes(postings, root, state);
   postStockEntries(postings, listSaleEntries(root, state));
   if (state.voidRecord) {
-    postings.addRow(VOIDED_SALES, getPosition(root));
     postings.addDailyTotals(TOTALS.dailySales, root, {voidCount: 1});
   } else {
     postRevenue(postings, root, state);
