@@ -29,8 +29,11 @@ export interface Counter {
   createRefusal(): AppError;
 }
 
-export function getCounter({name, windowMs}: RateLimit, key: string): Counter {
-  const now = Date.now();
+export function getCounter(
+  {name, windowMs}: RateLimit,
+  key: string,
+  now: number,
+): Counter {
   const windowEnd = now - (now % windowMs) + windowMs;
   return {
     ref: getCollection<CounterDocument>('rateLimits').doc(
@@ -53,9 +56,10 @@ export function getCounter({name, windowMs}: RateLimit, key: string): Counter {
  */
 export async function consumeRateLimit(
   limit: RateLimit,
-  key = '',
+  key: string,
+  now = Date.now(),
 ): Promise<void> {
-  const counter = getCounter(limit, key);
+  const counter = getCounter(limit, key, now);
   await counter.ref.set(counter.increment, {merge: true});
   const count = (await counter.ref.get()).data()?.count ?? 0;
   if (count > limit.maxCount.value()) {

@@ -24,6 +24,8 @@ export interface EmulatorOptions {
   host?: string;
   /** An earlier export to start from. */
   importDirectory?: string;
+  /** Where the emulators export their data when they stop. */
+  exportDirectory?: string;
 }
 
 export interface Emulators {
@@ -50,18 +52,23 @@ function getCliEnvironment(directory: string): NodeJS.ProcessEnv {
   };
 }
 
-function spawnCli(directory: string, importDirectory?: string): ChildProcess {
+function spawnCli(
+  directory: string,
+  {importDirectory, exportDirectory}: EmulatorOptions,
+): ChildProcess {
   const cliArguments = [
     'emulators:start',
     '--only=auth,firestore,functions',
     `--project=${getProjectId()}`,
     ...(importDirectory ? [`--import=${importDirectory}`] : []),
+    ...(exportDirectory ? [`--export-on-exit=${exportDirectory}`] : []),
   ];
   const logDescriptor = openSync(join(directory, LOG_FILE_NAME), 'w');
   const cli = fork(join(__dirname, 'supervisor.mjs'), cliArguments, {
     cwd: directory,
     env: {
       ...getCliEnvironment(directory),
+      // The default of 10 s is too short on a busy machine.
       FUNCTIONS_DISCOVERY_TIMEOUT: String(START_TIMEOUT_MS / 1000),
     },
     execArgv: [],
@@ -89,18 +96,17 @@ async function waitUntilReady(
 }
 
 /** Starts Auth, Firestore, Functions and the mail catcher at the current port offset. */
-export async function startEmulators({
-  host = EMULATOR_HOST,
-  importDirectory,
-}: EmulatorOptions = {}): Promise<StartedEmulators> {
+export async function startEmulators(
+  options: EmulatorOptions = {},
+): Promise<StartedEmulators> {
   const ports = getEmulatorPorts();
   assertPrerequisites();
   await assertPortsFree(ports);
 
-  const directory = createProjectDirectory(host);
+  const directory = createProjectDirectory(options.host ?? EMULATOR_HOST);
   const logPath = join(directory, LOG_FILE_NAME);
   const mailCatcher = await startMailCatcher(ports.smtp, ports.mail);
-  const cli = spawnCli(directory, importDirectory);
+  const cli = spawnCli(directory, options);
   const exited = once(cli, 'exit');
 
   async function stop(): Promise<void> {

@@ -40,7 +40,7 @@ function hashCode(email: string, code: string): Buffer {
 }
 
 /** Stores a new code for `email` in place of any earlier one, and returns it. */
-export async function issueCode(email: string): Promise<string> {
+export async function issueCode(email: string, now: number): Promise<string> {
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(
     SIGN_IN_CODE_LENGTH,
     '0',
@@ -48,7 +48,6 @@ export async function issueCode(email: string): Promise<string> {
   const codeRef = getCodeRef(email);
   await firestore.runTransaction(async transaction => {
     const previousSentAt = (await transaction.get(codeRef)).data()?.sentAt ?? 0;
-    const now = Date.now();
     const retryAfterSeconds = Math.ceil(
       RESEND_DELAY_SECONDS - (now - previousSentAt) / 1000,
     );
@@ -70,9 +69,13 @@ export async function issueCode(email: string): Promise<string> {
 }
 
 /** Uses up the code of `email`, or throws the refusal. */
-export async function consumeCode(email: string, code: string): Promise<void> {
+export async function consumeCode(
+  email: string,
+  code: string,
+  now = Date.now(),
+): Promise<void> {
   const codeRef = getCodeRef(email);
-  const wrongCodes = getCounter(WRONG_CODE_LIMIT, email);
+  const wrongCodes = getCounter(WRONG_CODE_LIMIT, email, now);
   // The refusal is returned: throwing would roll back the attempt's count.
   const refusal = await firestore.runTransaction(async transaction => {
     const stored = (await transaction.get(codeRef)).data();
@@ -81,7 +84,7 @@ export async function consumeCode(email: string, code: string): Promise<void> {
     if (wrongCount >= WRONG_CODE_LIMIT.maxCount.value()) {
       return wrongCodes.createRefusal();
     }
-    if (!stored || stored.expiresAt.toMillis() <= Date.now()) {
+    if (!stored || stored.expiresAt.toMillis() <= now) {
       return new AppError('codeExpired', 'The address has no unexpired code');
     }
     if (stored.attemptCount >= MAX_ATTEMPT_COUNT) {

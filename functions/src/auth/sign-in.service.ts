@@ -39,14 +39,15 @@ export async function requestCode(
   {email, language}: ApiRequest<'requestCode'>,
   ipAddress: string,
   mailer: Mailer,
+  now = Date.now(),
 ): Promise<ApiResponse<'requestCode'>> {
   // In this order, so that one refused caller does not use up the shared limits.
-  await consumeRateLimit(IP_LIMIT, ipAddress);
-  await consumeRateLimit(ADDRESS_LIMIT, email);
-  await consumeRateLimit(OVERALL_LIMIT);
+  await consumeRateLimit(IP_LIMIT, ipAddress, now);
+  await consumeRateLimit(ADDRESS_LIMIT, email, now);
+  await consumeRateLimit(OVERALL_LIMIT, 'all', now);
 
   const message = createCodeMessage(email, language, {
-    code: await issueCode(email),
+    code: await issueCode(email, now),
     validMinutes: CODE_VALID_MINUTES,
   });
   if (!(await mailer.sendMail(message))) {
