@@ -7,12 +7,19 @@ import {cleanRows, type Sheet} from './sheet';
 
 /** Control characters that the first kilobyte of a text file may have. */
 const MAX_CONTROL_COUNT = 16;
+const SAMPLE_BYTES = 8192;
 const DELIMITERS = [',', ';', '\t', '|'];
 /** Excel obeys this first line and does not show it as a row. */
 const DELIMITER_DIRECTIVE = /^"?sep=([^\n"])"?[,;\t]*\n/i;
 
 export function decodeText(bytes: Uint8Array): string {
-  return legacyHookDecode(bytes, detect(bytes) ?? undefined);
+  // chardet takes seconds per megabyte on Hermes, and leading ASCII tells it nothing.
+  const start = Math.max(
+    bytes.findIndex(byte => byte > 0x7f) - SAMPLE_BYTES / 2,
+    0,
+  );
+  const encoding = detect(bytes.subarray(start, start + SAMPLE_BYTES));
+  return legacyHookDecode(bytes, encoding ?? undefined);
 }
 
 /** Photos and PDFs of price lists are the usual wrong files. */

@@ -34,6 +34,15 @@ function understateSheetSize(xlsx) {
   return copy;
 }
 
+function createXlsWithNegativeStringSize() {
+  const xls = createWorkbook({Barang: rows}, 'biff8');
+  const textOffset = xls.indexOf(Buffer.from('Kode Barang', 'utf16le'));
+  // Flags the string as having phonetic data, of a negative size.
+  xls[textOffset - 1] |= 0x04;
+  xls.writeInt32LE(-100_000, textOffset);
+  return xls;
+}
+
 function createEncryptedXlsx() {
   const container = CFB.utils.cfb_new();
   CFB.utils.cfb_add(container, 'EncryptedPackage', Buffer.alloc(64, 1));
@@ -136,6 +145,18 @@ test('reads a header of two rows with merged cells', async () => {
   ]);
 });
 
+test('decodes an accent that first appears late in a long file', async () => {
+  const file = createCsv([...generateRows(499), ['Café', 9000]]);
+  expect((await readValues(file)).at(-1).name).toBe('Café');
+});
+
+test('reads an .xls whose strings span several records', async () => {
+  const longRows = generateRows(500);
+  expect(await readValues(createWorkbook({Barang: longRows}, 'biff8'))).toEqual(
+    await readValues(createCsv(longRows)),
+  );
+});
+
 test('reports a row that an unquoted comma has shifted', async () => {
   expect(await readValues('Nama,Harga\nTeh,15,000\n')).toEqual([
     ['extraCells'],
@@ -190,6 +211,11 @@ describe('refusals', () => {
       'a truncated .xls',
       'importFileBroken',
       createWorkbook({Barang: generateRows(200)}, 'biff8').subarray(0, 16_384),
+    ],
+    [
+      'an .xls with a damaged string',
+      'importFileBroken',
+      createXlsWithNegativeStringSize(),
     ],
     ['an encrypted workbook', 'importFileEncrypted', createEncryptedXlsx()],
     [

@@ -13,16 +13,16 @@ function hasSignature(bytes: Uint8Array, signature: number[]): boolean {
 // The readers are imported on demand, because their libraries are large.
 async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
   if (hasSignature(bytes, ZIP_SIGNATURE)) {
-    return (await import('./read-workbook')).readXlsx(bytes);
+    return (await import('./workbook/read-workbook')).readXlsx(bytes);
   }
   if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) {
-    return (await import('./read-workbook')).readXls(bytes);
+    return (await import('./workbook/read-workbook')).readXls(bytes);
   }
   const {decodeText, readCsv} = await import('./read-csv');
   const text = decodeText(bytes);
   // Many back offices export an HTML or XML table under the name `.xls`.
   if (/^\s*</.test(text) && /<(?:ss:)?table/i.test(text)) {
-    return (await import('./read-workbook')).readMarkup(text);
+    return (await import('./workbook/read-workbook')).readMarkup(text);
   }
   return [readCsv(text)];
 }

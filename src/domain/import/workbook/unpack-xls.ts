@@ -1,4 +1,4 @@
-import {AppError} from '../../utils/app-error';
+import {AppError} from '../../../utils/app-error';
 
 // An .xls file is a compound file ([MS-CFB]): streams stored as linked lists of
 // sectors. SheetJS follows those links without a bound, so one damaged byte can

@@ -6,11 +6,11 @@ import {
   type ParsingOptions,
   type WorkSheet,
 } from 'xlsx';
-import {IMPORT_LIMITS, type Cell} from '../../models/import.model';
-import {AppError} from '../../utils/app-error';
-import {getOrInsert} from '../../utils/collections';
+import {IMPORT_LIMITS, type Cell} from '../../../models/import.model';
+import {AppError} from '../../../utils/app-error';
+import {getOrInsert} from '../../../utils/collections';
 import {filterXlsRecords} from './filter-xls-records';
-import {cleanRows, type Sheet, type SheetRow} from './sheet';
+import {cleanRows, type Sheet, type SheetRow} from '../sheet';
 import {unpackXls} from './unpack-xls';
 import {unpackXlsx} from './unpack-xlsx';
 

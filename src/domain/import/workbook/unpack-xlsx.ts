@@ -1,7 +1,7 @@
 import {Unzip, UnzipInflate, unzipSync, zipSync} from 'fflate';
-import {IMPORT_LIMITS, MEGABYTE} from '../../models/import.model';
-import {AppError} from '../../utils/app-error';
-import {sumBy} from '../../utils/collections';
+import {IMPORT_LIMITS, MEGABYTE} from '../../../models/import.model';
+import {AppError} from '../../../utils/app-error';
+import {sumBy} from '../../../utils/collections';
 
 /** Deflate expands at most about 1,000 times, so one chunk yields at most 4 MB. */
 const CHUNK_BYTES = 4096;

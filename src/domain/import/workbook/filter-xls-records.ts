@@ -1,4 +1,5 @@
-import {AppError} from '../../utils/app-error';
+import {AppError} from '../../../utils/app-error';
+import {assertSharedStringsFit} from './xls-shared-strings';
 
 // A workbook stream ([MS-XLS]) is a run of records: type, length, content.
 
@@ -31,6 +32,37 @@ const RECORD_HEADER_BYTES = 4;
 const EXPRESSION_LENGTH_OFFSET = 20;
 const NO_EXPRESSION = 0xffff;
 
+interface XlsRecord {
+  type: number;
+  offset: number;
+  /** Throws a RangeError on any access beyond the record. */
+  content: DataView;
+}
+
+function listRecords(view: DataView): XlsRecord[] {
+  const records: XlsRecord[] = [];
+  for (let offset = 0; offset + RECORD_HEADER_BYTES <= view.byteLength;) {
+    const start = offset + RECORD_HEADER_BYTES;
+    const end = Math.min(
+      start + view.getUint16(offset + 2, true),
+      view.byteLength,
+    );
+    const content = new DataView(view.buffer, start, end - start);
+    records.push({type: view.getUint16(offset, true), offset, content});
+    offset = end;
+  }
+  return records;
+}
+
+/** Returns the content of the record at `index` and of those that continue it. */
+function listSegments(records: XlsRecord[], index: number): DataView[] {
+  let endIndex = index + 1;
+  while (records[endIndex]?.type === RECORD_TYPES.continuation) {
+    endIndex += 1;
+  }
+  return records.slice(index, endIndex).map(({content}) => content);
+}
+
 /**
  * Returns a copy of `stream` in which only the cells' values can be read, because
  * SheetJS never returns from a damaged formula or link. Records are retyped and
@@ -39,24 +71,20 @@ const NO_EXPRESSION = 0xffff;
 export function filterXlsRecords(stream: Uint8Array): Uint8Array {
   const copy = new Uint8Array(stream);
   const view = new DataView(copy.buffer);
-  if (view.getUint16(0, true) !== RECORD_TYPES.beginOfFile) {
+  const records = listRecords(view);
+  if (records[0]?.type !== RECORD_TYPES.beginOfFile) {
     throw new AppError('importFileBroken', 'The first record is not BOF');
   }
-  for (let offset = 0; offset + RECORD_HEADER_BYTES <= copy.length;) {
-    const type = view.getUint16(offset, true);
-    const length = view.getUint16(offset + 2, true);
-    const contentOffset = offset + RECORD_HEADER_BYTES;
+  records.forEach(({type, offset, content}, index) => {
     if (type === PASSWORD_TYPE) {
       throw new AppError('importFileEncrypted', 'The workbook is encrypted');
-    }
-    if (type === RECORD_TYPES.formulaCell) {
-      // Throws a RangeError if the record is too short to be a formula.
-      const content = new DataView(copy.buffer, contentOffset, length);
+    } else if (type === RECORD_TYPES.sharedStrings) {
+      assertSharedStringsFit(listSegments(records, index));
+    } else if (type === RECORD_TYPES.formulaCell) {
       content.setUint16(EXPRESSION_LENGTH_OFFSET, NO_EXPRESSION, true);
     } else if (!NEEDED_TYPES.has(type)) {
       view.setUint16(offset, SKIPPED_TYPE, true);
     }
-    offset = contentOffset + length;
-  }
+  });
   return copy;
 }
