@@ -1,0 +1,107 @@
+import {createLocalPhone} from '../../test/support/local-shop';
+import {createStockedProduct} from '../../test/support/products';
+import {searchProducts} from './catalogue.service';
+import {copyProducts} from './product-copy.service';
+import {
+  createProduct,
+  getAverageCost,
+  getProduct,
+  getStockLevel,
+} from './product.service';
+
+let phone;
+let source;
+let target;
+
+beforeEach(async () => {
+  phone = await createLocalPhone();
+  source = await phone.openStore();
+  target = await phone.openStore({storeId: 'store2'});
+});
+
+test('a copy has the cost and no stock', async () => {
+  await copyProducts(source, target, [await createStockedProduct(source)]);
+
+  const [{id}] = searchProducts(target, '');
+  expect([getAverageCost(target, id), getStockLevel(target, id)]).toEqual([
+    1000, 0,
+  ]);
+});
+
+test('a product whose SKU the target has is not copied', async () => {
+  await createStockedProduct(target, {sku: 'g-1'});
+  const productIds = [
+    await createStockedProduct(source, {sku: 'G-1'}),
+    await createStockedProduct(source, {name: 'Teh'}),
+  ];
+
+  expect(await copyProducts(source, target, productIds)).toEqual({
+    copiedCount: 1,
+    existingCount: 1,
+  });
+  expect(searchProducts(target, '')).toHaveLength(2);
+});
+
+test('a copied bundle uses matched components and brings the missing ones', async () => {
+  const matchId = await createStockedProduct(target, {sku: 'G-1'});
+  const components = [
+    {productId: await createStockedProduct(source, {sku: 'G-1'}), qty: 2000},
+    {productId: await createStockedProduct(source, {name: 'Teh'}), qty: 1000},
+  ];
+
+  await copyProducts(source, target, [
+    await createProduct(source, {name: 'Paket', components}),
+  ]);
+
+  expect(searchProducts(target, 'paket')[0].components).toEqual([
+    {productId: matchId, qty: 2000},
+    {productId: searchProducts(target, 'teh')[0].id, qty: 1000},
+  ]);
+});
+
+test('a copy that would nest bundles is refused', async () => {
+  await createProduct(target, {
+    name: 'Paket Gula',
+    sku: 'G-1',
+    components: [{productId: await createStockedProduct(target), qty: 1000}],
+  });
+  const bundleId = await createProduct(source, {
+    name: 'Paket',
+    components: [
+      {productId: await createStockedProduct(source, {sku: 'G-1'}), qty: 1000},
+    ],
+  });
+
+  await expect(copyProducts(source, target, [bundleId])).rejects.toMatchObject({
+    code: 'componentIsBundleInTarget',
+  });
+});
+
+test('a copy gets its own photo', async () => {
+  const productId = await createStockedProduct(source, {photo: 'anBlZw=='});
+
+  await copyProducts(source, target, [productId]);
+
+  const [{photoId}] = searchProducts(target, '');
+  expect(photoId).not.toBe(getProduct(source, productId).photoId);
+  expect(await target.photoFiles.readPhoto(photoId)).toBe('anBlZw==');
+});
+
+test('a photo that is not on the phone is left out', async () => {
+  await copyProducts(source, target, [
+    await createStockedProduct(source, {photoId: 'remote'}),
+  ]);
+
+  expect(searchProducts(target, '')).toMatchObject([{photoId: null}]);
+});
+
+test('stores must share a currency', async () => {
+  const dollarStore = await phone.openStore({
+    storeId: 'store3',
+    settings: {currency: 'USD'},
+  });
+
+  await expect(
+    copyProducts(source, dollarStore, [await createStockedProduct(source)]),
+  ).rejects.toMatchObject({code: 'currencyMismatch'});
+});
