@@ -13,9 +13,6 @@ export function TabNavigator() {
   const {t} = useTranslation(NAMESPACES);
   const {access} = useStoreContext();
   const routes = listTabRoutes(access);
-  if (routes.length === 0) {
-    return null;
-  }
   return (
     <Tab.Navigator
       initialRouteName={getInitialTab(access)}

@@ -107,15 +107,6 @@ export function isPhotoCatalogue(context: StoreContext): boolean {
   return context.view.deriveFromTable(TABLES.products, isMostlyPhotographed);
 }
 
-export function findProduct(
-  context: StoreContext,
-  productId: string | null,
-): Product | undefined {
-  return productId === null
-    ? undefined
-    : context.view.getTable(TABLES.products).get(productId);
-}
-
 function createSkuIndex(products: Products): Map<string, Product[]> {
   return groupBy(
     listActiveProducts(products).filter(product => product.sku),

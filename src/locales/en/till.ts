@@ -106,8 +106,7 @@ export const tillMessages: typeof indonesian = {
     title: 'Payment',
     amountDue: 'Amount due',
     remainingDue: 'Still to pay',
-    total: 'Total {{amount}}',
-    rounding: 'Rounding {{amount}}',
+    rounding: 'Total {{total}} · Rounding {{rounding}}',
     confirm: 'Confirm',
     addMethod: 'Add a method',
     removeTender: 'Remove the {{name}} payment',
@@ -115,6 +114,7 @@ export const tillMessages: typeof indonesian = {
   },
   tender: {
     received: 'Received',
+    partHint: 'Type a smaller amount to take part of it.',
     exact: 'Exact',
     change: 'Change',
     shortfall: 'Short by',

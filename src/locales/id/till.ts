@@ -105,8 +105,7 @@ export const tillMessages = {
     title: 'Pembayaran',
     amountDue: 'Total tagihan',
     remainingDue: 'Sisa tagihan',
-    total: 'Total {{amount}}',
-    rounding: 'Pembulatan {{amount}}',
+    rounding: 'Total {{total}} · Pembulatan {{rounding}}',
     confirm: 'Konfirmasi',
     addMethod: 'Tambah metode',
     removeTender: 'Batalkan pembayaran {{name}}',
@@ -114,6 +113,7 @@ export const tillMessages = {
   },
   tender: {
     received: 'Diterima',
+    partHint: 'Ketik nominal lebih kecil untuk bayar sebagian.',
     exact: 'Uang pas',
     change: 'Kembalian',
     shortfall: 'Kurang',

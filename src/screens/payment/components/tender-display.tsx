@@ -4,13 +4,7 @@ import {Amount, AppText} from '../../../components';
 import {joinClassNames} from '../../../utils/class-names';
 import type {TenderState} from '../use-tender';
 
-function getBalance({
-  amount,
-  exactAmount,
-  change,
-  shortfall,
-  isOverpaid,
-}: TenderState) {
+function getBalance({exactAmount, change, shortfall, isOverpaid}: TenderState) {
   if (isOverpaid) {
     return {
       label: 'tender.nonCashLimit',
@@ -19,7 +13,7 @@ function getBalance({
       tone: 'onFill',
     } as const;
   }
-  if (amount < exactAmount) {
+  if (shortfall > 0) {
     return {
       label: 'tender.shortfall',
       value: shortfall,

@@ -58,17 +58,27 @@ function MethodSelector({state}: TenderPanelProps) {
 function AmountShortcuts({state}: TenderPanelProps) {
   const {t} = useTranslation('till');
   const {currency, formatMoney} = useFormat();
-  const cashAmounts = state.isCash
-    ? suggestCashAmounts(state.exactAmount, currency)
-    : [];
+  const exactChip = (
+    <Chip
+      label={t('tender.exact')}
+      isSelected={state.amount === state.exactAmount}
+      onPress={() => state.selectAmount(0)}
+    />
+  );
+  if (!state.isCash) {
+    return (
+      <View className="flex-row items-center gap-3">
+        {exactChip}
+        <AppText variant="caption" tone="muted" className="flex-1">
+          {t('tender.partHint')}
+        </AppText>
+      </View>
+    );
+  }
   return (
     <ChipScroller>
-      <Chip
-        label={t('tender.exact')}
-        isSelected={state.amount === state.exactAmount}
-        onPress={() => state.selectAmount(0)}
-      />
-      {cashAmounts.map(amount => (
+      {exactChip}
+      {suggestCashAmounts(state.exactAmount, currency).map(amount => (
         <Chip
           key={amount}
           label={formatMoneyDigits(amount, currency)}

@@ -1,0 +1,105 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {ChipRow, IconButton, SearchBar} from '../../../components';
+import {useStoreContext} from '../../../context/store.context';
+import {
+  createScanDetector,
+  looksLikeBarcode,
+} from '../../../domain/scanner-keys';
+import {useDisclosure} from '../../../hooks/use-disclosure';
+import {usePermission} from '../../../hooks/use-permission';
+import {useStoreSelector} from '../../../hooks/use-store-selector';
+import {findByCode, listCategories} from '../../../services/catalogue.service';
+import {HeldCartsButton} from './held-carts-button';
+import {LineSheet} from './line-sheet';
+import {ProductGrid} from './product-grid';
+
+interface CatalogueProps {
+  onSubmitCode(code: string): void;
+  onOpenCamera(): void;
+}
+
+/** The search box, the category chips and the grid. */
+export function Catalogue({onSubmitCode, onOpenCamera}: CatalogueProps) {
+  const {t} = useTranslation(['till', 'common']);
+  const context = useStoreContext();
+  const canTypeItems = usePermission('priceChanges');
+  const categories = useStoreSelector(listCategories, ['products']);
+  const typedItemSheet = useDisclosure();
+  const [searchText, setSearchText] = useState('');
+  const [selectedCategory, setSelectedCategory] = useState<string | null>(null);
+  const [scanDetector] = useState(createScanDetector);
+  const category = categories.find(name => name === selectedCategory) ?? null;
+
+  function changeSearchText(text: string) {
+    scanDetector.trackKey(searchText, Date.now());
+    if (searchText === '') {
+      // A new search covers every category.
+      setSelectedCategory(null);
+    }
+    setSearchText(text);
+  }
+
+  // While the box has the focus, a hardware scanner types into it, after any search text.
+  function submitSearchText(text: string) {
+    const textBeforeScan = scanDetector.getTextBeforeScan(Date.now());
+    const code = text.replace(textBeforeScan ?? '', '').trim();
+    if (
+      textBeforeScan !== undefined ||
+      looksLikeBarcode(code) ||
+      findByCode(context, code).length > 0
+    ) {
+      setSearchText('');
+      onSubmitCode(code);
+    }
+  }
+
+  return (
+    <View className="flex-1">
+      <View className="gap-1 px-4 pt-3">
+        <SearchBar
+          placeholder={t('search')}
+          value={searchText}
+          onChange={changeSearchText}
+          onSubmitEditing={event => submitSearchText(event.nativeEvent.text)}
+          trailing={
+            <>
+              <HeldCartsButton />
+              {canTypeItems && (
+                <IconButton
+                  icon="create-outline"
+                  variant="tinted"
+                  label={t('typedLine.title')}
+                  onPress={typedItemSheet.open}
+                />
+              )}
+              <IconButton
+                icon="barcode-outline"
+                variant="filled"
+                label={t('scan.camera')}
+                onPress={onOpenCamera}
+              />
+            </>
+          }
+        />
+        {categories.length > 0 && (
+          <ChipRow
+            options={[
+              {value: null, label: t('common:labels.all')},
+              ...categories.map(name => ({value: name, label: name})),
+            ]}
+            value={category}
+            onChange={setSelectedCategory}
+          />
+        )}
+      </View>
+      <ProductGrid
+        searchText={searchText}
+        category={category}
+        onTypeItem={canTypeItems ? typedItemSheet.open : undefined}
+      />
+      {typedItemSheet.isOpen && <LineSheet onClose={typedItemSheet.close} />}
+    </View>
+  );
+}
