@@ -67,3 +67,22 @@ export function valueReturn(
   const rounding = completesReturn ? sale.rounding : 0;
   return {lines, rounding, value: value + rounding, returnedQuantities};
 }
+
+export interface ReturnableLine {
+  lineIndex: number;
+  saleLine: SaleLine;
+  remainingQty: Quantity;
+}
+
+export function listReturnableLines(
+  sale: Sale,
+  returnedQuantities: readonly Quantity[],
+): ReturnableLine[] {
+  return sale.lines
+    .map((saleLine, lineIndex) => ({
+      lineIndex,
+      saleLine,
+      remainingQty: saleLine.qty - (returnedQuantities[lineIndex] ?? 0),
+    }))
+    .filter(line => line.remainingQty > 0);
+}

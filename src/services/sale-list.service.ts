@@ -13,7 +13,7 @@ import {
   type SaleRecord,
   type SaleState,
 } from '../domain/sale-state';
-import type {Position} from '../models/common.model';
+import type {Day, Money, Position} from '../models/common.model';
 import {
   CUSTOMER_SALES,
   EMPLOYEE_SALES,
@@ -29,6 +29,7 @@ import {
 } from '../storage/read-page';
 import {GROUPS} from '../storage/record-groups';
 import {TABLES} from '../storage/tables';
+import {TOTALS} from '../storage/totals';
 import type {StoreContext} from './store-context';
 
 /** A sale or opening debt as it stands now, with every record of it. */
@@ -158,4 +159,15 @@ export async function findSalesByNumber(
     .filter(row => row.at === sequence)
     .map(({saleAt, id}) => ({at: saleAt, id}));
   return readSales(context, positions.sort(comparePositions).reverse());
+}
+
+export async function getDayRevenue(
+  context: StoreContext,
+  day: Day,
+): Promise<Money> {
+  assertPermission(context.access, 'salesReports');
+  const totals = await context.view.readTotals(TOTALS.dailySales, {
+    range: {from: day, to: day},
+  });
+  return totals.sumRows().revenue;
 }

@@ -44,7 +44,7 @@ export const customersMessages: typeof indonesian = {
     noDebt: 'No debt',
     due: 'Due {{day}}',
     overdueSince: 'Overdue since {{day}}',
-    limit: 'Limit {{amount}}',
+    limit: 'Limit {{limit}}',
     overLimitBy: '{{amount}} over the limit of {{limit}}',
     takePayment: 'Take payment',
     remind: 'Remind',
@@ -56,13 +56,10 @@ export const customersMessages: typeof indonesian = {
   statementTitle: 'Statement',
   openingDebt: {
     title: 'Add opening debt',
-    hint: 'Carry a debt over from the paper book',
     overLimit: 'The debt becomes {{amount}}, past the limit of {{limit}}.',
     done: 'Opening debt recorded.',
   },
   archive: {
-    open: 'Archive customer',
-    hint: 'Hide from the lists; the history stays',
     done: 'Customer archived.',
     notice: 'This customer is archived and is not offered at the till.',
   },

@@ -33,11 +33,11 @@ export const salesMessages: typeof indonesian = {
       'Type the number as it is on the receipt, such as A-0143 or 143.',
     refundDueNotice: 'A customer has overpaid and is due a refund.',
     overRefundedNotice: 'Too much money was handed back on a sale.',
-    review: 'Review',
   },
   detail: {
     title: 'Transaction',
     recordedBy: '{{time}} · by {{name}}',
+    voidedBy: 'Voided by {{name}}',
     items: 'Items',
     history: 'Payments and history',
     noPayments: 'No payments yet.',
@@ -59,7 +59,6 @@ export const salesMessages: typeof indonesian = {
       'A debt from before the app. It does not count as revenue.',
   },
   timeline: {
-    refund: 'Refund ({{method}})',
     damaged: '{{item}} (damaged)',
     repayment: 'Part of a debt payment',
     corrected: 'Method corrected by {{name}}, {{time}}',
@@ -77,6 +76,7 @@ export const salesMessages: typeof indonesian = {
     message:
       '{{amount}} moves from {{method}} to the right method, on the date it was paid.',
     method: 'Right method',
+    noOtherMethod: 'Turn on another payment method in Settings first.',
     done: 'Payment method corrected.',
   },
   refund: {

@@ -42,7 +42,7 @@ export const customersMessages = {
     noDebt: 'Tidak ada kasbon',
     due: 'Jatuh tempo {{day}}',
     overdueSince: 'Lewat tempo sejak {{day}}',
-    limit: 'Batas {{amount}}',
+    limit: 'Batas {{limit}}',
     overLimitBy: 'Lewat {{amount}} dari batas {{limit}}',
     takePayment: 'Terima pembayaran',
     remind: 'Ingatkan',
@@ -54,13 +54,10 @@ export const customersMessages = {
   statementTitle: 'Rincian kasbon',
   openingDebt: {
     title: 'Catat kasbon awal',
-    hint: 'Pindahkan utang dari buku kasbon lama',
     overLimit: 'Kasbon menjadi {{amount}}, melewati batas {{limit}}.',
     done: 'Kasbon awal dicatat.',
   },
   archive: {
-    open: 'Arsipkan pelanggan',
-    hint: 'Sembunyikan dari daftar; riwayat tetap ada',
     done: 'Pelanggan diarsipkan.',
     notice: 'Pelanggan ini diarsipkan dan tidak muncul di Kasir.',
   },

@@ -33,11 +33,11 @@ export const salesMessages = {
       'Ada kelebihan bayar yang belum dikembalikan ke pelanggan.',
     overRefundedNotice:
       'Ada transaksi yang uangnya dikembalikan terlalu banyak.',
-    review: 'Periksa',
   },
   detail: {
     title: 'Detail transaksi',
     recordedBy: '{{time}} · oleh {{name}}',
+    voidedBy: 'Dibatalkan oleh {{name}}',
     items: 'Barang',
     history: 'Pembayaran dan riwayat',
     noPayments: 'Belum ada pembayaran.',
@@ -59,7 +59,6 @@ export const salesMessages = {
       'Utang dari sebelum memakai aplikasi. Tidak dihitung sebagai omzet.',
   },
   timeline: {
-    refund: 'Dana kembali ({{method}})',
     damaged: '{{item}} (rusak)',
     repayment: 'Bagian dari pembayaran kasbon',
     corrected: 'Metode dikoreksi oleh {{name}}, {{time}}',
@@ -78,6 +77,7 @@ export const salesMessages = {
     message:
       '{{amount}} dipindahkan dari {{method}} ke metode yang benar, pada tanggal pembayarannya.',
     method: 'Metode yang benar',
+    noOtherMethod: 'Aktifkan dulu metode pembayaran lain di Pengaturan.',
     done: 'Metode pembayaran dikoreksi.',
   },
   refund: {

@@ -6,11 +6,13 @@ import {useFormat} from '../../context/format.context';
 import {useStoreContext} from '../../context/store.context';
 import {replaySale, type SaleState} from '../../domain/sale-state';
 import {calculateChange} from '../../domain/sale-totals';
+import {useStoreQuery} from '../../hooks/use-store-query';
 import type {ScreenProps} from '../../navigation/types';
 import {createReceipt} from '../../services/receipts/receipt.service';
+import {getSale} from '../../services/sale.service';
 import {ContactRow} from '../customers/components/contact-row';
 import {useCustomer} from '../customers/use-customer';
-import {useSale, useSaleTitle} from '../sales/use-sale';
+import {useSaleTitle} from '../sales/use-sale';
 import {CheckoutCard, TakenPaymentCard} from './components/checkout-card';
 import {DocumentScreen} from './components/document-screen';
 
@@ -82,12 +84,15 @@ function Receipt({
 }
 
 function StoredReceipt(props: ScreenProps<'Receipt'>) {
-  const query = useSale(props.route.params.sale);
-  // A cached sale lacks the payment that was just taken, and must not be auto-printed.
-  const data =
-    query.isStale && !query.isFetchedAfterMount ? undefined : query.data;
+  const {key, params} = props.route;
+  const query = useStoreQuery({
+    // Keyed by route, because a cached sale would be auto-printed without its new payment.
+    key: ['receipt', key, params.sale.id],
+    topics: ['sales'],
+    read: context => getSale(context, params.sale),
+  });
   return (
-    <QueryScreen query={{data, error: query.error, refetch: query.refetch}}>
+    <QueryScreen query={query}>
       {state => <Receipt state={state} {...props} />}
     </QueryScreen>
   );

@@ -18,7 +18,6 @@ import type {Sale, SaleLine} from '../../models/sale.model';
 import {sumBy} from '../../utils/collections';
 import {ENTRY_ROWS, type RowSource} from '../lists';
 import type {Postings} from '../postings';
-import {TABLES} from '../tables';
 import {NO_ID, TOTALS} from '../totals';
 import {postBookRow} from './money.projection';
 import {postDebt, postFacets, postSaleIndexes} from './sale-index.projection';

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type * as z from 'zod';
@@ -20,6 +21,7 @@ import {
 } from '../../../models/contact.model';
 import {searchCustomers} from '../../../services/customer-list.service';
 import {saveCustomer} from '../../../services/customer.service';
+import {pickChangedFields} from '../../../utils/changed-fields';
 
 const formSchema = customerFieldsSchema.omit({archived: true});
 
@@ -49,9 +51,9 @@ export function CustomerFormSheet({
   const context = useStoreContext();
   const isOwner = usePermission('owner');
   const {name, phone, note, creditLimit} = customer ?? createDraft(searchText);
-  const form = useZodForm(formSchema, {name, phone, note, creditLimit});
+  const [initialValues] = useState({name, phone, note, creditLimit});
+  const form = useZodForm(formSchema, initialValues);
   const {control} = form;
-  const {dirtyFields} = form.formState;
   const typedPhone = useWatch({control, name: 'phone'});
   const phoneOwner =
     typedPhone && typedPhone !== customer?.phone
@@ -61,13 +63,9 @@ export function CustomerFormSheet({
       : undefined;
 
   async function submitCustomer(values: z.infer<typeof formSchema>) {
-    // An edit saves only its own changes, so that another phone's edit of another field holds.
-    const changes = Object.fromEntries(
-      Object.entries(values).filter(([field]) => field in dirtyFields),
-    );
     const customerId = await saveCustomer(
       context,
-      customer ? changes : values,
+      customer ? pickChangedFields(initialValues, values) : values,
       customer?.id,
     );
     onClose();
