@@ -51,7 +51,7 @@ export function TabBar({
               role="tab"
               aria-selected={isActive}
               onPress={() => pressTab(route)}
-              className="min-h-16 flex-auto items-center justify-center gap-0.5">
+              className="min-h-16 shrink grow items-center justify-center gap-0.5">
               <View
                 className={joinClassNames(
                   'h-8 w-14 items-center justify-center rounded-full',
