@@ -18,7 +18,8 @@ import {
   type QueryConstraint,
 } from 'firebase/firestore/lite';
 import {COLLECTION_BY_KIND} from '../../models/collection.model';
-import {decodePack, getPackPath} from '../../models/pack.model';
+import {decodePack, getPackPath, type PackEntry} from '../../models/pack.model';
+import {createTimeSlicer} from '../../utils/time-slicing';
 import type {BackendSession, CollectionKey, RecordQuery} from '../backend';
 import {createBackendError} from '../backend-error';
 import {
@@ -85,7 +86,13 @@ export function createFirestoreRecords(
       const snapshot = await sendAsUser(() =>
         getDocs(query(createQuery(recordQuery), limit(maxCount))),
       );
-      return snapshot.docs.map(toPackEntry);
+      const yieldIfBusy = createTimeSlicer();
+      const entries: PackEntry[] = [];
+      for (const document of snapshot.docs) {
+        entries.push(toPackEntry(document));
+        await yieldIfBusy();
+      }
+      return entries;
     },
 
     async countRecords(recordQuery) {
