@@ -49,12 +49,15 @@ function addOpenDebt(
   const title =
     root.kind === 'sale' ? formatReceiptNumber(root) : t('paper.openingDebt');
   builder.addAmount(title, owed, 'strong');
-  builder.addField(
-    format.formatDay(root.day),
-    owed < charge
-      ? t('statement.remainderOf', {amount: format.formatMoney(charge)})
-      : '',
-  );
+  const day = format.formatDay(root.day);
+  if (owed < charge) {
+    builder.addField(
+      day,
+      t('statement.remainderOf', {amount: format.formatMoney(charge)}),
+    );
+  } else {
+    builder.addText(day);
+  }
   if (root.dueDay) {
     builder.addField(t('paper.dueDate'), format.formatDay(root.dueDay));
   }
