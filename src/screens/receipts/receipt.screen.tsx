@@ -1,4 +1,3 @@
-import {StackActions} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {QueryScreen, type Action} from '../../components';
@@ -51,9 +50,7 @@ function Receipt({
     ({methodType}) => methodType === 'cash',
   );
   const startSale = (scannedCode?: string) =>
-    navigation.dispatch(
-      StackActions.popTo('Tabs', {screen: 'Cashier', params: {scannedCode}}),
-    );
+    navigation.popTo('Tabs', {screen: 'Cashier', params: {scannedCode}});
   const newSaleAction: Action = {
     label: t('newSale'),
     icon: 'add',

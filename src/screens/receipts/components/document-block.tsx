@@ -24,10 +24,8 @@ interface AmountRowProps {
 /** An amount that does not fit beside its label moves below it, whole. */
 function AmountRow({label, amount, variant}: AmountRowProps) {
   return (
-    <View
-      accessible
-      className="flex-row flex-wrap items-end justify-end gap-x-3">
-      <AppText tone="onPaper" variant={variant} className="grow basis-1/3">
+    <View accessible className="flex-row flex-wrap items-end justify-end">
+      <AppText tone="onPaper" variant={variant} className="grow basis-1/3 pr-3">
         {label}
       </AppText>
       <AppText

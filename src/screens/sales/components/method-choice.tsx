@@ -33,10 +33,11 @@ export function MethodChoice({label, choice}: MethodChoiceProps) {
       <View
         role="radiogroup"
         aria-label={label}
-        className="flex-1 flex-row flex-wrap gap-x-2">
+        className="flex-1 flex-row flex-wrap">
         {choice.methods.map(({id, name, type}) => (
           <Chip
             key={id}
+            className="mr-2"
             role="radio"
             aria-checked={id === choice.methodId}
             label={name}
