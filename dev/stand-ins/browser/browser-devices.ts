@@ -49,14 +49,6 @@ export function createBrowserDevices(phoneName: string) {
     hardwareScanner,
     connectivity: connectivity.controls,
     systemLog: systemLog.controls,
-    /** Removes what uninstalling the app would. Reload the page afterwards. */
-    async eraseAppData() {
-      await storage.controls.clearDatabase();
-      await photoStorage.controls.clearDatabase();
-      Object.keys(localStorage)
-        .filter(key => key.includes(`:${phoneName}/`))
-        .forEach(key => localStorage.removeItem(key));
-    },
   };
 
   return {devices, controls};

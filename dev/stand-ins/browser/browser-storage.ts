@@ -37,7 +37,6 @@ export function createBrowserStorage(databaseName: string) {
     getState,
     subscribe,
     setDiskFull: (isDiskFull: boolean) => setState({isDiskFull}),
-    clearDatabase: () => database.clear(),
   };
 
   return {device, controls};
