@@ -15,6 +15,11 @@ module.exports = {
     '<rootDir>/test/native/setup.js',
   ],
   transform: {
+    // These load their libraries with import(), which Jest's CommonJS runtime lacks.
+    '/src/(domain/import|services/spreadsheet)/': [
+      'babel-jest',
+      {plugins: ['@babel/plugin-transform-dynamic-import']},
+    ],
     '\\.mjs$': 'babel-jest',
     '\\.css$': '<rootDir>/test/native/css-transformer.js',
   },

@@ -1,6 +1,8 @@
 import {
   IMPORT_FIELDS,
+  MONEY_FIELDS,
   REQUIRED_FIELDS,
+  type Cell,
   type ImportField,
   type ImportRow,
 } from '../../models/import.model';
@@ -21,6 +23,10 @@ const FIELDS_ASKED_ON_TIE: readonly ImportField[] = [
   'sellPrice',
   'stockQty',
 ];
+
+/** As in `Harga (ribu)`, over prices such as `15`. */
+const THOUSANDS_REMARK =
+  /\((?:dalam |rp\.? ?)?(?:ribu|ribuan|rb|k|'?000|x ?1[.,]?000)(?: rupiah)?\)/i;
 
 export function isRequiredField(field: ImportField): boolean {
   return REQUIRED_FIELDS.some(requiredField => requiredField === field);
@@ -89,14 +95,28 @@ function fillVariantNames(rows: readonly ImportRow[]): void {
   });
 }
 
+function scaleThousands(cell: Cell): Cell {
+  return typeof cell === 'number' ? cell * 1000 : cell.replace(/\d$/, '$&rb');
+}
+
 /** Returns the data rows: those with a value in at least one mapped column. */
 export function mapRows(table: Table, mapping: ColumnMapping): ImportRow[] {
+  const thousandsFields = new Set<ImportField>(
+    MONEY_FIELDS.filter(field => {
+      const column = mapping[field];
+      return (
+        typeof column === 'number' &&
+        THOUSANDS_REMARK.test(table.headers[column] ?? '')
+      );
+    }),
+  );
   const rows = table.rows.flatMap(row => {
     const cells: ImportRow['cells'] = {};
     for (const field of IMPORT_FIELDS) {
       const column = mapping[field];
-      if (typeof column === 'number' && !isEmptyCell(row.cells[column])) {
-        cells[field] = row.cells[column];
+      const cell = typeof column === 'number' ? row.cells[column] : undefined;
+      if (cell !== undefined && !isEmptyCell(cell)) {
+        cells[field] = thousandsFields.has(field) ? scaleThousands(cell) : cell;
       }
     }
     return Object.keys(cells).length > 0 ? [{...row, cells}] : [];

@@ -44,9 +44,11 @@ const HEADER_PATTERNS: Record<ImportField, string[]> = {
     `${PRICE}(?:beli|modal)(?:terakhir|ratarata|(?:per)?pcs)|(?:average|avg|last)cost|costofgoods`,
   ],
   stockQty: [
-    `(?:${QUANTITY}|sisa|total|in|current|available|closing|variant)?${STOCK}(?:${QUANTITY}|${ITEM}|akhir|saatini|sekarang|tersedia|onhand|level)?|${QUANTITY}?onhand|${QUANTITY}instock`,
+    `(?:${QUANTITY}|sisa|total|in|current|available|closing|variant)?${STOCK}(?:${QUANTITY}|${ITEM}|akhir|saatini|sekarang|tersedia|onhand|level)?|${QUANTITY}?onhand|(?:${QUANTITY}|units)instock`,
     `${STOCK}(?:awal|toko|gudang|fisik|etalase|pcs)|(?:opening|initial)stock`,
-    `(?:current|available)?${QUANTITY}(?:${ITEM})?|sisa`,
+    `(?:available)?(?:qty|quantity|kuantitas)|${QUANTITY}${ITEM}|current${QUANTITY}.*|sisa`,
+    // Also the usual heading of quantity × price.
+    'jumlah|jml',
   ],
   minStock: [
     `(?:batas)?(?:min|minimum|minimal|low|batas)${STOCK}(?:amount|alert|level|threshold)?|(?:batas)?${STOCK}(?:min|minimum|minimal|alert|menipis)|reorder(?:point|level)`,
@@ -92,7 +94,9 @@ const HEADER_RULES = IMPORT_FIELDS.flatMap(field =>
 ).sort((a, b) => a.rank - b.rank);
 
 const BRACKETED_REMARK = /\([^)]*\)|\[[^\]]*\]/g;
-const OTHER_PRICE_REMARK = /\((?:grosir|wholesale|promo|diskon|member)\)/;
+/** Remarks that make a look-alike of a known heading. */
+const LOOK_ALIKE_REMARK =
+  /\((?:grosir|wholesale|promo|diskon|member)\)|(?:jumlah|jml|stok|stock|persediaan) ?\((?:rp\.?|idr)\)/;
 
 function matchKey(header: string): HeaderMatch | undefined {
   const key = header.replace(/^data[_ ]|#1$|[^a-z0-9]/g, '');
@@ -105,7 +109,7 @@ function matchKey(header: string): HeaderMatch | undefined {
 /** Returns the field that a header cell names, if any. */
 export function matchHeader(cell: Cell): HeaderMatch | undefined {
   const header = String(cell).toLowerCase();
-  if (OTHER_PRICE_REMARK.test(header)) {
+  if (LOOK_ALIKE_REMARK.test(header)) {
     return undefined;
   }
   // Brackets hold either part of the name, as in `Harga (Beli)`, or a remark,

@@ -66,11 +66,16 @@ function splitStockUnit(cells: Cells): Cells {
     : cells;
 }
 
-/** Exports write `No` for a cost or a stock that they do not track. */
-function removeUntrackedNumbers(cells: Cells): Cells {
+/** Exports write `No` for a cost or a stock that they do not track, and `0` for no code. */
+function removePlaceholders(cells: Cells): Cells {
   const remainingCells = {...cells};
   for (const field of ['costPrice', 'stockQty', 'minStock'] as const) {
     if (isNo(cells[field] ?? '')) {
+      delete remainingCells[field];
+    }
+  }
+  for (const field of ['sku', 'barcode'] as const) {
+    if (String(cells[field]) === '0') {
       delete remainingCells[field];
     }
   }
@@ -89,7 +94,7 @@ export function parseRow(
   row: ImportRow,
   {currency, decimalMarks}: Pick<ImportInput, 'currency' | 'decimalMarks'>,
 ): ParsedRow {
-  const cells = joinVariants(splitStockUnit(removeUntrackedNumbers(row.cells)));
+  const cells = joinVariants(splitStockUnit(removePlaceholders(row.cells)));
   const errors: RowProblem[] = row.hasExtraCells ? [{code: 'extraCells'}] : [];
   const warnings: RowProblem[] = [];
 

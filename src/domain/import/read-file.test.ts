@@ -94,6 +94,10 @@ test.each(
     'a row of totals': createCsv([...rows, ['', 'Total', '', '', '1374500']]),
     '.xlsx': createXlsx(rows),
     '.xls': createWorkbook({Barang: rows}, 'biff8'),
+    '.xls records with no container': CFB.find(
+      CFB.parse(createWorkbook({Barang: rows}, 'biff8')),
+      'Workbook',
+    ).content,
     'an HTML table': createWorkbook({Barang: rows}, 'html'),
     'an XML spreadsheet': createWorkbook({Barang: rows}, 'xlml'),
     'an offset table': createXlsx([[], ...rows.map(row => [null, ...row])]),
@@ -157,10 +161,38 @@ test('reads an .xls whose strings span several records', async () => {
   );
 });
 
+test('reads the result of an .xls formula and not its damaged expression', async () => {
+  const xls = createWorkbook(
+    {
+      Barang: [
+        ['Nama', 'Harga'],
+        ['Teh', 3000],
+      ],
+    },
+    'biff8',
+  );
+  const stream = Buffer.from(CFB.find(CFB.parse(xls), 'Workbook').content);
+  // A formula record is a number record, six bytes of flags and an expression.
+  const offset = stream.indexOf(Buffer.from('03020e00', 'hex'));
+  const file = Buffer.concat([
+    stream.subarray(0, offset),
+    Buffer.from('06001800', 'hex'),
+    stream.subarray(offset + 4, offset + 18),
+    Buffer.from('00000000000002001f00', 'hex'),
+    stream.subarray(offset + 18),
+  ]);
+  expect(await readValues(file)).toEqual([{name: 'Teh', sellPrice: 3000}]);
+});
+
 test('reports a row that an unquoted comma has shifted', async () => {
   expect(await readValues('Nama,Harga\nTeh,15,000\n')).toEqual([
     ['extraCells'],
   ]);
+});
+
+test('reports a shifted row whose last cell is empty', async () => {
+  const [values] = await readValues('Nama,Harga,Stok\nTeh,15,000,\nKopi,900,2');
+  expect(values).toEqual(['extraCells']);
 });
 
 describe('row limit', () => {

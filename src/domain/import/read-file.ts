@@ -5,6 +5,8 @@ import type {Sheet} from './sheet';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
+/** Simple exporters write an .xls file's records with no container. */
+const XLS_STREAM_SIGNATURE = [0x09, 0x08];
 
 function hasSignature(bytes: Uint8Array, signature: number[]): boolean {
   return signature.every((byte, index) => bytes[index] === byte);
@@ -17,6 +19,9 @@ async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
   }
   if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) {
     return (await import('./workbook/read-workbook')).readXls(bytes);
+  }
+  if (hasSignature(bytes, XLS_STREAM_SIGNATURE)) {
+    return (await import('./workbook/read-workbook')).readXlsStream(bytes);
   }
   const {decodeText, readCsv} = await import('./read-csv');
   const text = decodeText(bytes);

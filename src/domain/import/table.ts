@@ -23,6 +23,7 @@ interface Header {
 }
 
 const AMOUNT = /^(?:rp\.?|[$€])? ?-?\d[\d., ]*-?$/i;
+const SPLIT_AMOUNT = /(?:^|\D)\d{1,3},\d{2,3},/;
 const TOTAL_LABEL =
   /^(?:(?:sub|grand)[ -]?)?(?:total|jumlah)(?: (?:total|harga|semua|keseluruhan|stok|barang))? ?:?$/i;
 
@@ -91,6 +92,19 @@ function isTotalRow({cells}: SheetRow): boolean {
   return TOTAL_LABEL.test(String(label)) && amounts.every(isAmount);
 }
 
+/** An unquoted comma, as in `15,000`, pushes the rest of a CSV row to the right. */
+function isShifted(
+  {cells}: SheetRow,
+  headerLength: number,
+  usualLength: number,
+): boolean {
+  return (
+    listFilledCells(cells.slice(headerLength)).length > 0 ||
+    (cells.length > Math.max(headerLength, usualLength) &&
+      SPLIT_AMOUNT.test(cells.join(',')))
+  );
+}
+
 function getRowKey({cells}: SheetRow): string {
   return cells.join('\t').trim().toLowerCase();
 }
@@ -109,6 +123,8 @@ export function findTable(sheet: Sheet): Table {
     (count, {cells}) => Math.max(count, cells.length),
     header.cells.length,
   );
+  const lengths = bodyRows.map(({cells}) => cells.length).sort((a, b) => a - b);
+  const usualLength = lengths[Math.floor((lengths.length - 1) / 2)] ?? 0;
   const canShift = sheet.format === 'csv' && header.cells.length > 0;
   return {
     sheetName: sheet.name,
@@ -120,8 +136,7 @@ export function findTable(sheet: Sheet): Table {
       .map(row => ({
         ...row,
         hasExtraCells:
-          canShift &&
-          listFilledCells(row.cells.slice(header.cells.length)).length > 0,
+          canShift && isShifted(row, header.cells.length, usualLength),
       })),
     totalRowNumbers: Array.from(totalRows, row => row.rowNumber),
   };

@@ -104,8 +104,12 @@ export function readXlsx(bytes: Uint8Array): Sheet[] {
   return readVisibleSheets(unpackXlsx(bytes));
 }
 
+export function readXlsStream(stream: Uint8Array): Sheet[] {
+  return readVisibleSheets(filterXlsRecords(stream));
+}
+
 export function readXls(bytes: Uint8Array): Sheet[] {
-  return readVisibleSheets(filterXlsRecords(unpackXls(bytes)));
+  return readXlsStream(unpackXls(bytes));
 }
 
 export function readMarkup(text: string): Sheet[] {
