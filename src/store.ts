@@ -12,6 +12,7 @@ import {
 } from 'redux-persist';
 import type {Devices} from './devices/devices';
 import type {KeyValueStorage} from './devices/key-value-storage';
+import {setCarts} from './features/cart.slice';
 import {rootReducer} from './features/root-reducer';
 
 function createPersistStorage(storage: KeyValueStorage): Storage {
@@ -37,8 +38,19 @@ export function createReduxStore({storage, crashReporter}: Devices) {
     ),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
+        // These development checks would walk every cart line on each scan.
+        immutableCheck: {ignoredPaths: ['cart']},
         serializableCheck: {
-          ignoredActions: [FLUSH, PAUSE, PERSIST, PURGE, REGISTER, REHYDRATE],
+          ignoredPaths: ['cart'],
+          ignoredActions: [
+            FLUSH,
+            PAUSE,
+            PERSIST,
+            PURGE,
+            REGISTER,
+            REHYDRATE,
+            setCarts.type,
+          ],
         },
       }),
   });

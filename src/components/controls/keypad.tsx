@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useFormat} from '../../context/format.context';
 import {CURRENCY_FORMATS} from '../../domain/currency';
 import type {Money} from '../../models/common.model';
@@ -14,8 +14,11 @@ const DIGIT_ROWS = [
   ['7', '8', '9'],
 ];
 
+/** Below this window height, keys shrink so that the payment screen fits. */
+const COMPACT_WINDOW_HEIGHT = 700;
+
 const KEY_CLASS =
-  'min-h-[52px] grow items-center justify-center rounded-field border border-hairline bg-surface';
+  'grow items-center justify-center rounded-field border border-hairline bg-surface';
 
 interface KeypadProps {
   /** The digits of the bottom-left key, such as `000`. */
@@ -33,13 +36,15 @@ export function Keypad({
   onClear,
 }: KeypadProps) {
   const {t} = useTranslation();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const keyClass = `${KEY_CLASS} ${isCompact ? 'min-h-11' : 'min-h-[52px]'}`;
   const bottomRow = [extraDigits, '0'];
 
   function renderKey(digits: string | undefined, index: number) {
     return (
       <View key={index} className="flex-1">
         {digits !== undefined && (
-          <Touchable onPress={() => onDigits(digits)} className={KEY_CLASS}>
+          <Touchable onPress={() => onDigits(digits)} className={keyClass}>
             <AppText variant="stat">{digits}</AppText>
           </Touchable>
         )}
@@ -48,7 +53,7 @@ export function Keypad({
   }
 
   return (
-    <View className="w-full gap-2">
+    <View className={isCompact ? 'w-full gap-1' : 'w-full gap-2'}>
       {DIGIT_ROWS.map(row => (
         <View key={row[0]} className="flex-row gap-2">
           {row.map(renderKey)}
@@ -61,7 +66,7 @@ export function Keypad({
             aria-label={t('keypad.backspace')}
             onPress={onBackspace}
             onLongPress={onClear}
-            className={KEY_CLASS}>
+            className={keyClass}>
             <Icon name="backspace-outline" size={26} tone="negative" />
           </Touchable>
         </View>

@@ -100,6 +100,7 @@ function ActiveScannerInput({onScan}: HardwareScannerInputProps) {
       contextMenuHidden
       showSoftInputOnFocus={false}
       submitBehavior="submit"
+      blurOnSubmit={false}
       style={styles.input}
       onBlur={requestFocus}
       onChangeText={text => codeReader.trackChange(text, Date.now())}
