@@ -1,5 +1,6 @@
 import {getRecordWeight} from '../storage/record-groups';
 import {splitIntoChunks, sumBy} from '../utils/collections';
+import {AdaptiveLimit} from './adaptive-limit';
 import type {OutgoingDocument} from './backend';
 import type {OutboxUnit} from './outbox';
 import {isPhotoRecord} from './photo-cache';
@@ -8,23 +9,29 @@ import type {PushContext} from './push.types';
 const MAX_BATCH_RECORD_COUNT = 50;
 /** In the unit of `getRecordWeight`: about 170 kB. */
 const MAX_BATCH_WEIGHT = 1000;
+const MIN_RECORD_WEIGHT = MAX_BATCH_WEIGHT / MAX_BATCH_RECORD_COUNT;
 
 export function hasPhoto(unit: OutboxUnit): boolean {
   return unit.entries.some(({record}) => isPhotoRecord(record));
 }
 
 function getUnitWeight(unit: OutboxUnit): number {
-  const minWeight = MAX_BATCH_WEIGHT / MAX_BATCH_RECORD_COUNT;
-  return hasPhoto(unit)
-    ? MAX_BATCH_WEIGHT
-    : sumBy(unit.entries, ({record}) =>
-        Math.max(minWeight, getRecordWeight(record)),
-      );
+  return sumBy(unit.entries, ({record}) =>
+    Math.max(MIN_RECORD_WEIGHT, getRecordWeight(record)),
+  );
 }
 
-/** Caps a batch by record count and by size. A unit is never split. */
-export function splitIntoBatches(units: readonly OutboxUnit[]): OutboxUnit[][] {
-  return splitIntoChunks(units, MAX_BATCH_WEIGHT, getUnitWeight);
+export function createBatchWeightLimit(): AdaptiveLimit {
+  return new AdaptiveLimit(MIN_RECORD_WEIGHT, MAX_BATCH_WEIGHT);
+}
+
+/** Removes the first batch from `units` and returns it. A unit is never split. */
+export function takeBatch(
+  units: OutboxUnit[],
+  maxWeight: number,
+): OutboxUnit[] {
+  const [batch = []] = splitIntoChunks(units, maxWeight, getUnitWeight);
+  return units.splice(0, batch.length);
 }
 
 /** Leaves out a photo whose file is gone, so that it cannot hold back its unit. */

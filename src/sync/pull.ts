@@ -2,6 +2,7 @@ import {canReadCollection} from '../domain/permissions';
 import {COLLECTIONS, type CollectionName} from '../models/collection.model';
 import type {PackEntry, PackManifest} from '../models/pack.model';
 import {sumBy} from '../utils/collections';
+import {AdaptiveLimit} from './adaptive-limit';
 import type {RecordQuery} from './backend';
 import {
   advanceHead,
@@ -27,8 +28,8 @@ export interface PullerOptions extends PackSource {
 /** Reads one store's collections for one person. Calls must not overlap. */
 export class Puller {
   readonly collections: readonly CollectionName[];
+  readonly pageSize = new AdaptiveLimit(MIN_PAGE_SIZE, MAX_PAGE_SIZE);
   private readonly expectedCounts = new Map<CollectionName, number>();
-  private pageSize = MAX_PAGE_SIZE;
 
   constructor(private readonly options: PullerOptions) {
     this.collections = (Object.keys(COLLECTIONS) as CollectionName[]).filter(
@@ -74,11 +75,6 @@ export class Puller {
     );
   }
 
-  /** Lets a slow link finish a page within its deadline. Pages grow back as they succeed. */
-  reducePageSize(): void {
-    this.pageSize = Math.max(MIN_PAGE_SIZE, Math.floor(this.pageSize / 4));
-  }
-
   /** Reads the collections that have never been read to their end, catalogue first. */
   async loadCollections(): Promise<void> {
     for (const phase of LOAD_PHASES) {
@@ -111,7 +107,7 @@ export class Puller {
     while (unfinished.length > 0) {
       await this.readPacksIfDue(unfinished);
       const readTime = clock.getMinServerTime();
-      const {pageSize} = this;
+      const pageSize = this.pageSize.value;
       const pages = await Promise.all(
         unfinished.map(async collection => ({
           collection,
@@ -122,7 +118,7 @@ export class Puller {
         })),
       );
       await this.savePages(pages, readTime);
-      this.pageSize = Math.min(MAX_PAGE_SIZE, pageSize * 2);
+      this.pageSize.recordSuccess();
       unfinished = pages
         .filter(({entries}) => entries.length === pageSize)
         .map(({collection}) => collection);

@@ -10,7 +10,7 @@ import {
   acknowledgeUnits,
   hasPhoto,
   loadDocuments,
-  splitIntoBatches,
+  takeBatch,
 } from './outgoing-units';
 import type {PushContext} from './push.types';
 
@@ -153,10 +153,13 @@ export async function pushUnits(
     if (lastUnit) {
       minIndex = lastUnit.index + 1;
       photoUnits.push(...units.filter(hasPhoto));
-      for (const batch of splitIntoBatches(
-        units.filter(unit => !hasPhoto(unit)),
-      )) {
-        await sendBatch(context, batch);
+      const otherUnits = units.filter(unit => !hasPhoto(unit));
+      while (otherUnits.length > 0) {
+        await sendBatch(
+          context,
+          takeBatch(otherUnits, context.batchWeight.value),
+        );
+        context.batchWeight.recordSuccess();
       }
     } else if (photoUnits.length > 0) {
       await sendBatch(context, photoUnits.splice(0, 1));

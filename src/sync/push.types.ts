@@ -1,4 +1,5 @@
 import type {Membership} from '../models/member.model';
+import type {AdaptiveLimit} from './adaptive-limit';
 import type {BackendSession} from './backend';
 import type {LocalData} from './local-data';
 import type {Outbox} from './outbox';
@@ -11,6 +12,7 @@ export interface PushContext {
   outbox: Outbox;
   localData: LocalData;
   photos: PhotoCache;
+  batchWeight: AdaptiveLimit;
   /** Checks the session, and reads the present and former memberships from the server. */
   fetchMemberships(): Promise<readonly Membership[]>;
   /** Stores that have taken all the handovers they can, as learned during this push. */

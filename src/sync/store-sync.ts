@@ -133,7 +133,7 @@ export class StoreSync {
     } catch (error) {
       this.listeners.stop();
       this.markAllStale();
-      this.puller.reducePageSize();
+      this.puller.pageSize.recordFailure();
       throw error;
     }
     const {puller} = this;

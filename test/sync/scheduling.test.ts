@@ -89,6 +89,16 @@ test('retries back off from 1 s to 60 s, whatever is sold meanwhile', async () =
   expect(delays).toEqual([2, 4, 8, 16, 32, 60, 60]);
 });
 
+test('a link that times out on more than five records still sends a backlog', async () => {
+  const {shop, cashier, time} = await createLiveShop();
+  shop.server.faults.delayCommit = documents =>
+    documents.length > 5 ? Promise.reject(createConnectionError()) : undefined;
+  await shop.sellUnits(cashier, 60);
+  await time.advanceBy(HOUR_MS);
+
+  expect(shop.listServerRecords('sale')).toHaveLength(60);
+});
+
 test('a returning network ends the backoff', async () => {
   const {shop, cashier, time} = await createLiveShop();
   cashier.setOnline(false);

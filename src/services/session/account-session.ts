@@ -1,6 +1,7 @@
 import type {Membership} from '../../models/member.model';
 import type {BackendSession, Unsubscribe} from '../../sync/backend';
 import type {Outbox} from '../../sync/outbox';
+import {createBatchWeightLimit} from '../../sync/outgoing-units';
 import {pushUnits} from '../../sync/push';
 import type {PushContext} from '../../sync/push.types';
 import {RetryingTask} from '../../sync/retrying-task';
@@ -21,6 +22,7 @@ export class AccountSession {
   readonly session: BackendSession;
   readonly checkInTask: RetryingTask;
   readonly pushTask: RetryingTask;
+  private readonly batchWeight = createBatchWeightLimit();
   private readonly unsubscribeFromOutbox: Unsubscribe;
   /** Monotonic time at which refused units are sent again. */
   private refusedRetryAt = 0;
@@ -114,6 +116,7 @@ export class AccountSession {
         await pushUnits(context, 'refused');
       }
     } catch (error) {
+      this.batchWeight.recordFailure();
       // An interrupted handover leaves its units refused.
       this.refusedRetryAt = 0;
       throw error;
@@ -135,6 +138,7 @@ export class AccountSession {
       outbox: this.outbox,
       localData,
       photos,
+      batchWeight: this.batchWeight,
       fullHandoverStoreIds: new Set(),
       reportError: reportSyncError,
       fetchMemberships: async () => {
