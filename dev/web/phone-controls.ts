@@ -1,9 +1,12 @@
 import type {Language} from '../../src/models/common.model';
+import type {PrinterSettings} from '../../src/models/printer-settings.model';
 import type {BrowserControls} from '../stand-ins/browser/browser-devices';
 
 export interface PhoneControls extends BrowserControls {
   /** Shows the app in `language` without saving the choice. */
   previewLanguage(language: Language): Promise<void>;
+  /** Pairs the stand-in printer without going through Settings. */
+  pairPrinter(settings?: Partial<PrinterSettings>): Promise<PrinterSettings>;
 }
 
 declare global {

@@ -2,7 +2,9 @@ import {LoadSkiaWeb} from '@shopify/react-native-skia/lib/module/web';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 import {createRoot} from 'react-dom/client';
 import {i18n} from '../../src/locales';
+import {updatePrinterSettings} from '../../src/services/printer-settings.service';
 import {createBrowserDevices} from '../stand-ins/browser/browser-devices';
+import {STAND_IN_PRINTER} from '../stand-ins/printer';
 import {installAirplaneMode} from './airplane-mode';
 import {logCrashReports} from './crash-log';
 import {readDevConfig} from './dev-config';
@@ -17,6 +19,11 @@ installAirplaneMode(controls.connectivity, `airplane-mode-${phoneName}`);
 logCrashReports(controls.systemLog);
 window.phoneControls = {
   ...controls,
+  pairPrinter: printerSettings =>
+    updatePrinterSettings(devices, {
+      printer: STAND_IN_PRINTER,
+      ...printerSettings,
+    }),
   async previewLanguage(language) {
     await i18n.changeLanguage(language);
   },

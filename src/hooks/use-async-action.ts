@@ -2,7 +2,7 @@ import {useEffect, useRef, useState} from 'react';
 import {useNotice} from '../context/notice.context';
 
 // A local save can finish between the two taps of a double tap.
-const DOUBLE_TAP_WINDOW_MS = 400;
+export const DOUBLE_TAP_WINDOW_MS = 400;
 
 /**
  * Runs `action` one call at a time. If it returns a promise, `run` is ignored

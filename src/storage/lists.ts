@@ -94,6 +94,19 @@ export const OPEN_DEBTS = defineList<UnsettledSale>(
   200,
 );
 
+export interface CustomerPaymentRow
+  extends Position, Pick<MethodSnapshot, 'methodName' | 'methodType'> {
+  amount: Money;
+  employeeName: string;
+  repaymentId?: string;
+  sale: Position;
+}
+/** Per customer: the payments that they made after a sale or an opening debt. */
+export const CUSTOMER_PAYMENTS = defineList<CustomerPaymentRow>(
+  'customerPayments',
+  ['shared'],
+);
+
 /** The group of records that a row comes from. */
 export interface RowSource extends Position {
   group: 'sales' | 'purchases' | 'cashEntries' | 'shifts';

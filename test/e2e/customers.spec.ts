@@ -4,7 +4,8 @@ import {getToday} from '../../src/services/store-context';
 import {TOTALS} from '../../src/storage/totals';
 import {createCustomer, sellOnCredit} from '../support/sample-sales';
 import {expect, test} from './support/fixtures';
-import {typeOnKeypad, waitForShare} from './support/receipts';
+import {waitForShare} from './support/receipts';
+import {Till} from './support/till';
 
 async function openCustomer(phone) {
   await phone.openDrawerItem('Customers');
@@ -109,7 +110,7 @@ test('one repayment pays the oldest debts first, and its statement goes by Whats
   await phone.tapButton(/^Bu Sari/);
   await phone.saveScreenshots('customer');
   await phone.tapButton('Take payment');
-  await typeOnKeypad(phone, '60000');
+  await new Till(phone).typeAmount('60000');
   await phone.expectText('Pays off 1 of 3 debts, oldest first');
   await phone.saveScreenshots('repayment');
   await phone.getButton('Save payment').dblclick({delay: 40});
@@ -121,6 +122,10 @@ test('one repayment pays the oldest debts first, and its statement goes by Whats
   expect(new URL(url).searchParams.get('text')).toContain(
     'Still owed: Rp40.000',
   );
+  await phone.tapButton('Done');
+  await phone.tapButton('Debt payments');
+  await expect(phone.getButton(/Across 2 debts/)).toContainText('Rp60.000');
+  await phone.saveScreenshots('customer-payments');
   await phone.waitUntilSent();
   await shop.owner.sync();
   expect(await listOpenDebts(context, customerId)).toMatchObject([

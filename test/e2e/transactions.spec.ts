@@ -11,7 +11,8 @@ import {
 } from '../support/sample-sales';
 import {sellProducts} from '../support/sell';
 import {expect, test} from './support/fixtures';
-import {openSale, scanBarcode, typeOnKeypad} from './support/receipts';
+import {openSale, scanBarcode} from './support/receipts';
+import {Till} from './support/till';
 
 function getSaleRows(phone) {
   return phone.page.getByRole('button', {name: /^[A-Z]-\d{4}/});
@@ -65,8 +66,11 @@ test('filters and searches the transactions', async ({shop}) => {
   await phone.tapButton('Clear filters');
   await expect(getSaleRows(phone)).toHaveCount(4);
 
-  await phone.page.getByPlaceholder('Search by receipt number').fill('a2');
+  await phone.page.getByPlaceholder('Receipt number or customer').fill('a2');
   await expect(getSaleRows(phone)).toHaveText([/A-0002/]);
+  await phone.page.getByPlaceholder('Receipt number or customer').fill('sari');
+  await phone.tapButton(/^Bu Sari/);
+  await expect(phone.getButton('Customer: Bu Sari')).toBeVisible();
 });
 
 test('shows a cashier who gave each discount, and no void', async ({shop}) => {
@@ -96,8 +100,8 @@ test('adds a payment offline: a scan confirms nothing and a double tap records o
   const phone = await shop.openCashierPhone();
   await openSale(phone);
   await phone.setOnline(false);
-  await phone.tapButton('Add payment');
-  await typeOnKeypad(phone, '40000');
+  await phone.getButton('Add payment').dblclick({delay: 40});
+  await new Till(phone).typeAmount('40000');
   await expect(phone.page.getByTestId('hardware-scanner-input')).toBeFocused();
   await scanBarcode(phone);
   await expect(phone.page.getByTestId('tendered-amount')).toHaveText(

@@ -53,6 +53,12 @@ export const customersMessages: typeof indonesian = {
     noHistory: 'No transactions yet',
     noHistoryHint: 'Choose this customer in the cart when they buy something.',
   },
+  payments: {
+    title: 'Debt payments',
+    spread: 'Across {{saleCount}} debts',
+    empty: 'No debt payments yet',
+    emptyHint: 'Each payment on a debt is listed here.',
+  },
   statementTitle: 'Statement',
   openingDebt: {
     title: 'Add opening debt',

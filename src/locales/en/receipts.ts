@@ -73,7 +73,8 @@ export const receiptsMessages: typeof indonesian = {
     title: 'STATEMENT',
     repaymentTitle: 'DEBT PAYMENT',
     previousDebt: 'Previous debt',
-    remainderOf: 'left of {{amount}}',
+    paid: 'Paid',
+    partOf: '{{part}} of {{whole}}',
     total: 'Still owed',
   },
   reminder: {

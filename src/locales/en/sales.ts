@@ -2,7 +2,7 @@ import type {salesMessages as indonesian} from '../id/sales';
 
 export const salesMessages: typeof indonesian = {
   title: 'Transactions',
-  search: 'Search by receipt number',
+  search: 'Receipt number or customer',
   status: {
     paid: 'Paid',
     partial: 'Partial',
@@ -45,7 +45,7 @@ export const salesMessages: typeof indonesian = {
     receipt: 'Receipt',
     printOrShare: 'Print or share receipt',
     addPayment: 'Add payment',
-    paid: 'Paid so far',
+    paid: 'Amount paid',
     returned: 'Goods returned',
     refunded: 'Refunded',
     unitContent: '{{quantity}} per {{unit}}',

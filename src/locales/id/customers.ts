@@ -51,6 +51,12 @@ export const customersMessages = {
     noHistory: 'Belum ada transaksi',
     noHistoryHint: 'Pilih pelanggan ini di keranjang saat ia berbelanja.',
   },
+  payments: {
+    title: 'Pembayaran kasbon',
+    spread: 'Untuk {{saleCount}} nota',
+    empty: 'Belum ada pembayaran kasbon',
+    emptyHint: 'Setiap cicilan dan pelunasan tercatat di sini.',
+  },
   statementTitle: 'Rincian kasbon',
   openingDebt: {
     title: 'Catat kasbon awal',

@@ -69,7 +69,8 @@ export const receiptsMessages = {
     title: 'RINCIAN KASBON',
     repaymentTitle: 'PEMBAYARAN KASBON',
     previousDebt: 'Kasbon sebelumnya',
-    remainderOf: 'sisa dari {{amount}}',
+    paid: 'Dicicil',
+    partOf: '{{part}} dari {{whole}}',
     total: 'Sisa kasbon',
   },
   reminder: {

@@ -1,6 +1,6 @@
 export const salesMessages = {
   title: 'Transaksi',
-  search: 'Cari nomor struk',
+  search: 'Nomor struk atau pelanggan',
   status: {
     paid: 'Lunas',
     partial: 'Sebagian',

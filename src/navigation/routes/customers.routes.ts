@@ -1,5 +1,6 @@
 import {CustomerDetailScreen} from '../../screens/customers/customer-detail.screen';
 import {CustomerListScreen} from '../../screens/customers/customer-list.screen';
+import {CustomerPaymentsScreen} from '../../screens/customers/customer-payments.screen';
 import {RepaymentScreen} from '../../screens/customers/repayment.screen';
 import {StatementScreen} from '../../screens/customers/statement.screen';
 import type {TakenPayment} from '../../services/receipts/statement.service';
@@ -8,6 +9,7 @@ import type {Routes} from '../route-definition';
 export type CustomersParamList = {
   Customers: undefined;
   CustomerDetail: {customerId: string};
+  CustomerPayments: {customerId: string};
   CustomerRepayment: {customerId: string};
   CustomerStatement: {customerId: string; payment?: TakenPayment};
 };
@@ -21,6 +23,10 @@ export const customersRoutes: Routes<CustomersParamList> = {
   CustomerDetail: {
     getScreen: () => CustomerDetailScreen,
     title: 'customers:detailTitle',
+  },
+  CustomerPayments: {
+    getScreen: () => CustomerPaymentsScreen,
+    title: 'customers:payments.title',
   },
   CustomerRepayment: {
     getScreen: () => RepaymentScreen,

@@ -42,6 +42,8 @@ function CustomerDetail({
   const canRepay = useIsHistoryLoaded() && standing.debt > 0;
   const openRepayment = () =>
     navigation.navigate('CustomerRepayment', {customerId});
+  const openPayments = () =>
+    navigation.navigate('CustomerPayments', {customerId});
   const restoreCustomer = () =>
     saveCustomer(context, {archived: false}, customerId);
 
@@ -67,7 +69,11 @@ function CustomerDetail({
         <DebtCard customer={customer} standing={standing} />
         <CustomerActions customer={customer} debt={standing.debt} />
       </HistoryGate>
-      <SectionLabel className="pt-2" title={t('detail.history')} />
+      <SectionLabel
+        className="-mb-3 -mt-1"
+        title={t('detail.history')}
+        action={{label: t('payments.title'), onPress: openPayments}}
+      />
     </>
   );
   return (

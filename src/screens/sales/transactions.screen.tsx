@@ -15,42 +15,15 @@ import {useStoreQuery} from '../../hooks/use-store-query';
 import {useDayRange} from '../../hooks/use-today';
 import type {ScreenProps} from '../../navigation/types';
 import {listRefundAlerts} from '../../services/refund-alert.service';
-import {findSalesByNumber} from '../../services/sale-list.service';
 import {HistoryGate} from '../startup/history-gate';
 import {DayHeader} from './components/day-header';
 import {SaleRow} from './components/sale-row';
+import {SearchResults} from './components/search-results';
 import {
   TransactionFilters,
   type FilterSelection,
 } from './components/transaction-filters';
 import {useSaleList, useUnsentSaleIds} from './use-sale';
-
-function SearchResults({text}: {text: string}) {
-  const {t} = useTranslation('sales');
-  const unsentIds = useUnsentSaleIds();
-  const query = useStoreQuery({
-    key: ['salesByNumber', text],
-    topics: ['sales'],
-    keepsPreviousData: true,
-    read: context => findSalesByNumber(context, text),
-  });
-  return (
-    <QueryList
-      query={query}
-      getKey={sale => sale.root.id}
-      renderItem={sale => (
-        <SaleRow state={sale} isUnsent={unsentIds?.has(sale.root.id)} />
-      )}
-      empty={
-        <EmptyState
-          icon="search-outline"
-          title={t('list.noNumberTitle')}
-          message={t('list.noNumberMessage')}
-        />
-      }
-    />
-  );
-}
 
 function NoSalesState() {
   const {t} = useTranslation('sales');
@@ -142,11 +115,16 @@ export function TransactionsScreen({
   const [text, setText] = useState('');
   const [selection, setSelection] = useState<FilterSelection>(params ?? {});
   const [appliedParams, setAppliedParams] = useState(params);
+
+  function applySelection(nextSelection: FilterSelection) {
+    setSelection(nextSelection);
+    setText('');
+  }
+
   // The tab stays mounted, so a later link to it arrives as new params.
   if (params && params !== appliedParams) {
     setAppliedParams(params);
-    setSelection(params);
-    setText('');
+    applySelection(params);
   }
   const isSearching = text.trim() !== '';
   return (
@@ -164,7 +142,10 @@ export function TransactionsScreen({
         </>
       }>
       {isSearching ? (
-        <SearchResults text={text} />
+        <SearchResults
+          text={text}
+          onSelectCustomer={customerId => applySelection({customerId})}
+        />
       ) : (
         <FilteredSales selection={selection} onChangeSelection={setSelection} />
       )}

@@ -24,10 +24,12 @@ test('a statement lists what is left of each debt, oldest first', async () => {
   ).toContain(
     [
       'Opening debt: Rp40.000',
-      '4 Jan 2027: left of Rp50.000',
+      'Date: 4 Jan 2027',
       'Due date: 20 Jan 2027',
+      'Paid: Rp10.000 of Rp50.000',
+      '-'.repeat(24),
       'A-0001: Rp30.000',
-      '4 Jan 2027',
+      'Date: 4 Jan 2027',
       'Due date: 11 Jan 2027',
       '-'.repeat(24),
       'Still owed: Rp70.000',

@@ -43,24 +43,26 @@ function addRepayment(
 
 function addOpenDebt(
   builder: DocumentBuilder,
-  {root, owed, charge}: SaleState,
+  {root, owed, paid, charge}: SaleState,
 ): void {
   const {t, format} = builder;
   const title =
     root.kind === 'sale' ? formatReceiptNumber(root) : t('paper.openingDebt');
   builder.addAmount(title, owed, 'strong');
-  const day = format.formatDay(root.day);
-  if (owed < charge) {
-    builder.addField(
-      day,
-      t('statement.remainderOf', {amount: format.formatMoney(charge)}),
-    );
-  } else {
-    builder.addText(day);
-  }
+  builder.addField(t('paper.date'), format.formatDay(root.day));
   if (root.dueDay) {
     builder.addField(t('paper.dueDate'), format.formatDay(root.dueDay));
   }
+  if (paid > 0) {
+    builder.addField(
+      t('statement.paid'),
+      t('statement.partOf', {
+        part: format.formatMoney(paid),
+        whole: format.formatMoney(charge),
+      }),
+    );
+  }
+  builder.addRule();
 }
 
 /** A customer's open debts, oldest first. With `repayment`, it is also that payment's receipt. */
@@ -91,7 +93,6 @@ export async function createStatement(
     addRepayment(builder, repayment, total);
   }
   debts.forEach(debt => addOpenDebt(builder, debt));
-  builder.addRule();
   builder.addAmount(t('statement.total'), total, 'title');
   builder.addRule();
   builder.addCenteredText(

@@ -1,9 +1,12 @@
+import {getPosition} from '../../domain/position';
 import {getSaleFacets, listMethodIds} from '../../domain/sale-filter';
 import type {SaleState} from '../../domain/sale-state';
+import {isTillPayment} from '../../domain/sale-timeline';
 import type {Day} from '../../models/common.model';
 import type {Sale} from '../../models/sale.model';
 import {addToRanges, removeFromRanges} from '../../utils/integer-ranges';
 import {
+  CUSTOMER_PAYMENTS,
   CUSTOMER_SALES,
   EMPLOYEE_SALES,
   getMethodListKey,
@@ -51,6 +54,40 @@ export function postDebt(
     postings.addBalance(TABLES.customerDebts, customerId, owed);
     if (dueDay) {
       postDueDay(postings, customerId, dueDay);
+    }
+  }
+}
+
+export function postCustomerPayments(
+  postings: Postings,
+  state: SaleState,
+): void {
+  const {customerId} = state.root;
+  for (const payment of state.payments) {
+    if (customerId && !isTillPayment(state, payment)) {
+      const {
+        at,
+        id,
+        amount,
+        methodName,
+        methodType,
+        employeeName,
+        repaymentId,
+      } = payment;
+      postings.addRow(
+        CUSTOMER_PAYMENTS,
+        {
+          at,
+          id,
+          amount,
+          methodName,
+          methodType,
+          employeeName,
+          repaymentId,
+          sale: getPosition(state.root),
+        },
+        customerId,
+      );
     }
   }
 }

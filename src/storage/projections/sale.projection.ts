@@ -20,7 +20,12 @@ import {ENTRY_ROWS, type RowSource} from '../lists';
 import type {Postings} from '../postings';
 import {NO_ID, TOTALS} from '../totals';
 import {postBookRow} from './money.projection';
-import {postDebt, postFacets, postSaleIndexes} from './sale-index.projection';
+import {
+  postCustomerPayments,
+  postDebt,
+  postFacets,
+  postSaleIndexes,
+} from './sale-index.projection';
 import {postStockEntries} from './stock.projection';
 
 interface LineRevenue extends LineShare {
@@ -152,6 +157,7 @@ export function projectSale(
   }
   postMoney(postings, state);
   postDebt(postings, state);
+  postCustomerPayments(postings, state);
   postFacets(postings, state);
   const {root} = state;
   if (root.kind !== 'sale') {

@@ -14,12 +14,6 @@ export async function waitForShare(phone: BrowserPhone, count = 1) {
   return (await readLog()).at(-1);
 }
 
-export async function typeOnKeypad(phone: BrowserPhone, digits: string) {
-  for (const digit of digits) {
-    await phone.tapButton(digit);
-  }
-}
-
 /** Types a barcode and Enter into whatever has the focus, as a hardware scanner does. */
 export async function scanBarcode(phone: BrowserPhone) {
   await phone.page.keyboard.type('8991234567890\n');

@@ -1,4 +1,4 @@
-import {useState, type Ref} from 'react';
+import {memo, useState, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components';
@@ -38,7 +38,7 @@ interface DocumentPaperProps {
 }
 
 /** A PrintDocument on paper, which stays white in dark mode. */
-export function DocumentPaper({
+export const DocumentPaper = memo(function DocumentPaper({
   document,
   isCollapsible,
   ref,
@@ -82,4 +82,4 @@ export function DocumentPaper({
       </View>
     </View>
   );
-}
+});

@@ -1,10 +1,11 @@
-import {useEffect, useMemo, useRef, useState, type ReactNode} from 'react';
+import {useMemo, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button, ScrollScreen, type Action} from '../../../components';
 import {HardwareScannerInput} from '../../../components/inputs/hardware-scanner-input';
 import {useDevices} from '../../../context/devices.context';
 import type {PrintDocument} from '../../../domain/print-document';
+import {useIsJustMounted} from '../../../hooks/use-is-just-mounted';
 import {
   canShareAsImage,
   sendDocumentToWhatsApp,
@@ -14,18 +15,6 @@ import {usePrinting, type Checkout} from '../use-printing';
 import {ActionTile} from './action-tile';
 import {DocumentPaper} from './document-paper';
 import {PrintStatus} from './print-status';
-
-const DOUBLE_TAP_GUARD_MS = 400;
-
-/** After a checkout this button stands where Confirm stood, so it must not take a double tap's second tap. */
-function MainButton({action, isGuarded}: {action: Action; isGuarded: boolean}) {
-  const [isDisabled, setIsDisabled] = useState(isGuarded);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsDisabled(false), DOUBLE_TAP_GUARD_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return <Button size="large" isDisabled={isDisabled} {...action} />;
-}
 
 interface DocumentScreenProps {
   document: PrintDocument;
@@ -54,6 +43,7 @@ export function DocumentScreen({
   const {t} = useTranslation('receipts');
   const devices = useDevices();
   const printing = usePrinting(document, checkout);
+  const isJustMounted = useIsJustMounted();
   const paperRef = useRef<View>(null);
   const fitsImage = useMemo(() => canShareAsImage(document), [document]);
   const shareImage = () =>
@@ -94,7 +84,13 @@ export function DocumentScreen({
           onPress={() => shareDocumentAsText(devices, document)}
         />
       </View>
-      {action && <MainButton action={action} isGuarded={!!checkout} />}
+      {action && (
+        <Button
+          size="large"
+          isDisabled={!!checkout && isJustMounted}
+          {...action}
+        />
+      )}
     </>
   );
   return (

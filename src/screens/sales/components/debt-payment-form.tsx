@@ -9,6 +9,7 @@ import {
 } from '../../../components';
 import {HardwareScannerInput} from '../../../components/inputs/hardware-scanner-input';
 import {useAppNavigation} from '../../../hooks/use-app-navigation';
+import {useIsJustMounted} from '../../../hooks/use-is-just-mounted';
 import type {Money} from '../../../models/common.model';
 import type {Tender} from '../../../services/payment-method.service';
 import type {TakenPayment} from '../../../services/receipts/statement.service';
@@ -37,6 +38,7 @@ export function DebtPaymentForm({
   const {t} = useTranslation(['sales', 'common']);
   const navigation = useAppNavigation();
   const state = useTender(owed);
+  const isJustMounted = useIsJustMounted();
   const confirmTender = useConfirmTender();
 
   async function submitPayment() {
@@ -73,7 +75,7 @@ export function DebtPaymentForm({
             tone="positive"
             icon="checkmark"
             label={t('payment.confirm')}
-            isDisabled={state.isOverpaid}
+            isDisabled={state.isOverpaid || isJustMounted}
             onPress={submitPayment}
           />
         </>
