@@ -1,20 +1,16 @@
 import type {KeyValueStorage} from '../devices/key-value-storage';
 import type {Access} from '../models/access.model';
-import {COLLECTION_BY_KIND, COLLECTIONS} from '../models/collection.model';
-import type {StoreRecord} from '../models/record.model';
-import {StoreDatabase, type IngestRequest} from '../storage/store-database';
+import {StoreDatabase} from '../storage/store-database';
 import {StoreView} from '../storage/store-view';
-import {TABLES} from '../storage/tables';
 import {getOrInsert, groupBy} from '../utils/collections';
 import {createSerialQueue} from '../utils/serial-queue';
+import {ingestAsFormerMember, isSharedRecord} from './former-member';
 import {Outbox, type OutboxEntry, type OutboxUnit} from './outbox';
 import {ReceiptCounter} from './receipt-counter';
 
 /** Long enough for the receipt to appear before its sale is folded. */
 const FOLD_DELAY_MS = 150;
 const REPLAY_UNIT_COUNT = 500;
-/** No user id starts with an underscore. */
-const FORMER_MEMBER_ID = '_formerMember';
 const OUTBOX_REPLAYED = 'outboxReplayed';
 
 /** What one person reads and writes one store through. */
@@ -29,27 +25,6 @@ export interface StoreMembership {
   utcOffsetMinutes: number;
   userId: string;
   access: Access;
-}
-
-function isSharedRecord({kind}: StoreRecord): boolean {
-  return COLLECTIONS[COLLECTION_BY_KIND[kind]].audience === 'members';
-}
-
-/** A former member has no partition, but their shared records are still in their colleagues' figures. */
-async function ingestAsFormerMember(
-  database: StoreDatabase,
-  request: IngestRequest,
-): Promise<void> {
-  const view = new StoreView(database, FORMER_MEMBER_ID);
-  const isStoreOnPhone = view.getTable(TABLES.settings).size > 0;
-  if (isStoreOnPhone) {
-    await database.attachUser(
-      FORMER_MEMBER_ID,
-      {role: 'cashier', grants: []},
-      database.engine.metadata.utcOffsetMinutes,
-    );
-    await view.ingest(request);
-  }
 }
 
 /** Opens a value once; a failed attempt is forgotten so that it can be retried. */
