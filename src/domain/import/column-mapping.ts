@@ -1,21 +1,22 @@
 import {
   IMPORT_FIELDS,
-  MONEY_FIELDS,
   REQUIRED_FIELDS,
   type Cell,
   type ImportField,
   type ImportRow,
 } from '../../models/import.model';
 import {matchHeader} from './header-names';
+import {isMoneyField} from './number-columns';
 import {isEmptyCell} from './sheet';
 import type {Table} from './table';
 
 /**
  * Per field: its column index, `none` when the file does not have it, or
- * `undecided` until the user chooses.
+ * `undecided` until the user chooses. `byUnit` takes each row's price from the
+ * column that names the row's unit, as `Harga Kg` does.
  */
 export type ColumnMapping = Record<ImportField, ColumnChoice>;
-export type ColumnChoice = number | 'none' | 'undecided';
+export type ColumnChoice = number | 'none' | 'undecided' | 'byUnit';
 
 /** Fields where a wrong guess between equally likely columns costs the shop money. */
 const FIELDS_ASKED_ON_TIE: readonly ImportField[] = [
@@ -99,24 +100,52 @@ function scaleThousands(cell: Cell): Cell {
   return typeof cell === 'number' ? cell * 1000 : cell.replace(/\d$/, '$&rb');
 }
 
+export function canPriceByUnit(table: Table, mapping: ColumnMapping): boolean {
+  return (
+    typeof mapping.unit === 'number' &&
+    findCandidateColumns(table, 'sellPrice').length > 1
+  );
+}
+
+/** Returns a function that gives the column of `field` for a row's cells. */
+function createColumnFinder(
+  table: Table,
+  mapping: ColumnMapping,
+  field: ImportField,
+): (cells: Cell[]) => number | undefined {
+  const {[field]: choice, unit: unitColumn} = mapping;
+  if (choice !== 'byUnit' || typeof unitColumn !== 'number') {
+    return () => (typeof choice === 'number' ? choice : undefined);
+  }
+  const candidates = findCandidateColumns(table, field).map(index => ({
+    index,
+    words: new Set(table.headers[index]?.toLowerCase().match(/[a-z]+/g)),
+  }));
+  return cells =>
+    candidates.find(({words}) =>
+      words.has(String(cells[unitColumn]).toLowerCase()),
+    )?.index;
+}
+
 /** Returns the data rows: those with a value in at least one mapped column. */
 export function mapRows(table: Table, mapping: ColumnMapping): ImportRow[] {
-  const thousandsFields = new Set<ImportField>(
-    MONEY_FIELDS.filter(field => {
-      const column = mapping[field];
-      return (
-        typeof column === 'number' &&
-        THOUSANDS_REMARK.test(table.headers[column] ?? '')
-      );
-    }),
+  const isInThousands = table.headers.map(header =>
+    THOUSANDS_REMARK.test(header),
   );
+  const finders = IMPORT_FIELDS.map(field => ({
+    field,
+    findColumn: createColumnFinder(table, mapping, field),
+  }));
   const rows = table.rows.flatMap(row => {
     const cells: ImportRow['cells'] = {};
-    for (const field of IMPORT_FIELDS) {
-      const column = mapping[field];
-      const cell = typeof column === 'number' ? row.cells[column] : undefined;
-      if (cell !== undefined && !isEmptyCell(cell)) {
-        cells[field] = thousandsFields.has(field) ? scaleThousands(cell) : cell;
+    for (const {field, findColumn} of finders) {
+      const column = findColumn(row.cells);
+      if (column !== undefined && !isEmptyCell(row.cells[column])) {
+        const cell = row.cells[column] ?? '';
+        cells[field] =
+          isInThousands[column] && isMoneyField(field)
+            ? scaleThousands(cell)
+            : cell;
       }
     }
     return Object.keys(cells).length > 0 ? [{...row, cells}] : [];

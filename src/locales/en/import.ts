@@ -54,6 +54,8 @@ export const importMessages: typeof indonesian = {
     edit: 'Change columns',
     editHint: 'Choose the file’s column for each field.',
     none: 'Not imported',
+    byUnit: 'By each row’s unit',
+    byUnitHint: 'A row sold by kg takes the kg price column, and so on',
     unnamed: 'Column {{letter}}',
     named: '{{header}} ({{letter}})',
     question: 'Which column should be used?',

@@ -52,6 +52,8 @@ export const importMessages = {
     edit: 'Ubah kolom',
     editHint: 'Pilih kolom di berkas untuk tiap isian.',
     none: 'Tidak diimpor',
+    byUnit: 'Sesuai satuan tiap baris',
+    byUnitHint: 'Baris bersatuan kg memakai kolom harga kg, dan seterusnya',
     unnamed: 'Kolom {{letter}}',
     named: '{{header}} ({{letter}})',
     question: 'Kolom mana yang dipakai?',

@@ -10,6 +10,7 @@ import {
   type Option,
 } from '../../../components';
 import {
+  canPriceByUnit,
   findCandidateColumns,
   isRequiredField,
   type ColumnChoice,
@@ -63,6 +64,13 @@ export function ColumnSelect({
     label: getColumnLabel(index),
     description: getSampleText(table, index),
   }));
+  if (field === 'sellPrice' && canPriceByUnit(table, draft.mapping)) {
+    options.unshift({
+      value: 'byUnit',
+      label: t('columns.byUnit'),
+      description: t('columns.byUnitHint'),
+    });
+  }
   if (!isRequiredField(field)) {
     options.unshift({value: 'none', label: t('columns.none')});
   }
@@ -106,7 +114,12 @@ export function MappingSummary({
   const getColumnLabel = useColumnLabel(draft.table);
   const mappedFields = IMPORT_FIELDS.flatMap(field => {
     const column = draft.mapping[field];
-    return typeof column === 'number' ? [{field, column}] : [];
+    if (column === 'byUnit') {
+      return [{field, label: t('columns.byUnit')}];
+    }
+    return typeof column === 'number'
+      ? [{field, label: getColumnLabel(column)}]
+      : [];
   });
   if (mappedFields.length === 0) {
     return null;
@@ -116,13 +129,13 @@ export function MappingSummary({
       title={t('columns.title')}
       action={{label: t('columns.edit'), onPress: onEdit}}>
       <Card padding="small" className="flex-row flex-wrap gap-y-2">
-        {mappedFields.map(({field, column}) => (
+        {mappedFields.map(({field, label}) => (
           <View key={field} accessible className="w-1/2 px-1">
             <AppText variant="caption" tone="muted">
               {t(`fields.${field}`)}
             </AppText>
             <AppText variant="control" numberOfLines={2}>
-              {getColumnLabel(column)}
+              {label}
             </AppText>
           </View>
         ))}
