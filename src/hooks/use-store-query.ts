@@ -24,7 +24,8 @@ interface StoreQueryOptions {
   keepsPreviousData?: boolean;
 }
 
-function useQuerySetup({
+/** The options and error reporting that every query of the store shares. */
+export function useQuerySetup({
   key,
   topics,
   isEnabled = true,

@@ -7,6 +7,7 @@ import type {
   EntryCancellation,
 } from '../models/cash-book.model';
 import type {Day, Money, Position} from '../models/common.model';
+import type {CashEntryRecord} from '../storage/projections/cash-entry.projection';
 import {GROUPS} from '../storage/record-groups';
 import {TABLES} from '../storage/tables';
 import {AppError} from '../utils/app-error';
@@ -116,6 +117,17 @@ export async function transferBetweenBooks(
   });
 }
 
+/** Returns null while the entry that `records` cancel has not arrived. */
+export function deriveCashEntryState(
+  records: readonly CashEntryRecord[],
+): CashEntryState | null {
+  const entry = records.find(record => record.kind !== 'entryCancellation');
+  const cancellation = records.find(
+    record => record.kind === 'entryCancellation',
+  );
+  return entry ? {entry, cancellation: cancellation ?? null} : null;
+}
+
 export async function getCashEntry(
   context: StoreContext,
   position: Position,
@@ -124,18 +136,14 @@ export async function getCashEntry(
   const [records = []] = await context.view.readGroups(GROUPS.cashEntries, [
     position,
   ]);
-  const entry = records.find(record => record.kind !== 'entryCancellation');
-  if (!entry) {
+  const state = deriveCashEntryState(records);
+  if (!state) {
     throw new AppError(
       'notFound',
       `No cash entry with id=${position.id} at=${position.at}`,
     );
   }
-  return {
-    entry,
-    cancellation:
-      records.find(record => record.kind === 'entryCancellation') ?? null,
-  };
+  return state;
 }
 
 export async function cancelCashEntry(

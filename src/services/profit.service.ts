@@ -18,22 +18,28 @@ export interface ProfitAndLoss {
   uncostedLineCount: number;
 }
 
-export async function getProfitAndLoss(
+/** The stored totals that profit is calculated from. */
+export async function readProfitTotals(
   context: StoreContext,
-  query: TotalsQuery = {},
-): Promise<ProfitAndLoss> {
+  query: TotalsQuery,
+) {
   assertPermission(context.access, 'owner');
-  const sales = (
-    await context.view.readTotals(TOTALS.dailySales, query)
-  ).sumRows();
-  const {costOfGoods, stockLoss, costedLineCount} = (
-    await context.view.readTotals(TOTALS.dailyCosts, query)
-  ).sumRows();
-  const entries = (
-    await context.view.readTotals(TOTALS.entries, query)
-  ).sumRows();
-  const otherIncome = entries.income + sales.rounding;
-  const expenses = entries.expense + sales.writtenOff;
+  const {view} = context;
+  return {
+    sales: (await view.readTotals(TOTALS.dailySales, query)).sumRows(),
+    costs: (await view.readTotals(TOTALS.dailyCosts, query)).sumRows(),
+    entries: await view.readTotals(TOTALS.entries, query),
+  };
+}
+
+export function calculateProfitAndLoss({
+  sales,
+  costs: {costOfGoods, stockLoss, costedLineCount},
+  entries,
+}: Awaited<ReturnType<typeof readProfitTotals>>): ProfitAndLoss {
+  const {income, expense} = entries.sumRows();
+  const otherIncome = income + sales.rounding;
+  const expenses = expense + sales.writtenOff;
   const profit = sales.revenue - costOfGoods + otherIncome - expenses;
   return {
     revenue: sales.revenue,
@@ -45,4 +51,11 @@ export async function getProfitAndLoss(
     profitAfterLoss: profit - stockLoss,
     uncostedLineCount: sales.lineCount - costedLineCount,
   };
+}
+
+export async function getProfitAndLoss(
+  context: StoreContext,
+  query: TotalsQuery = {},
+): Promise<ProfitAndLoss> {
+  return calculateProfitAndLoss(await readProfitTotals(context, query));
 }

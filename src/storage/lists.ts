@@ -53,6 +53,16 @@ export const STATUS_SALES = defineList<SaleFacets>(
   ['shared'],
   200,
 );
+export interface ReturnRow extends Position {
+  sale: Position;
+  /** Who took the goods back. */
+  employeeId: string;
+  /** The methods by which the sale was paid. */
+  methodIds: string[];
+}
+/** The returns that lower revenue: those of sales that are not voided. */
+export const RETURN_ROWS = defineList<ReturnRow>('returnRows', ['shared']);
+
 /** Per supplier: the positions of their purchases. */
 export const SUPPLIER_PURCHASES = defineList<Position>(
   'supplierPurchases',

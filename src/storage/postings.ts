@@ -88,7 +88,7 @@ export class Postings {
     totals: TotalsDefinition<Column>,
     {at, employeeId}: {at: number; employeeId: string},
     rowKey: string,
-    amounts: Partial<Amounts<Column>>,
+    amounts: Partial<Amounts<NoInfer<Column>>>,
   ): void {
     const day = this.getDay(at);
     const {rows} = getOrInsert(

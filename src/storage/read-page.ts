@@ -76,3 +76,29 @@ export async function readMergedPage<Row extends Position>(
     nextCursor: next ? {at: next.at, id: next.id} : null,
   };
 }
+
+export function mapPage<Row, Result>(
+  {rows, nextCursor}: Page<Row>,
+  transform: (row: Row) => Result,
+): Page<Result> {
+  return {rows: rows.map(transform), nextCursor};
+}
+
+/** Merges newest-first `pages` that were read with the same cursor and `limit`. */
+export function mergePages<Row extends Position>(
+  pages: readonly Page<Row>[],
+  limit = DEFAULT_PAGE_SIZE,
+): Page<Row> {
+  const compareNewestFirst = (a: Position, b: Position) =>
+    comparePositions(b, a);
+  const rows = pages.flatMap(page => page.rows).sort(compareNewestFirst);
+  const [next] = [rows[limit], ...pages.map(page => page.nextCursor)]
+    .flatMap<Position>(position => position ?? [])
+    .sort(compareNewestFirst);
+  return next
+    ? {
+        rows: rows.filter(row => comparePositions(row, next) > 0),
+        nextCursor: {at: next.at, id: next.id},
+      }
+    : {rows, nextCursor: null};
+}

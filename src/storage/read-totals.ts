@@ -23,6 +23,16 @@ export class TotalsResult<Column extends string> {
     return Array.from(this.rows.keys());
   }
 
+  /** Returns one column, in the order of `listKeys`. */
+  listAmounts(column: Column): number[] {
+    const index = this.columns.indexOf(column);
+    return Array.from(this.rows.values()).map(amounts => amounts[index] ?? 0);
+  }
+
+  hasRow(rowKey: string): boolean {
+    return this.rows.has(rowKey);
+  }
+
   getRow(rowKey: string): Amounts<Column> {
     return this.nameColumns(this.rows.get(rowKey) ?? []);
   }

@@ -1,4 +1,4 @@
-import type {Position} from '../models/common.model';
+import type {DayRange, Position} from '../models/common.model';
 import {splitIntoChunks} from '../utils/collections';
 import {readJson} from './bulk-operations';
 import type {
@@ -54,6 +54,11 @@ export class StoreView {
     compute: (rows: ReadonlyMap<string, Value>) => Result,
   ): Result {
     return this.tables[table.scope].derive(table, compute);
+  }
+
+  /** Covers every day that has totals; undefined in a store with none. */
+  getPostedDays(): DayRange | undefined {
+    return this.database.engine.metadata.postedDays ?? undefined;
   }
 
   readPage<Row extends Position>(

@@ -65,11 +65,25 @@ export const TOTALS = {
     ['sold', 'purchased', 'adjusted', 'transferred'],
     PRODUCT_SHARD_COUNT,
   ),
-  /** Keyed by payment method. */
+  /**
+   * Keyed by payment method. The columns from `saleCount` on are those of
+   * `dailySales`, over the sales with any payment by the method.
+   */
   payments: defineTotals(
     'payments',
     ['shared'],
-    ['paymentCount', 'paid', 'refunded'],
+    [
+      'paymentCount',
+      'paid',
+      'refunded',
+      'saleCount',
+      'revenue',
+      'tax',
+      'discount',
+      'rounding',
+      'returnedRevenue',
+      'voidCount',
+    ],
   ),
   /** Keyed by `<cashBookId>:<methodId>`; the method is empty for money that is not a sale's. */
   cashFlows: defineTotals(

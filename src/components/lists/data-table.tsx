@@ -9,7 +9,7 @@ import {Touchable, type TouchableProps} from '../base/touchable';
 import {SCROLL_ANCHORING, type ListProps} from './list';
 
 const DEFAULT_COLUMN_WIDTH = 120;
-const ROW_PADDING = 10;
+export const ROW_PADDING = 10;
 
 export interface Column<Row> {
   title: string;

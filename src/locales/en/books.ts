@@ -1,3 +1,105 @@
 import type {booksMessages as indonesian} from '../id/books';
 
-export const booksMessages: typeof indonesian = {};
+export const booksMessages: typeof indonesian = {
+  title: 'Cash Books',
+  types: {
+    payment: 'Customer payment',
+    refund: 'Refund',
+    purchase: 'Purchase',
+    income: 'Income',
+    expense: 'Expense',
+    capital_in: 'Own money in',
+    capital_out: 'Own money out',
+    transfer: 'Transfer',
+    transfer_in: 'Transfer in',
+    transfer_out: 'Transfer out',
+  },
+  cashBook: 'Cash book',
+  balance: 'Balance',
+  totalBalance: 'Total balance',
+  openingBalance: 'Opening balance',
+  moneyIn: 'Money in',
+  moneyOut: 'Money out',
+  archived: 'Archived',
+  cancelled: 'Cancelled',
+  saved: '{{type}} saved',
+  book: {
+    add: 'Add cash book',
+    edit: 'Edit cash book',
+    receives: 'Receives {{methods}}',
+    openingHint: 'What the book held before its first entry.',
+    empty: 'No money has moved',
+    emptyHint: 'Sales, purchases and entries on these dates appear here.',
+  },
+  transfer: {
+    title: 'Transfer between books',
+    source: 'From',
+    target: 'To',
+  },
+  capital: {
+    title: 'Own money',
+    hint: 'Moves cash, not profit',
+    direction: 'Direction',
+    putIn: 'Put in',
+    takeOut: 'Take out',
+  },
+  entries: {
+    title: 'Income & Expenses',
+    add: 'Add an entry',
+    type: 'Type',
+    empty: 'No entries here',
+    emptyHint:
+      'Record electricity, rent and other costs, so that your profit is right.',
+    noMatchHint: 'Try other dates or filters.',
+    addExpense: 'Add an expense',
+    photoCount_one: '1 photo',
+    photoCount_other: '{{count}} photos',
+  },
+  form: {
+    title: 'New Entry',
+    photos: 'Photos',
+    bookBalance: 'Balance {{amount}}',
+  },
+  categories: {
+    expense: {
+      utilities: 'Electricity and water',
+      wages: 'Wages',
+      rent: 'Rent',
+      transport: 'Transport',
+      supplies: 'Supplies',
+      phone: 'Phone and internet',
+    },
+    income: {
+      commission: 'Commission',
+      consignment: 'Consignment',
+      rent: 'Rent',
+      scrap: 'Used boxes',
+    },
+  },
+  detail: {
+    title: 'Entry',
+    recordedBy: 'Recorded by',
+    recordedAt: 'Recorded on',
+    cancelledBy: 'Cancelled by {{name}}, {{time}}',
+  },
+  cancel: {
+    action: 'Cancel this entry',
+    confirm: 'Cancel entry',
+    message:
+      'The entry stays in the list, and no longer counts in any balance or report.',
+    reasons: {
+      amount: 'Wrong amount',
+      book: 'Wrong cash book',
+      duplicate: 'Entered twice',
+    },
+  },
+  errors: {
+    dateInFuture: 'The date cannot be after today.',
+    alreadyCancelled: 'This has already been cancelled.',
+    sameCashBook: 'Choose two different cash books.',
+    cashBookNameTaken: 'Another cash book has this name.',
+    cashBookNotEmpty: "Transfer this book's balance to another book first.",
+    cashBookInUse:
+      '{{method}} payments go into this book. Change that in Settings first.',
+  },
+};

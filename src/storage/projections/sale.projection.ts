@@ -1,6 +1,7 @@
 import {toBaseQuantity} from '../../domain/arithmetic';
 import {getPosition} from '../../domain/position';
 import {formatReceiptNumber} from '../../domain/receipt-number';
+import {listMethodIds} from '../../domain/sale-filter';
 import {
   deriveSaleState,
   type MoneyMovement,
@@ -16,7 +17,8 @@ import {
 import type {Quantity} from '../../models/common.model';
 import type {Sale, SaleLine} from '../../models/sale.model';
 import {sumBy} from '../../utils/collections';
-import {ENTRY_ROWS, type RowSource} from '../lists';
+import type {Amounts} from '../definitions';
+import {ENTRY_ROWS, RETURN_ROWS, type RowSource} from '../lists';
 import type {Postings} from '../postings';
 import {NO_ID, TOTALS} from '../totals';
 import {postBookRow} from './money.projection';
@@ -33,22 +35,40 @@ interface LineRevenue extends LineShare {
   baseQty: Quantity;
 }
 
+type SalesAmounts = Partial<
+  Amounts<(typeof TOTALS.dailySales.columns)[number]>
+>;
+
+/** Posts `amounts` to the day of `record`, and to each method that paid for the sale. */
+function postSalesAmounts(
+  postings: Postings,
+  methodIds: readonly string[],
+  record: SaleRecord,
+  amounts: SalesAmounts,
+): void {
+  postings.addDailyTotals(TOTALS.dailySales, record, amounts);
+  methodIds.forEach(methodId =>
+    postings.addTotals(TOTALS.payments, record, methodId, amounts),
+  );
+}
+
+/** Returns the sums of `parts`. */
 function postLineRevenues(
   postings: Postings,
   record: SaleRecord,
   parts: readonly LineRevenue[],
-): void {
+): SalesAmounts {
   for (const {line, baseQty, revenue} of parts) {
     postings.addTotals(TOTALS.productSales, record, line.productId ?? NO_ID, {
       qty: baseQty,
       revenue,
     });
   }
-  postings.addDailyTotals(TOTALS.dailySales, record, {
+  return {
     revenue: sumBy(parts, part => part.revenue),
     tax: sumBy(parts, part => part.tax),
     itemQty: sumBy(parts, part => part.baseQty),
-  });
+  };
 }
 
 function postRevenue(postings: Postings, sale: Sale, state: SaleState): void {
@@ -62,8 +82,10 @@ function postRevenue(postings: Postings, sale: Sale, state: SaleState): void {
     line,
     baseQty: toBaseQuantity(line.qty, line.unitFactor),
   }));
-  postLineRevenues(postings, sale, sold);
-  postings.addDailyTotals(TOTALS.dailySales, sale, {
+  const methodIds = listMethodIds(state);
+  const soldAmounts = postLineRevenues(postings, sale, sold);
+  postSalesAmounts(postings, methodIds, sale, {
+    ...soldAmounts,
     saleCount: 1,
     lineCount: sale.lines.length,
     discount: sumDiscounts(sale),
@@ -82,8 +104,15 @@ function postRevenue(postings: Postings, sale: Sale, state: SaleState): void {
         tax: -tax,
       }),
     );
-    postLineRevenues(postings, record, returned);
-    postings.addDailyTotals(TOTALS.dailySales, record, {
+    postings.addRow(RETURN_ROWS, {
+      ...getPosition(record),
+      sale: getPosition(sale),
+      employeeId: record.employeeId,
+      methodIds,
+    });
+    const returnedAmounts = postLineRevenues(postings, record, returned);
+    postSalesAmounts(postings, methodIds, record, {
+      ...returnedAmounts,
       returnedRevenue: sumBy(lines, line => line.revenue),
       returnedTax: sumBy(lines, line => line.tax),
       rounding: -rounding,
@@ -166,7 +195,7 @@ export function projectSale(
   postSaleIndexes(postings, root, state);
   postStockEntries(postings, listSaleEntries(root, state));
   if (state.voidRecord) {
-    postings.addDailyTotals(TOTALS.dailySales, root, {voidCount: 1});
+    postSalesAmounts(postings, listMethodIds(state), root, {voidCount: 1});
   } else {
     postRevenue(postings, root, state);
   }

@@ -1,0 +1,75 @@
+import type {PropsWithChildren} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {ChipScroller, DateRangePicker, FilterChip} from '../../../components';
+import type {DateSelection} from '../../../domain/date-selection';
+import {useStoreSelector} from '../../../hooks/use-store-selector';
+import {listAllCashBooks} from '../../../services/cash-book.service';
+import {listPaymentMethods} from '../../../services/payment-method.service';
+import type {
+  ReportDefinition,
+  ReportQuery,
+} from '../../../services/reports/report.types';
+import {EmployeeFilter} from '../../sales/components/employee-filter';
+
+export interface ReportSelection extends Omit<ReportQuery, 'range'> {
+  dates: DateSelection | 'all';
+}
+
+interface ReportFiltersProps
+  extends PropsWithChildren, Pick<ReportDefinition, 'filters'> {
+  value: ReportSelection;
+  onChange(value: ReportSelection): void;
+}
+
+/** `children` are pinned at the end of the filter chips. */
+export function ReportFilters({
+  filters = [],
+  value,
+  onChange,
+  children,
+}: ReportFiltersProps) {
+  const {t} = useTranslation('reports');
+  const choices = {
+    methodId: {
+      label: t('fields.method'),
+      entities: useStoreSelector(listPaymentMethods, ['paymentMethods']),
+    },
+    cashBookId: {
+      label: t('fields.cashBook'),
+      entities: useStoreSelector(listAllCashBooks, ['cashBooks']),
+    },
+  };
+  return (
+    <View className="-mt-1">
+      <DateRangePicker
+        value={value.dates === 'all' ? undefined : value.dates}
+        onChange={dates => onChange({...value, dates})}
+        onClear={() => onChange({...value, dates: 'all'})}
+      />
+      <View className="flex-row items-center gap-6">
+        <View className="flex-1">
+          <ChipScroller>
+            <EmployeeFilter
+              value={value.employeeId}
+              onChange={employeeId => onChange({...value, employeeId})}
+            />
+            {filters.map(filter => (
+              <FilterChip
+                key={filter}
+                label={choices[filter].label}
+                options={choices[filter].entities.map(({id, name}) => ({
+                  value: id,
+                  label: name,
+                }))}
+                value={value[filter]}
+                onChange={id => onChange({...value, [filter]: id})}
+              />
+            ))}
+          </ChipScroller>
+        </View>
+        {children}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import {useEffect, useRef, useState} from 'react';
+import {useDevices} from '../../context/devices.context';
+import {useFormat} from '../../context/format.context';
+import {useStoreContext} from '../../context/store.context';
+import {createReportCsv} from '../../services/reports/report-csv.service';
+import type {
+  ReportDefinition,
+  ReportQuery,
+} from '../../services/reports/report.types';
+
+/** Shares a report as CSV. `percent` is null unless the file is being written. Unmounting cancels it. */
+export function useReportExport(
+  definition: ReportDefinition,
+  query: ReportQuery,
+) {
+  const context = useStoreContext();
+  const {share} = useDevices();
+  const {language} = useFormat();
+  const [percent, setPercent] = useState<number | null>(null);
+  const controllerRef = useRef<AbortController>(undefined);
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  async function shareCsv() {
+    controllerRef.current = new AbortController();
+    const file = await createReportCsv(context, {
+      definition,
+      query,
+      language,
+      signal: controllerRef.current.signal,
+      onProgress: progress => setPercent(Math.floor(progress * 100)),
+    }).finally(() => setPercent(null));
+    if (file) {
+      await share.shareFile(file);
+    }
+  }
+
+  return {
+    percent,
+    shareCsv,
+    cancelExport: () => controllerRef.current?.abort(),
+  };
+}
