@@ -7,10 +7,16 @@ import {
 } from '../../../test/support/sample-sales';
 import {sellProducts} from '../../../test/support/sell';
 import {updatePrinterSettings} from '../../services/printer-settings.service';
+import {disconnectPrinter} from '../../services/printer.service';
 import {createProduct} from '../../services/product.service';
+
+const pairedDevices = [];
+
+afterEach(() => Promise.all(pairedDevices.splice(0).map(disconnectPrinter)));
 
 async function createPhoneWithPrinter(settings = {}) {
   const {owner} = await createTestShop();
+  pairedDevices.push(owner.devices);
   await updatePrinterSettings(owner.devices, {
     printer: STAND_IN_PRINTER,
     autoCut: true,

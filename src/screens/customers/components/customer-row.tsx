@@ -3,14 +3,14 @@ import {
   Amount,
   AppText,
   Avatar,
-  Badge,
-  Icon,
-  ListRow,
+  IconTile,
+  type BadgeProps,
 } from '../../../components';
 import {useStoreContext} from '../../../context/store.context';
 import {formatPhoneNumber} from '../../../domain/phone-number';
 import type {Customer} from '../../../models/contact.model';
 import {getDebtStanding} from '../../../services/customer-list.service';
+import {FigureRow} from '../../sales/components/figure-row';
 
 interface CustomerRowProps {
   customer: Customer;
@@ -24,33 +24,37 @@ export function CustomerRow({customer, isSelected, onPress}: CustomerRowProps) {
     useStoreContext(),
     customer,
   );
-  const debtFigure = debt > 0 && (
-    <>
-      <Amount value={debt} tone="negative" />
-      <AppText variant="caption" tone="muted">
-        {t('debt')}
-      </AppText>
-    </>
-  );
+  const flags: BadgeProps[] = [];
+  if (isOverdue) {
+    flags.push({tone: 'negative', label: t('overdue')});
+  }
+  if (isOverLimit) {
+    flags.push({tone: 'caution', label: t('overLimit')});
+  }
   return (
-    <ListRow
+    <FigureRow
+      leading={
+        isSelected ? (
+          <IconTile name="checkmark-circle" />
+        ) : (
+          <Avatar name={customer.name} />
+        )
+      }
       title={customer.name}
       subtitle={
         customer.phone ? formatPhoneNumber(customer.phone) : t('noPhone')
       }
-      leading={<Avatar name={customer.name} />}
-      isSelected={isSelected}
-      trailing={
-        debtFigure ||
-        (isSelected && <Icon name="checkmark-circle" size={22} tone="brand" />)
+      figure={debt > 0 && <Amount value={debt} tone="negative" />}
+      status={
+        debt > 0 && (
+          <AppText variant="caption" tone="muted">
+            {t('debt')}
+          </AppText>
+        )
       }
-      onPress={onPress}>
-      {(isOverdue || isOverLimit) && (
-        <>
-          {isOverdue && <Badge tone="negative" label={t('overdue')} />}
-          {isOverLimit && <Badge tone="caution" label={t('overLimit')} />}
-        </>
-      )}
-    </ListRow>
+      flags={flags}
+      isSelected={isSelected}
+      onPress={onPress}
+    />
   );
 }

@@ -1,4 +1,4 @@
-import {Amount, Badge, ListRow, type IconName} from '../../../components';
+import {Amount, IconTile, type IconName} from '../../../components';
 import {useFormat} from '../../../context/format.context';
 import {getPosition} from '../../../domain/position';
 import type {SaleState} from '../../../domain/sale-state';
@@ -6,6 +6,7 @@ import {getDisplayStatus} from '../../../domain/sale-timeline';
 import {useAppNavigation} from '../../../hooks/use-app-navigation';
 import {METHOD_ICONS} from '../../payment/components/tender-panel';
 import {useSaleTitle} from '../use-sale';
+import {FigureRow} from './figure-row';
 import {STATUS_TONES, StatusBadge, useSaleFlags} from './sale-badges';
 
 function getSaleIcon({
@@ -50,24 +51,25 @@ export function SaleRow({
   const openSale = () =>
     navigation.navigate('SaleDetail', {sale: getPosition(root)});
   return (
-    <ListRow
+    <FigureRow
+      leading={
+        <IconTile
+          name={getSaleIcon(state)}
+          tone={STATUS_TONES[getDisplayStatus(state)]}
+        />
+      }
       title={title}
       subtitle={[time, description].filter(Boolean).join(' · ')}
-      icon={getSaleIcon(state)}
-      tone={STATUS_TONES[getDisplayStatus(state)]}
-      trailing={
-        <>
-          <Amount
-            value={root.total}
-            tone={voidRecord ? 'muted' : 'neutral'}
-            className={voidRecord ? 'line-through' : undefined}
-          />
-          <StatusBadge state={state} />
-        </>
+      figure={
+        <Amount
+          value={root.total}
+          tone={voidRecord ? 'muted' : 'neutral'}
+          className={voidRecord ? 'line-through' : undefined}
+        />
       }
-      onPress={openSale}>
-      {flags.length > 0 &&
-        flags.map(flag => <Badge key={flag.label} {...flag} />)}
-    </ListRow>
+      status={<StatusBadge state={state} />}
+      flags={flags}
+      onPress={openSale}
+    />
   );
 }
