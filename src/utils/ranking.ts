@@ -1,12 +1,13 @@
 /**
- * Ranks the indexes of `scores`, highest score first and lowest index first on a
- * tie. The returned function gives the ranks from `start` to `end` (exclusive),
- * and sorts only those: without a JIT, a comparator costs far more than a typed
+ * Ranks `keys` by the score at the same index, highest first, and a tie by key.
+ * The returned function gives the ranks from `start` to `end` (exclusive), and
+ * sorts only those: without a JIT, a comparator costs far more than a typed
  * array's native sort.
  */
 export function createRanking(
+  keys: readonly string[],
   scores: readonly number[],
-): (start: number, end: number) => number[] {
+): (start: number, end: number) => string[] {
   const sortedScores = new Float64Array(scores).sort().reverse();
   return (start, end) => {
     const maxScore = sortedScores[start];
@@ -14,16 +15,17 @@ export function createRanking(
     if (maxScore === undefined || minScore === undefined) {
       return [];
     }
-    const indexes: number[] = [];
+    const candidates: {key: string; score: number}[] = [];
     for (let index = 0; index < scores.length; index++) {
       const score = scores[index] as number;
       if (score >= minScore && score <= maxScore) {
-        indexes.push(index);
+        candidates.push({key: keys[index] as string, score});
       }
     }
     const firstRank = sortedScores.indexOf(maxScore);
-    return indexes
-      .sort((a, b) => (scores[b] as number) - (scores[a] as number) || a - b)
-      .slice(start - firstRank, end - firstRank);
+    return candidates
+      .sort((a, b) => b.score - a.score || (a.key < b.key ? -1 : 1))
+      .slice(start - firstRank, end - firstRank)
+      .map(({key}) => key);
   };
 }

@@ -57,7 +57,7 @@ export function createPlainSales(records, stock, addFact) {
   /** Adds a fact unless the sale is voided, at whatever time. */
   function addRevenueFact(sale, record, amounts) {
     if (!voidedIds.has(sale.record.id)) {
-      addFact(record, amounts);
+      addFact(record, {...amounts, saleId: sale.record.id});
     }
   }
 

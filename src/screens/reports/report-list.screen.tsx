@@ -66,6 +66,7 @@ export function ReportListScreen({navigation}: ScreenProps<'Reports'>) {
           {reportIds.map(reportId => (
             <PlainRow
               key={reportId}
+              testID={`report-${reportId}`}
               icon={REPORT_ICONS[reportId]}
               tone={tone}
               title={t(`titles.${reportId}`)}
