@@ -8,6 +8,7 @@ import {
   type PurchaseState,
 } from '../domain/purchase-state';
 import type {Money, Position, Quantity} from '../models/common.model';
+import {LIMITS} from '../models/limits';
 import type {ExtraUnit} from '../models/product.model';
 import type {BookAmount, PurchaseLine} from '../models/purchase.model';
 import {GROUPS} from '../storage/record-groups';
@@ -93,6 +94,12 @@ export async function recordPurchase(
   const {effectiveAt, supplierId = null, note = ''} = input;
   const lines = input.lines.map(line => createPurchaseLine(context, line));
   const total = sumBy(lines, line => multiplyPrice(line.qty, line.unitCost));
+  if (total > LIMITS.money) {
+    throw new AppError(
+      'numberTooLarge',
+      `Purchase total=${total} exceeds ${LIMITS.money}`,
+    );
+  }
   const amount = input.payment?.amount ?? total;
   assertNotOverpaid(amount, total);
   const payment =

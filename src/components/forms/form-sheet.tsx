@@ -10,10 +10,12 @@ export function FormSheet<Input extends FieldValues, Output>({
   form,
   submitLabel,
   submitTone,
+  isSubmitDisabled,
   footer,
   onSubmit,
   ...sheetProps
-}: FormProps<Input, Output> & Omit<SheetProps, 'action' | 'isDirty'>) {
+}: FormProps<Input, Output> &
+  Omit<SheetProps, 'action' | 'isDirty'> & {isSubmitDisabled?: boolean}) {
   const {t} = useTranslation();
   const {isDirty} = useFormState({control: form.control});
   const {submit, isBusy, error} = useFormSubmit(form, onSubmit);
@@ -30,6 +32,7 @@ export function FormSheet<Input extends FieldValues, Output>({
         label: submitLabel ?? t('actions.save'),
         tone: submitTone,
         isBusy,
+        isDisabled: isSubmitDisabled,
         onPress: submit,
       }}
       {...sheetProps}

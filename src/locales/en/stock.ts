@@ -31,6 +31,7 @@ export const stockMessages: typeof indonesian = {
     },
     canMake: 'Can make',
     cost: 'Average cost',
+    bundleCost: 'Cost of contents',
     costUnknown: 'Not set',
     stockValue: 'Stock value',
     fromQty: 'From {{qty}}',
@@ -138,7 +139,7 @@ export const stockMessages: typeof indonesian = {
   restock: {
     title: 'Restock list',
     intro:
-      'Enough for {{coverageDayCount}} days plus the minimum stock, going by the last {{salesDayCount}} days of sales.',
+      'Enough for {{coverageDayCount}} days plus the minimum stock, going by recent sales.',
     daysLeft_one: 'About {{count}} day left',
     daysLeft_other: 'About {{count}} days left',
     minimum: 'Min. {{qty}}',

@@ -29,6 +29,7 @@ export const stockMessages = {
     },
     canMake: 'Bisa dibuat',
     cost: 'Modal rata-rata',
+    bundleCost: 'Modal isi paket',
     costUnknown: 'Belum diisi',
     stockValue: 'Nilai stok',
     fromQty: 'Mulai {{qty}}',
@@ -136,7 +137,7 @@ export const stockMessages = {
   restock: {
     title: 'Daftar belanja',
     intro:
-      'Cukup untuk {{coverageDayCount}} hari ditambah stok minimum, menurut penjualan {{salesDayCount}} hari terakhir.',
+      'Cukup untuk {{coverageDayCount}} hari ditambah stok minimum, menurut penjualan terakhir.',
     daysLeft_one: 'Habis ±{{count}} hari lagi',
     daysLeft_other: 'Habis ±{{count}} hari lagi',
     minimum: 'Min. {{qty}}',

@@ -13,10 +13,11 @@ import {
   SearchBar,
   SectionLabel,
 } from '../../components';
+import {HardwareScannerInput} from '../../components/inputs/hardware-scanner-input';
+import {useAppNavigation} from '../../hooks/use-app-navigation';
 import {useDisclosure} from '../../hooks/use-disclosure';
 import {useIsWideLayout} from '../../hooks/use-layout';
 import {usePermission} from '../../hooks/use-permission';
-import {useAppNavigation} from '../../hooks/use-app-navigation';
 import type {ScreenProps} from '../../navigation/types';
 import {
   PRODUCT_FILTERS,
@@ -83,6 +84,7 @@ export function ProductListScreen({
   const products = useProductList(query);
   const updateQuery = (changes: ProductListQuery) =>
     setQuery({...query, ...changes});
+  const searchCode = (code: string) => setQuery({text: code});
   const addAction = {
     label: t('list.add'),
     onPress: () => navigation.navigate('ProductForm'),
@@ -136,7 +138,7 @@ export function ProductListScreen({
             onChange={value => updateQuery({text: value})}
             trailing={
               <>
-                <ScanButton onScan={code => setQuery({text: code})} />
+                <ScanButton onScan={searchCode} />
                 {isOwner && <CatalogueMenu />}
               </>
             }
@@ -188,6 +190,7 @@ export function ProductListScreen({
         }
         empty={renderEmptyState()}
       />
+      <HardwareScannerInput onScan={searchCode} />
     </Screen>
   );
 }

@@ -3,10 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {OptionSheet} from '../../components';
 import {useNotice} from '../../context/notice.context';
 import {useStoreContext} from '../../context/store.context';
-import {
-  findByBarcode,
-  type BarcodeMatch,
-} from '../../services/catalogue.service';
+import {findByCode, type BarcodeMatch} from '../../services/catalogue.service';
 import type {ProductPredicate} from './use-product-list';
 
 /**
@@ -24,7 +21,7 @@ export function useProductScan(
 
   /** Returns whether `code` belongs to an eligible product. */
   function scanCode(code: string): boolean {
-    const allMatches = findByBarcode(context, code);
+    const allMatches = findByCode(context, code);
     const matches = allMatches.filter(({product}) => isEligible(product));
     if (matches.length > 1) {
       setChoices(matches);
@@ -39,8 +36,8 @@ export function useProductScan(
   }
 
   /** For a search box that a hardware scanner types into: other text is no scan. */
-  function scanIfBarcode(text: string): boolean {
-    return findByBarcode(context, text).length > 0 && scanCode(text);
+  function scanIfKnown(text: string): boolean {
+    return findByCode(context, text).length > 0 && scanCode(text);
   }
 
   const choiceSheet = choices.length > 0 && (
@@ -57,5 +54,5 @@ export function useProductScan(
     />
   );
 
-  return {scanCode, scanIfBarcode, choiceSheet};
+  return {scanCode, scanIfKnown, choiceSheet};
 }

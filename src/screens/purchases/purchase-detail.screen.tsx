@@ -27,7 +27,7 @@ import type {ScreenProps} from '../../navigation/types';
 import type {CostIncrease} from '../../services/purchase-effects.service';
 import {getPurchase} from '../../services/purchase.service';
 import {TABLES} from '../../storage/tables';
-import {MarginWarning} from './components/margin-warning';
+import {MarginWarnings} from './components/margin-warning';
 import {PurchaseStatusBadge} from './components/purchase-row';
 import {
   CancelPurchaseSheet,
@@ -187,9 +187,7 @@ function PurchaseDetail({
                 message={`${formatDateTime(cancellation.at)} · ${cancellation.reason}`}
               />
             ) : (
-              costIncreases.map(increase => (
-                <MarginWarning key={increase.productId} increase={increase} />
-              ))
+              <MarginWarnings increases={costIncreases} />
             )}
             <PurchaseSummary state={state} />
             <SectionLabel

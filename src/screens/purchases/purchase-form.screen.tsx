@@ -1,14 +1,16 @@
 import {useEffect} from 'react';
 import {Controller, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {
+  Amount,
+  AppText,
   DateField,
   FormScreen,
   MoneyField,
   SectionLabel,
   SegmentedField,
   SelectField,
-  SummaryRow,
   TextField,
 } from '../../components';
 import {useNotice} from '../../context/notice.context';
@@ -17,6 +19,7 @@ import {useToday} from '../../hooks/use-today';
 import {useZodForm} from '../../hooks/use-zod-form';
 import type {ScreenProps} from '../../navigation/types';
 import {recordPurchaseAndCompareCosts} from '../../services/purchase-effects.service';
+import {HardwareProductScanner} from '../products/components/hardware-product-scanner';
 import {HistoryGate} from '../startup/history-gate';
 import {SupplierInput} from '../suppliers/components/supplier-input';
 import {PurchaseLines} from './components/purchase-lines';
@@ -30,6 +33,7 @@ import {
 } from './purchase-form';
 import {useBackDating} from './use-back-dating';
 import {useCashBookOptions} from './use-cash-book-options';
+import {isPurchasable, usePurchaseLines} from './use-purchase-lines';
 
 function PaymentFields({form: {control, resetField}}: {form: PurchaseForm}) {
   const {t} = useTranslation('purchases');
@@ -76,16 +80,30 @@ function PaymentFields({form: {control, resetField}}: {form: PurchaseForm}) {
   );
 }
 
+/** Also says how the purchase is paid, since those fields may be scrolled out of view. */
 function PurchaseTotal({form: {control}}: {form: PurchaseForm}) {
-  const {t} = useTranslation();
-  const lines = useWatch({control, name: 'lines'});
+  const {t} = useTranslation(['purchases', 'common']);
+  const [lines, status, cashBookId] = useWatch({
+    control,
+    name: ['lines', 'status', 'cashBookId'],
+  });
+  const book =
+    useCashBookOptions().find(option => option.value === cashBookId)?.label ??
+    '';
   return (
-    <SummaryRow
-      isTotal
-      testID="purchase-total"
-      label={t('labels.total')}
-      amount={calculateLinesTotal(lines)}
-    />
+    <View className="flex-row items-center gap-3">
+      <View className="flex-1">
+        <AppText variant="rowTitle">{t('common:labels.total')}</AppText>
+        <AppText variant="caption" tone="muted" numberOfLines={1}>
+          {t(`form.summaries.${status}`, {book})}
+        </AppText>
+      </View>
+      <Amount
+        variant="stat"
+        value={calculateLinesTotal(lines)}
+        className="max-w-[60%]"
+      />
+    </View>
   );
 }
 
@@ -110,6 +128,7 @@ export function PurchaseFormScreen({
     note: '',
   });
   const {control} = form;
+  const linesState = usePurchaseLines(form);
 
   async function savePurchase(values: PurchaseFormValues) {
     const timing = await resolveTiming(
@@ -131,7 +150,15 @@ export function PurchaseFormScreen({
       <FormScreen
         form={form}
         submitLabel={t('form.submit')}
-        footer={<PurchaseTotal form={form} />}
+        footer={
+          <>
+            <PurchaseTotal form={form} />
+            <HardwareProductScanner
+              isEligible={isPurchasable}
+              onSelect={linesState.addProduct}
+            />
+          </>
+        }
         onSubmit={savePurchase}>
         <Controller
           control={control}
@@ -146,7 +173,7 @@ export function PurchaseFormScreen({
           label={t('common:labels.date')}
           maximumDay={today}
         />
-        <PurchaseLines form={form} />
+        <PurchaseLines form={form} {...linesState} />
         <PaymentFields form={form} />
         <TextField
           control={control}

@@ -1,6 +1,9 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createTestShop, renderScreen} from '../../../test/native/render-app';
-import {createStockedProduct} from '../../../test/support/products';
+import {
+  CARTON_OF_40,
+  createStockedProduct,
+} from '../../../test/support/products';
 import {DAY_MS, toBusinessDay} from '../../domain/day';
 import {getProduct, getStockLevel} from '../../services/product.service';
 import {readPurchases} from '../../services/purchase-list.service';
@@ -79,9 +82,48 @@ test('a payment above what is owed is refused', async () => {
 
   fireEvent.press(await screen.findByText('Pay supplier'));
   fireEvent.changeText(screen.getByLabelText('Amount'), '20.001');
+  await waitFor(() => expect(screen.getByText('Pay')).toBeEnabled());
   fireEvent.press(screen.getByText('Pay'));
 
   expect(
     await screen.findByText('This is more than is owed.'),
   ).toBeOnTheScreen();
+});
+
+test('a line added by a hardware scan can be switched to cartons', async () => {
+  const {owner, productId} = await createPurchaseSetup({
+    barcode: '8991001',
+    extraUnits: [CARTON_OF_40],
+  });
+  await renderScreen(owner, 'PurchaseForm');
+
+  fireEvent(
+    screen.getByTestId('hardware-scanner-input', {includeHiddenElements: true}),
+    'submitEditing',
+    {nativeEvent: {text: '8991001'}},
+  );
+  fireEvent.press(await screen.findByText('dus (40)'));
+  await screen.findByDisplayValue('40.000');
+  fireEvent.press(screen.getByText('Save purchase'));
+
+  await screen.findByText('Purchase saved.');
+  expect(getStockLevel(owner.context, productId)).toBe(50_000);
+});
+
+test('removing a line of a long prefilled purchase keeps the collapsed ones', async () => {
+  const {
+    owner,
+    lines: [line],
+  } = await createPurchaseSetup();
+  await renderScreen(owner, 'PurchaseForm', {
+    lines: [1000, 2000, 3000, 4000].map(qty => ({...line, qty})),
+  });
+
+  fireEvent.press(screen.getByText('2 pcs × Rp2.000'));
+  fireEvent.press(screen.getByLabelText('Remove Gula Pasir'));
+  fireEvent.press(screen.getByText('Save purchase'));
+
+  await screen.findByText('Purchase saved.');
+  const [{purchase}] = (await readPurchases(owner.context)).rows;
+  expect(purchase.lines.map(({qty}) => qty)).toEqual([1000, 3000, 4000]);
 });

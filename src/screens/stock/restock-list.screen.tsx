@@ -1,11 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, EmptyState, List, QueryScreen, Screen} from '../../components';
-import {
-  COVERAGE_DAY_COUNT,
-  LOOKAHEAD_DAY_COUNT,
-  SALES_WINDOW_DAY_COUNT,
-} from '../../domain/restock';
+import {COVERAGE_DAY_COUNT, LOOKAHEAD_DAY_COUNT} from '../../domain/restock';
 import {useIsHistoryLoaded} from '../../hooks/use-session';
 import {useStoreQuery} from '../../hooks/use-store-query';
 import type {Quantity} from '../../models/common.model';
@@ -49,7 +45,6 @@ function RestockGroups({groups}: {groups: readonly RestockGroup[]}) {
           rows.length > 0 && (
             <AppText variant="caption" tone="muted" className="-mb-3">
               {t('restock.intro', {
-                salesDayCount: SALES_WINDOW_DAY_COUNT,
                 coverageDayCount: COVERAGE_DAY_COUNT,
               })}
             </AppText>

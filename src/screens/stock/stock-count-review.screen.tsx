@@ -17,6 +17,7 @@ import {
 import {useFormat} from '../../context/format.context';
 import {useConfirm, useNotice} from '../../context/notice.context';
 import {useStoreContext} from '../../context/store.context';
+import {useIsJustMounted} from '../../hooks/use-is-just-mounted';
 import {usePermission} from '../../hooks/use-permission';
 import type {ScreenProps} from '../../navigation/types';
 import {
@@ -110,6 +111,8 @@ export function StockCountReviewScreen({
   const {showSuccess} = useNotice();
   const setCachedDraft = useSetCachedDraft();
   const query = useCountReview();
+  // The second tap of a double tap on Review would land on Confirm.
+  const isJustMounted = useIsJustMounted();
   const [editedLine, setEditedLine] = useState<CountReviewLine>();
 
   async function confirmCount() {
@@ -150,6 +153,7 @@ export function StockCountReviewScreen({
                   tone="positive"
                   icon="checkmark"
                   label={t('review.confirm')}
+                  isDisabled={isJustMounted}
                   onPress={confirmCount}
                 />
               )

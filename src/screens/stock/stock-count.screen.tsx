@@ -141,7 +141,7 @@ function CountList({draft}: {draft: readonly CountLine[]}) {
     [filter, linesByProductId],
   );
   const products = useProductList({text, category}, isListed);
-  const {scanCode, scanIfBarcode, choiceSheet} = useProductScan(
+  const {scanCode, scanIfKnown, choiceSheet} = useProductScan(
     hasOwnStock,
     ({product, extraUnit}) => {
       setScannedProduct(product);
@@ -186,7 +186,7 @@ function CountList({draft}: {draft: readonly CountLine[]}) {
             value={text}
             onChange={setText}
             onSubmitEditing={event =>
-              scanIfBarcode(event.nativeEvent.text) && setText('')
+              scanIfKnown(event.nativeEvent.text) && setText('')
             }
             trailing={
               <IconButton

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createTestShop, renderScreen} from '../../../test/native/render-app';
 import {addBranchStore} from '../../../test/support/branch-store';
 import {
@@ -54,6 +54,7 @@ test('a cashier reviews and confirms a count without seeing its value', async ()
 
   await screen.findByText('Expected 10 · counted 7');
   expect(screen.queryByText(/Net difference|Rp3\.000/)).toBeNull();
+  await waitFor(() => expect(screen.getByText('Confirm count')).toBeEnabled());
   fireEvent.press(screen.getByText('Confirm count'));
 
   expect(await screen.findByText('From 10 to 7 pcs')).toBeOnTheScreen();

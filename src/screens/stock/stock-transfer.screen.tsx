@@ -39,6 +39,7 @@ import {
 } from '../../services/stock-transfer.service';
 import {STOCK_TOPICS} from '../../storage/record-groups';
 import {AddProductButtons} from '../products/components/add-product-buttons';
+import {HardwareProductScanner} from '../products/components/hardware-product-scanner';
 import {LineCard} from '../products/components/line-card';
 import {useOtherStores} from '../products/use-other-stores';
 import {HistoryGate} from '../startup/history-gate';
@@ -150,6 +151,9 @@ function TransferForm({navigation, route}: ScreenProps<'StockTransfer'>) {
     <FormScreen
       form={form}
       submitLabel={t('transfer.submit')}
+      footer={
+        <HardwareProductScanner isEligible={hasOwnStock} onSelect={addLine} />
+      }
       onSubmit={submitTransfer}>
       <SelectField
         control={control}

@@ -8,6 +8,7 @@ import {
   SearchBar,
   Sheet,
 } from '../../../components';
+import {HardwareScannerInput} from '../../../components/inputs/hardware-scanner-input';
 import type {BarcodeMatch} from '../../../services/catalogue.service';
 import {useProductList, type ProductPredicate} from '../use-product-list';
 import {useProductScan} from '../use-product-scan';
@@ -34,15 +35,15 @@ export function ProductPickerSheet({
   const {t} = useTranslation('products');
   const [text, setText] = useState('');
   const products = useProductList({text}, isEligible);
-  const {scanIfBarcode, choiceSheet} = useProductScan(isEligible, onSelect);
+  const {scanIfKnown, choiceSheet} = useProductScan(isEligible, onSelect);
   const createAction = onCreate && {
     label: t('form.newTitle'),
     onPress: () => onCreate(text.trim()),
   };
 
-  function searchCode(code: string) {
+  function searchCode(code: string): boolean {
     setText(code);
-    scanIfBarcode(code);
+    return scanIfKnown(code);
   }
 
   return (
@@ -55,7 +56,7 @@ export function ProductPickerSheet({
           placeholder={t('list.search')}
           value={text}
           onChange={setText}
-          onSubmitEditing={event => scanIfBarcode(event.nativeEvent.text)}
+          onSubmitEditing={event => scanIfKnown(event.nativeEvent.text)}
           trailing={<ScanButton onScan={searchCode} />}
         />
       }>
@@ -84,6 +85,7 @@ export function ProductPickerSheet({
           )
         }
       />
+      <HardwareScannerInput isInModal onScan={searchCode} />
       {choiceSheet}
       {children}
     </Sheet>

@@ -11,8 +11,10 @@ import {getProduct} from '../../../services/product.service';
 import type {CostIncrease} from '../../../services/purchase-effects.service';
 import {NewPriceSheet} from './new-price-sheet';
 
+const WARNING_PAGE_SIZE = 5;
+
 /** Shows the margin before and after a cost increase, until the price is set or kept. */
-export function MarginWarning({increase}: {increase: CostIncrease}) {
+function MarginWarning({increase}: {increase: CostIncrease}) {
   const {t} = useTranslation(['purchases', 'products']);
   const {currency, formatMoney, formatPercent} = useFormat();
   const sheet = useDisclosure();
@@ -77,5 +79,30 @@ export function MarginWarning({increase}: {increase: CostIncrease}) {
         />
       )}
     </Card>
+  );
+}
+
+export function MarginWarnings({
+  increases,
+}: {
+  increases: readonly CostIncrease[];
+}) {
+  const {t} = useTranslation('purchases');
+  const [shownCount, setShownCount] = useState(WARNING_PAGE_SIZE);
+  const hiddenCount = increases.length - shownCount;
+  return (
+    <>
+      {increases.slice(0, shownCount).map(increase => (
+        <MarginWarning key={increase.productId} increase={increase} />
+      ))}
+      {hiddenCount > 0 && (
+        <Button
+          variant="tinted"
+          icon="chevron-down"
+          label={t('margin.showMore', {hiddenCount})}
+          onPress={() => setShownCount(shownCount + WARNING_PAGE_SIZE)}
+        />
+      )}
+    </>
   );
 }

@@ -1,9 +1,13 @@
-import {useFieldArray, useFormState, useWatch} from 'react-hook-form';
+import {useState} from 'react';
+import {useFormState, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
+  Amount,
   ChipRow,
   FieldError,
   Grid,
+  Icon,
+  ListRow,
   MoneyField,
   QuantityField,
   Section,
@@ -12,28 +16,24 @@ import {
 import {useFormat} from '../../../context/format.context';
 import {useNotice} from '../../../context/notice.context';
 import {useStoreContext} from '../../../context/store.context';
-import {ONE_UNIT} from '../../../domain/arithmetic';
-import {hasOwnStock, isBundle} from '../../../domain/product';
+import {hasOwnStock} from '../../../domain/product';
 import {useAppNavigation} from '../../../hooks/use-app-navigation';
-import {LIMITS} from '../../../models/limits';
-import type {Product} from '../../../models/product.model';
-import type {BarcodeMatch} from '../../../services/catalogue.service';
 import {getProduct, getStockLevel} from '../../../services/product.service';
 import {readExpectedUnitCost} from '../../../services/purchase-list.service';
 import {AddProductButtons} from '../../products/components/add-product-buttons';
 import {LineCard} from '../../products/components/line-card';
 import {calculateLinesTotal, type PurchaseForm} from '../purchase-form';
+import {isPurchasable, type PurchaseLinesState} from '../use-purchase-lines';
 
 const BARCODE_PATTERN = /^\d{8,}$/;
-
-function isPurchasable(product: Product): boolean {
-  return !isBundle(product);
-}
+/** A form that opens with more lines mounts a line's inputs only when it is tapped. */
+const MAX_EXPANDED_LINE_COUNT = 3;
 
 interface PurchaseLineProps {
   form: PurchaseForm;
   index: number;
   productId: string;
+  startsCollapsed: boolean;
   onRemove(): void;
 }
 
@@ -41,34 +41,56 @@ function PurchaseLine({
   form: {control, setValue},
   index,
   productId,
+  startsCollapsed,
   onRemove,
 }: PurchaseLineProps) {
   const {t} = useTranslation(['purchases', 'products', 'common']);
-  const {formatQuantity} = useFormat();
+  const {formatMoney, formatQuantity} = useFormat();
   const {showError} = useNotice();
   const context = useStoreContext();
+  const [isCollapsed, setIsCollapsed] = useState(startsCollapsed);
   const product = getProduct(context, productId);
   const path = `lines.${index}` as const;
   const [qty, unitCost, extraUnit] = useWatch({
     control,
     name: [`${path}.qty`, `${path}.unitCost`, `${path}.extraUnit`],
   });
+  const unitName = extraUnit?.name ?? product.unit;
+  const lineTotal = calculateLinesTotal([{qty, unitCost}]);
   const stockText = formatQuantity(
     getStockLevel(context, productId),
     product.unit,
   );
 
-  async function changeUnit(unitName: string | null) {
-    const unit = product.extraUnits.find(({name}) => name === unitName) ?? null;
-    const expectedCost = await readExpectedUnitCost(
-      context,
-      productId,
-      unit?.factor,
-    );
-    setValue(`${path}.extraUnit`, unit, {shouldDirty: true});
-    setValue(`${path}.unitCost`, expectedCost, {shouldDirty: true});
+  async function changeUnit(extraUnitName: string | null) {
+    const unit =
+      product.extraUnits.find(({name}) => name === extraUnitName) ?? null;
+    if (unit?.name !== extraUnit?.name) {
+      const expectedCost = await readExpectedUnitCost(
+        context,
+        productId,
+        unit?.factor,
+      );
+      setValue(`${path}.extraUnit`, unit, {shouldDirty: true});
+      setValue(`${path}.unitCost`, expectedCost, {shouldDirty: true});
+    }
   }
 
+  if (isCollapsed) {
+    return (
+      <ListRow
+        title={product.name}
+        subtitle={`${formatQuantity(qty || 0, unitName)} × ${formatMoney(unitCost || 0)}`}
+        trailing={
+          <>
+            <Amount value={lineTotal} />
+            <Icon name="chevron-down" size={18} tone="muted" />
+          </>
+        }
+        onPress={() => setIsCollapsed(false)}
+      />
+    );
+  }
   return (
     <LineCard
       title={product.name}
@@ -88,7 +110,7 @@ function PurchaseLine({
             })),
           ]}
           value={extraUnit?.name ?? null}
-          onChange={unitName => changeUnit(unitName).catch(showError)}
+          onChange={name => changeUnit(name).catch(showError)}
         />
       )}
       <Grid>
@@ -96,7 +118,7 @@ function PurchaseLine({
           control={control}
           name={`${path}.qty`}
           label={t('common:labels.quantity')}
-          unit={extraUnit?.name ?? product.unit}
+          unit={unitName}
         />
         <MoneyField
           control={control}
@@ -104,47 +126,28 @@ function PurchaseLine({
           label={t('form.unitCost')}
         />
       </Grid>
-      <SummaryRow
-        label={t('form.lineTotal')}
-        amount={calculateLinesTotal([{qty, unitCost}])}
-      />
+      <SummaryRow label={t('form.lineTotal')} amount={lineTotal} />
     </LineCard>
   );
 }
 
-export function PurchaseLines({form}: {form: PurchaseForm}) {
+export function PurchaseLines({
+  form,
+  fields,
+  addProduct,
+  removeLine,
+}: PurchaseLinesState & {form: PurchaseForm}) {
   const {t} = useTranslation(['purchases', 'products']);
   const navigation = useAppNavigation();
-  const context = useStoreContext();
-  const {showError, showWarning} = useNotice();
-  const {control, getValues, setValue} = form;
-  const {fields, append, remove} = useFieldArray({control, name: 'lines'});
-  const {isSubmitted} = useFormState({control});
-
-  async function addLine({product, extraUnit}: BarcodeMatch) {
-    const unitCost = await readExpectedUnitCost(
-      context,
-      product.id,
-      extraUnit?.factor,
+  const {isSubmitted} = useFormState({control: form.control});
+  const [collapsedIds] = useState(() => {
+    const costedFields = fields.filter(field => field.unitCost !== null);
+    return new Set(
+      fields.length > MAX_EXPANDED_LINE_COUNT
+        ? costedFields.map(field => field.id)
+        : [],
     );
-    const lines = getValues('lines');
-    const index = lines.findIndex(
-      line =>
-        line.productId === product.id &&
-        line.extraUnit?.name === extraUnit?.name,
-    );
-    const qty = (lines[index]?.qty || 0) + ONE_UNIT;
-    if (index >= 0) {
-      setValue(`lines.${index}.qty`, qty, {shouldDirty: true});
-    } else if (lines.length < LIMITS.lineCount) {
-      append(
-        {productId: product.id, qty, unitCost, extraUnit: extraUnit ?? null},
-        {shouldFocus: false},
-      );
-    } else {
-      showWarning(t('products:form.tooManyLines', {limit: LIMITS.lineCount}));
-    }
-  }
+  });
 
   return (
     <Section title={t('form.lines')}>
@@ -154,13 +157,14 @@ export function PurchaseLines({form}: {form: PurchaseForm}) {
           form={form}
           index={index}
           productId={field.productId}
-          onRemove={() => remove(index)}
+          startsCollapsed={collapsedIds.has(field.id)}
+          onRemove={() => removeLine(index)}
         />
       ))}
       <AddProductButtons
         label={t('products:list.add')}
         isEligible={isPurchasable}
-        onSelect={match => addLine(match).catch(showError)}
+        onSelect={addProduct}
         onCreate={text =>
           navigation.push(
             'ProductForm',

@@ -12,6 +12,7 @@ import {useNotice} from '../../../context/notice.context';
 import {useStoreContext} from '../../../context/store.context';
 import {getPosition} from '../../../domain/position';
 import type {PurchaseState} from '../../../domain/purchase-state';
+import {useIsJustMounted} from '../../../hooks/use-is-just-mounted';
 import {useZodForm} from '../../../hooks/use-zod-form';
 import {
   idSchema,
@@ -35,6 +36,8 @@ export function PayPurchaseSheet({
   const {formatMoney} = useFormat();
   const {showSuccess} = useNotice();
   const context = useStoreContext();
+  // The second tap of a double tap would land on Pay and settle everything.
+  const isJustMounted = useIsJustMounted();
   const bookOptions = useCashBookOptions();
   const form = useZodForm(
     z.object({
@@ -61,6 +64,7 @@ export function PayPurchaseSheet({
       form={form}
       submitLabel={t('pay.submit')}
       submitTone="positive"
+      isSubmitDisabled={isJustMounted}
       onSubmit={savePayment}
       onClose={onClose}>
       <MoneyField

@@ -85,7 +85,11 @@ function CostRows({product}: {product: Product}) {
   }
   return (
     <View>
-      <SummaryRow testID="average-cost" label={t('card.cost')} amount={cost} />
+      <SummaryRow
+        testID="average-cost"
+        label={isBundle(product) ? t('card.bundleCost') : t('card.cost')}
+        amount={cost}
+      />
       {hasOwnStock(product) && stockLevel > 0 && (
         <SummaryRow
           label={t('card.stockValue')}

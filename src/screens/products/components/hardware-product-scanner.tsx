@@ -1,0 +1,17 @@
+import {HardwareScannerInput} from '../../../components/inputs/hardware-scanner-input';
+import {useProductScan} from '../use-product-scan';
+import type {ProductSelectionProps} from './product-picker-sheet';
+
+/** Selects products with a hardware scanner. Keep it outside a ScrollView, which scrolls to a focused input. */
+export function HardwareProductScanner({
+  isEligible,
+  onSelect,
+}: ProductSelectionProps) {
+  const {scanCode, choiceSheet} = useProductScan(isEligible, onSelect);
+  return (
+    <>
+      <HardwareScannerInput onScan={scanCode} />
+      {choiceSheet}
+    </>
+  );
+}
