@@ -70,6 +70,9 @@ function spawnCli(
       ...getCliEnvironment(directory),
       // The default of 10 s is too short on a busy machine.
       FUNCTIONS_DISCOVERY_TIMEOUT: String(START_TIMEOUT_MS / 1000),
+      // In a short run, Java's optimising compiler costs more CPU than it saves.
+      JDK_JAVA_OPTIONS:
+        process.env.JDK_JAVA_OPTIONS ?? '-XX:TieredStopAtLevel=1',
     },
     execArgv: [],
     // Its own process group, so that Ctrl-C leaves the order of shutdown to us.
