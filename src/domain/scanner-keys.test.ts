@@ -1,5 +1,9 @@
 import fc from 'fast-check';
-import {createCodeReader, createScanDetector} from './scanner-keys';
+import {
+  createCodeReader,
+  createScanDetector,
+  findTrailingBarcode,
+} from './scanner-keys';
 
 describe('createCodeReader', () => {
   test('reads back any sequence of codes, repeats included', () => {
@@ -68,4 +72,12 @@ describe('createScanDetector', () => {
   test('does not take a short burst for a scan', () => {
     expect(submitKeys('000', 10)).toBeUndefined();
   });
+});
+
+test.each([
+  ['8991002101234', '8991002101234'],
+  ['ber8991002101234', '8991002101234'],
+  ['aqua 600', undefined],
+])('the barcode at the end of %j is %s', (text, expectedBarcode) => {
+  expect(findTrailingBarcode(text)).toBe(expectedBarcode);
 });

@@ -54,7 +54,7 @@ export function createScanDetector() {
   };
 }
 
-/** True for the digits of an EAN-8, UPC-A, EAN-13 or GTIN-14. */
-export function looksLikeBarcode(text: string): boolean {
-  return /^(\d{8}|\d{12,14})$/.test(text);
+/** Returns the EAN-8, UPC-A, EAN-13 or GTIN-14 that `text` ends with. */
+export function findTrailingBarcode(text: string): string | undefined {
+  return /(?:^|\D)(\d{8}|\d{12,14})$/.exec(text)?.[1];
 }

@@ -97,10 +97,14 @@ export async function readCreditStatus(
   };
 }
 
-export function assertCartSellable({lines}: PricedCart): void {
-  const line = lines.find(
-    ({catalogueChange}) => catalogueChange === 'unavailable',
-  );
+export function findUnavailableLine({
+  lines,
+}: PricedCart): PricedLine | undefined {
+  return lines.find(({catalogueChange}) => catalogueChange === 'unavailable');
+}
+
+function assertCartSellable(pricedCart: PricedCart): void {
+  const line = findUnavailableLine(pricedCart);
   if (line) {
     throw new AppError(
       'cartLineUnavailable',

@@ -7,8 +7,10 @@ import {Till} from './support/till';
 test.beforeEach(({shop}) => createTillProducts(shop.owner.context));
 
 /** Scans into whichever element has the focus. */
-function scanIntoFocusedField(phone, code: string) {
-  return phone.runControls(
+async function scanIntoFocusedField(phone, code: string) {
+  // A fixed clock keeps the keys in one burst on a slow machine.
+  await phone.page.clock.setFixedTime(Date.now() + 1000);
+  await phone.runControls(
     (controls, value) => controls.hardwareScanner.scanCode(value),
     code,
   );
@@ -37,7 +39,6 @@ test('scans reach the cart after a tap, during a search and over the open cart',
     .getByRole('searchbox', {name: 'Search products'})
     .fill('ber');
   await expect(till.getTile('Teh Botol')).toBeHidden();
-  await phone.page.waitForTimeout(200);
   await scanIntoFocusedField(phone, BARCODES.tea);
   await till.expectTotal('Rp27.250');
   await till.openCart();
@@ -51,7 +52,6 @@ test('a scan does not land in an amount field', async ({shop}) => {
   await Till.open(phone);
   await phone.tapButton('Custom item');
   await phone.fillField('Unit price', '500');
-  await phone.page.waitForTimeout(200);
 
   await scanIntoFocusedField(phone, '89910021');
 
@@ -75,6 +75,19 @@ test('a scan on Payment neither changes the amount nor confirms', async ({
   );
   await phone.goBack();
   await till.expectTotal('Rp10.000');
+});
+
+test('a scan on the receipt starts the next sale, each time', async ({
+  shop,
+}) => {
+  const till = await Till.open(await shop.openOwnerPhone());
+  await till.addProduct('Kopi Susu');
+
+  for (let saleIndex = 0; saleIndex < 2; saleIndex++) {
+    await till.payExactCash();
+    await till.scanCodes(BARCODES.tea);
+    await till.expectTotal('Rp10.000');
+  }
 });
 
 test('the cashier picks between products that share a code', async ({shop}) => {
@@ -101,7 +114,7 @@ test('a cashier with the grant adds a product from an unknown code', async ({
   const till = await Till.open(phone);
 
   await till.scanCodes(BARCODES.unknown);
-  await phone.expectText(`No product has the code ${BARCODES.unknown}`);
+  await phone.expectText(`Unknown code ${BARCODES.unknown}`);
   await phone.saveScreenshots('scan-unknown');
   await phone.tapButton('Add product');
   await phone.fillField('Product name', 'Permen Jahe');

@@ -19,7 +19,9 @@ const styles = StyleSheet.create({
     width: 1,
     height: 1,
     padding: 0,
-    opacity: 0.02,
+    color: 'transparent',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
 });
 

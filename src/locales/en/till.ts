@@ -38,7 +38,6 @@ export const tillMessages: typeof indonesian = {
     select: 'Choose a customer',
     none: 'Not chosen yet',
     change: 'Customer: {{name}}',
-    remove: 'Remove customer {{name}}',
   },
   discount: {
     label: 'Discount',
@@ -97,7 +96,7 @@ export const tillMessages: typeof indonesian = {
   scan: {
     inputLabel: 'Barcode scanner input',
     camera: 'Scan with the camera',
-    unknown: 'No product has the code {{code}}.',
+    unknown: 'Unknown code {{code}}.',
     pickTitle: 'Choose the product',
     pickSubtitle: 'More than one product has the code {{code}}.',
     ignoredOnPayment: 'Scan ignored. Go back to the Cashier to add items.',

@@ -36,7 +36,6 @@ export const tillMessages = {
     select: 'Pilih pelanggan',
     none: 'Belum dipilih',
     change: 'Pelanggan: {{name}}',
-    remove: 'Lepas pelanggan {{name}}',
   },
   discount: {
     label: 'Diskon',

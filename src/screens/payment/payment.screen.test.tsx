@@ -13,7 +13,7 @@ async function renderPayment() {
   await renderScreen(shop.owner, 'Cashier');
   await pressButton(/Teh Botol/);
   await pressButton('Pay');
-  await screen.findByTestId('amount-due');
+  await screen.findByRole('button', {name: 'Confirm', disabled: false});
   return shop;
 }
 
@@ -52,6 +52,21 @@ test('does not confirm the rest for a double tap on Add a method', async () => {
   fireEvent.press(screen.getByRole('button', {name: 'Add a method'}));
 
   expect(screen.getByLabelText('Confirm')).toBeDisabled();
+});
+
+test('ignores Back while the sale is being saved', async () => {
+  const {owner} = await renderPayment();
+  let releaseQueue;
+  owner.context.receiptCounter.runExclusively(
+    () => new Promise(resolve => (releaseQueue = resolve)),
+  );
+
+  await pressButton('Confirm');
+  await pressButton('Back');
+
+  expect(screen.getByTestId('amount-due')).toBeOnTheScreen();
+  releaseQueue();
+  await screen.findByText('Sale saved');
 });
 
 test('offers only active methods', async () => {

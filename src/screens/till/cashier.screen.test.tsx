@@ -159,6 +159,30 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+test('takes no payment for a line whose unit was removed', async () => {
+  const {owner, productIds} = await createTillShop();
+  await renderScreen(owner, 'Cashier', {scannedCode: BARCODES.noodleCarton});
+  await updateProduct(owner.context, productIds.noodles, {extraUnits: []});
+
+  await pressButton('Pay');
+
+  expect(
+    screen.getByText(/Mi Goreng is no longer available/),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Confirm')).toBeNull();
+});
+
+test('opens a cart of 1,000 lines without rendering them all', async () => {
+  const {owner, productIds} = await createTillShop();
+  await storeCarts(owner, {active: createCart(owner, productIds.tea, 1000)});
+  await renderScreen(owner, 'Cashier');
+
+  await pressButton(/Cart · 1000 items/);
+
+  expect(screen.getByTestId('cart-total')).toHaveTextContent(/Rp10\.000\.000/);
+  expect((await screen.findAllByTestId('cart-line')).length).toBeLessThan(50);
+});
+
 test('restores the cart after a restart', async () => {
   const {owner} = await createTillShop();
   await renderScreen(owner, 'Cashier');
@@ -220,7 +244,7 @@ describe('a cashier without grants', () => {
 
     await createScanner()(BARCODES.unknown);
 
-    expect(screen.getByText(/No product has the code/)).toBeOnTheScreen();
+    expect(screen.getByText(/Unknown code/)).toBeOnTheScreen();
     expect(screen.queryByText('Add product')).toBeNull();
   });
 

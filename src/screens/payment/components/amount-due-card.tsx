@@ -5,6 +5,7 @@ import {useFormat} from '../../../context/format.context';
 import type {PricedCart} from '../../../services/cart.service';
 import {CustomerChip} from '../../till/components/customer-chip';
 import type {SplitPayment} from '../use-split-payment';
+import {LONG_AMOUNT} from './tender-display';
 import {METHOD_ICONS} from './tender-panel';
 
 interface AmountDueCardProps {
@@ -16,23 +17,25 @@ export function AmountDueCard({pricedCart, payment}: AmountDueCardProps) {
   const {t} = useTranslation('till');
   const {formatMoney} = useFormat();
   const {parts, amountDue, rounding} = payment;
+  const {customer} = pricedCart;
+  const label = t(
+    parts.length > 0 ? 'payment.remainingDue' : 'payment.amountDue',
+  );
   return (
     <Card radius="large" padding="none" className="px-4 py-2.5">
-      <View className="flex-row flex-wrap items-center justify-between">
-        <View accessible className="max-w-full">
-          <AppText variant="label" tone="muted">
-            {parts.length > 0
-              ? t('payment.remainingDue')
-              : t('payment.amountDue')}
+      <View className="flex-row items-center gap-2">
+        <View accessible className="flex-1">
+          <AppText variant="label" tone="muted" numberOfLines={1}>
+            {customer ? `${label} · ${customer.name}` : label}
           </AppText>
           <Amount
             testID="amount-due"
             value={amountDue}
-            variant="display"
+            variant={amountDue < LONG_AMOUNT ? 'display' : 'title'}
             tone="brand"
           />
         </View>
-        <CustomerChip isCompact customer={pricedCart.customer} />
+        <CustomerChip isIconOnly customer={customer} />
       </View>
       {rounding !== 0 && (
         <AppText variant="caption" tone="muted">

@@ -16,6 +16,7 @@ import {useFormat} from '../../../context/format.context';
 import {addDays} from '../../../domain/day';
 import {useAsyncAction} from '../../../hooks/use-async-action';
 import {useDisclosure} from '../../../hooks/use-disclosure';
+import {useIsJustMounted} from '../../../hooks/use-is-just-mounted';
 import {useIsHistoryLoaded} from '../../../hooks/use-session';
 import {useStoreQuery} from '../../../hooks/use-store-query';
 import {useToday} from '../../../hooks/use-today';
@@ -78,6 +79,7 @@ export function PayLaterSheet({
   const {formatMoney} = useFormat();
   const {setCustomer} = useCartActions();
   const isHistoryLoaded = useIsHistoryLoaded();
+  const isJustMounted = useIsJustMounted();
   const picker = useDisclosure();
   const [dueDay, setDueDay] = useState<Day>();
   const [error, setError] = useState<unknown>();
@@ -106,6 +108,7 @@ export function PayLaterSheet({
               label: submitLabel,
               tone: isOverLimit ? 'caution' : 'positive',
               isBusy: confirmAction.isBusy,
+              isDisabled: isJustMounted,
               onPress: confirmAction.run,
             }
           : {label: t('customer.select'), onPress: picker.open}

@@ -6,6 +6,7 @@ import {HardwareScannerInput} from '../../../components/inputs/hardware-scanner-
 import {useNotice} from '../../../context/notice.context';
 import {useAsyncAction} from '../../../hooks/use-async-action';
 import {useDisclosure} from '../../../hooks/use-disclosure';
+import {useIsJustMounted} from '../../../hooks/use-is-just-mounted';
 import type {CheckoutPayment, PricedCart} from '../../../services/cart.service';
 import {useConfirmTender} from '../use-confirm-tender';
 import {useSplitPayment} from '../use-split-payment';
@@ -23,6 +24,8 @@ export function PaymentForm({pricedCart, onCheckOut}: PaymentFormProps) {
   const {showWarning} = useNotice();
   const confirmTender = useConfirmTender();
   const payment = useSplitPayment(pricedCart.total);
+  // The second tap of a double tap on Pay can land on Confirm.
+  const isJustMounted = useIsJustMounted();
   const payLaterSheet = useDisclosure();
   const [error, setError] = useState<unknown>();
   const {tenderState, tenders, payLater, isPartial} = payment;
@@ -59,7 +62,7 @@ export function PaymentForm({pricedCart, onCheckOut}: PaymentFormProps) {
               label={isPartial ? t('payment.addMethod') : t('payment.confirm')}
               icon={isPartial ? undefined : 'checkmark-circle'}
               tone={isPartial ? 'brand' : 'positive'}
-              isDisabled={tenderState.isOverpaid}
+              isDisabled={isJustMounted || tenderState.isOverpaid}
               className="flex-1"
               onPress={submitAction.run}
             />

@@ -4,6 +4,9 @@ import {Amount, AppText} from '../../../components';
 import {joinClassNames} from '../../../utils/class-names';
 import type {TenderState} from '../use-tender';
 
+/** From this amount, large type no longer fits a narrow phone. */
+export const LONG_AMOUNT = 100_000_000;
+
 function getBalance({exactAmount, change, shortfall, isOverpaid}: TenderState) {
   if (isOverpaid) {
     return {
@@ -51,7 +54,7 @@ export function TenderDisplay({state}: {state: TenderState}) {
         <Amount
           testID="tendered-amount"
           value={state.amount}
-          variant="headline"
+          variant={state.amount < LONG_AMOUNT ? 'headline' : 'heading'}
           className="shrink"
         />
       </View>

@@ -1,11 +1,11 @@
-import {useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ChipRow, IconButton, SearchBar} from '../../../components';
 import {useStoreContext} from '../../../context/store.context';
 import {
   createScanDetector,
-  looksLikeBarcode,
+  findTrailingBarcode,
 } from '../../../domain/scanner-keys';
 import {useDisclosure} from '../../../hooks/use-disclosure';
 import {usePermission} from '../../../hooks/use-permission';
@@ -28,6 +28,7 @@ export function Catalogue({onSubmitCode, onOpenCamera}: CatalogueProps) {
   const categories = useStoreSelector(listCategories, ['products']);
   const typedItemSheet = useDisclosure();
   const [searchText, setSearchText] = useState('');
+  const deferredSearchText = useDeferredValue(searchText);
   const [selectedCategory, setSelectedCategory] = useState<string | null>(null);
   const [scanDetector] = useState(createScanDetector);
   const category = categories.find(name => name === selectedCategory) ?? null;
@@ -44,12 +45,16 @@ export function Catalogue({onSubmitCode, onOpenCamera}: CatalogueProps) {
   // While the box has the focus, a hardware scanner types into it, after any search text.
   function submitSearchText(text: string) {
     const textBeforeScan = scanDetector.getTextBeforeScan(Date.now());
-    const code = text.replace(textBeforeScan ?? '', '').trim();
-    if (
-      textBeforeScan !== undefined ||
-      looksLikeBarcode(code) ||
-      findByCode(context, code).length > 0
-    ) {
+    const burstText =
+      textBeforeScan === undefined
+        ? undefined
+        : text.replace(textBeforeScan, '');
+    const trailingBarcode = findTrailingBarcode(text);
+    const knownCode = [text, burstText, trailingBarcode].find(
+      candidate => candidate && findByCode(context, candidate).length > 0,
+    );
+    const code = knownCode ?? trailingBarcode ?? burstText;
+    if (code) {
       setSearchText('');
       onSubmitCode(code);
     }
@@ -95,7 +100,7 @@ export function Catalogue({onSubmitCode, onOpenCamera}: CatalogueProps) {
         )}
       </View>
       <ProductGrid
-        searchText={searchText}
+        searchText={deferredSearchText}
         category={category}
         onTypeItem={canTypeItems ? typedItemSheet.open : undefined}
       />

@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {Chip, IconButton} from '../../../components';
 import {useDisclosure} from '../../../hooks/use-disclosure';
 import type {Customer} from '../../../models/contact.model';
@@ -8,47 +7,44 @@ import {useCartActions} from '../use-cart-actions';
 
 interface CustomerChipProps {
   customer: Customer | undefined;
-  /** Shows only an icon until a customer is chosen. */
-  isCompact?: boolean;
+  isIconOnly?: boolean;
 }
 
 /** Shows, changes and removes the cart's customer. */
-export function CustomerChip({customer, isCompact}: CustomerChipProps) {
+export function CustomerChip({customer, isIconOnly}: CustomerChipProps) {
   const {t} = useTranslation('till');
   const {setCustomer} = useCartActions();
   const picker = useDisclosure();
+  const icon = customer ? 'person' : 'person-add-outline';
+  const label = customer
+    ? t('customer.change', {name: customer.name})
+    : t('customer.select');
   return (
-    <View className="flex-row items-center">
-      {isCompact && !customer ? (
+    <>
+      {isIconOnly ? (
         <IconButton
-          icon="person-add-outline"
-          variant="tinted"
-          label={t('customer.select')}
+          icon={icon}
+          variant={customer ? 'filled' : 'tinted'}
+          label={label}
           onPress={picker.open}
         />
       ) : (
         <Chip
-          icon={customer ? 'person' : 'person-add-outline'}
+          icon={icon}
           label={customer?.name ?? t('customer.label')}
-          aria-label={
-            customer
-              ? t('customer.change', {name: customer.name})
-              : t('customer.select')
-          }
+          aria-label={label}
           isSelected={!!customer}
           onPress={picker.open}
         />
       )}
-      {customer && (
-        <IconButton
-          icon="close"
-          label={t('customer.remove', {name: customer.name})}
-          onPress={() => setCustomer(undefined)}
+      {picker.isOpen && (
+        <CustomerPickerSheet
+          selectedId={customer?.id}
+          onSelect={setCustomer}
+          onClear={() => setCustomer(undefined)}
+          onClose={picker.close}
         />
       )}
-      {picker.isOpen && (
-        <CustomerPickerSheet onSelect={setCustomer} onClose={picker.close} />
-      )}
-    </View>
+    </>
   );
 }
