@@ -56,12 +56,14 @@ async function readTopProducts(
   range: DayRange,
 ): Promise<TopProduct[]> {
   const sales = await view.readTotals(TOTALS.productSales, {range});
-  const productIds = sales.listKeys();
   const products = view.getTable(TABLES.products);
-  const listRanks = createRanking(sales.listAmounts('revenue'));
+  const listRanks = createRanking(
+    sales.listKeys(),
+    sales.listAmounts('revenue'),
+  );
   // One spare rank, because the row of typed lines is not a product.
   return listRanks(0, TOP_PRODUCT_COUNT + 1)
-    .flatMap(index => products.get(productIds[index] as string) ?? [])
+    .flatMap(productId => products.get(productId) ?? [])
     .map(product => ({product, ...sales.getRow(product.id)}))
     .filter(({revenue}) => revenue > 0)
     .slice(0, TOP_PRODUCT_COUNT);

@@ -1,19 +1,26 @@
 import fc from 'fast-check';
 import {createRanking} from './ranking';
 
-test('any slice of the ranking equals that slice of a stable sort', () => {
+const scoresArbitrary = fc.array(fc.integer({min: -4, max: 4}), {
+  maxLength: 40,
+  size: 'max',
+});
+
+test('any slice of the ranking equals that slice of a sort by score, then key', () => {
   fc.assert(
     fc.property(
-      fc.array(fc.integer({min: -4, max: 4}), {maxLength: 40, size: 'max'}),
+      scoresArbitrary,
       fc.nat(45),
       fc.nat(12),
       (scores, start, count) => {
-        const sortedIndexes = scores
-          .map((_, index) => index)
-          .sort((a, b) => scores[b] - scores[a]);
+        const keys = scores.map((_, index) => `key${999 - index}`);
+        const getScore = key => scores[keys.indexOf(key)];
+        const sortedKeys = [...keys]
+          .sort()
+          .sort((a, b) => getScore(b) - getScore(a));
 
-        expect(createRanking(scores)(start, start + count)).toEqual(
-          sortedIndexes.slice(start, start + count),
+        expect(createRanking(keys, scores)(start, start + count)).toEqual(
+          sortedKeys.slice(start, start + count),
         );
       },
     ),

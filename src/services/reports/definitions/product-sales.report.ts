@@ -33,6 +33,7 @@ export const productSalesReport = defineReport({
       costs?.byProduct.listKeys().filter(id => !sales.hasRow(id)) ?? [];
     const productIds = sales.listKeys().concat(costOnlyIds);
     const listRanks = createRanking(
+      productIds,
       sales.listAmounts('revenue').concat(costOnlyIds.map(() => 0)),
     );
 
@@ -100,9 +101,7 @@ export const productSalesReport = defineReport({
         },
       ],
       ...pageByIndex(productIds.length, (start, end) =>
-        listRanks(start, end).flatMap(index =>
-          createRows(productIds[index] as string),
-        ),
+        listRanks(start, end).flatMap(createRows),
       ),
     };
   },

@@ -15,7 +15,11 @@ import type {ReportRow} from '../report.types';
 type StockFlows = TotalsResult<(typeof TOTALS.stockFlows.columns)[number]>;
 
 function sortProductsByName(products: ReadonlyMap<string, Product>): Product[] {
-  const searchProducts = createTextSearch(products.values(), ({name}) => name);
+  // Equal names go by id, so that every phone lists them in one order.
+  const productsById = Array.from(products.keys())
+    .sort()
+    .map(id => products.get(id) as Product);
+  const searchProducts = createTextSearch(productsById, ({name}) => name);
   return searchProducts('');
 }
 
