@@ -42,11 +42,13 @@ export function Comparison({period, figures, name}: ComparisonProps) {
   const direction = getDirection(changePercent);
   const {icon, tone} = DIRECTION_STYLES[direction];
   return (
-    <View className="flex-row flex-wrap items-center gap-x-1">
-      <Icon name={icon} size={14} tone={tone} />
-      <AppText variant="captionStrong" tone={tone}>
-        {t(`comparison.${direction}`, {percent: Math.abs(changePercent)})}
-      </AppText>
+    <View className="flex-row flex-wrap items-center">
+      <View className="mr-1 flex-row items-center gap-1">
+        <Icon name={icon} size={14} tone={tone} />
+        <AppText variant="captionStrong" tone={tone}>
+          {t(`comparison.${direction}`, {percent: Math.abs(changePercent)})}
+        </AppText>
+      </View>
       <AppText variant="caption" tone="muted">
         {t(`comparison.${period}`)}
       </AppText>
