@@ -47,7 +47,7 @@ export {
 } from './inputs/parsed-input';
 export {PickerBox} from './inputs/picker-box';
 export {SelectInput} from './inputs/select-input';
-export {Checkbox, SwitchRow} from './inputs/toggle';
+export {Checkbox, SwitchRow, Toggle} from './inputs/toggle';
 export {Grid} from './layout/grid';
 export {Screen, ScrollScreen} from './layout/screen';
 export {DataTable, type Column} from './lists/data-table';

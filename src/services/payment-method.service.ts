@@ -64,6 +64,55 @@ export function resolveTender(
   return {...createMethodSnapshot(method), amount};
 }
 
+function assertValidChange(
+  context: StoreContext,
+  base: PaymentMethodFields & {id: string},
+  fields: Partial<PaymentMethodFields>,
+): void {
+  const {id, name, type, active, cashBookId} = {...base, ...fields};
+  const otherMethods = listPaymentMethods(context).filter(
+    other => other.id !== id,
+  );
+  if (fields.active === false && !otherMethods.some(other => other.active)) {
+    throw new AppError(
+      'lastActiveMethod',
+      `methodId=${id} is the only active method`,
+    );
+  }
+  if (
+    name !== base.name &&
+    otherMethods.some(other => other.name.toLowerCase() === name.toLowerCase())
+  ) {
+    throw new AppError(
+      'methodNameTaken',
+      `Another method has the name of methodId=${id}`,
+    );
+  }
+  if (id === CASH_METHOD_ID && type !== 'cash') {
+    throw new AppError(
+      'recordInvalid',
+      `methodId=${id} cannot have type=${type}`,
+    );
+  }
+  if (active && getEntity(context, TABLES.cashBooks, cashBookId).archived) {
+    throw new AppError(
+      'methodBookArchived',
+      `cashBookId=${cashBookId} is archived`,
+    );
+  }
+}
+
+/** Stores the fallback to cash, which activating another method would otherwise end. */
+function createFallbackPatches(context: StoreContext) {
+  const methods = Array.from(
+    context.view.getTable(TABLES.paymentMethods).values(),
+  );
+  const cashMethod = methods.find(method => method.id === CASH_METHOD_ID);
+  return cashMethod && !methods.some(method => method.active)
+    ? createPatches(context, 'paymentMethod', cashMethod, {active: true})
+    : [];
+}
+
 /** Creates a method when `methodId` is absent. Returns its id. */
 export async function savePaymentMethod(
   context: StoreContext,
@@ -74,20 +123,10 @@ export async function savePaymentMethod(
   const base = methodId
     ? getEntity(context, TABLES.paymentMethods, methodId)
     : {...DEFAULT_PAYMENT_METHOD, id: context.createId()};
-  if (
-    fields.active === false &&
-    !listPaymentMethods(context).some(
-      ({id, active}) => active && id !== base.id,
-    )
-  ) {
-    throw new AppError(
-      'lastActiveMethod',
-      `methodId=${base.id} is the only active method`,
-    );
-  }
-  await commitRecords(
-    context,
-    createPatches(context, 'paymentMethod', base, fields),
-  );
+  assertValidChange(context, base, fields);
+  await commitRecords(context, [
+    ...createFallbackPatches(context),
+    ...createPatches(context, 'paymentMethod', base, fields),
+  ]);
   return base.id;
 }

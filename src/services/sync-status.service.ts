@@ -1,8 +1,16 @@
 import {dequal} from 'dequal/lite';
+import {readHandoverLog} from '../sync/handover-log';
+import {groupBy} from '../utils/collections';
 import type {PhoneSession} from './session/phone-session';
-import type {SyncStatus, SyncStatusService} from './sync-status.types';
+import type {
+  HandoverOutcome,
+  SyncStatus,
+  SyncStatusService,
+} from './sync-status.types';
 
 const MIN_REPORTED_SKEW_MS = 5 * 60_000;
+
+const REVIEW_STATUSES = ['pending', 'accepted', 'rejected'] as const;
 
 const INITIAL_STATUS: SyncStatus = {
   pendingCount: 0,
@@ -41,6 +49,30 @@ function createStatus(phone: PhoneSession): SyncStatus {
     isUpdateNeeded: setAside.some(({status}) => status === 'newerFormat'),
     isSignInNeeded: monitor.isSignInNeeded,
   };
+}
+
+async function listHandoverOutcomes(
+  phone: PhoneSession,
+): Promise<HandoverOutcome[]> {
+  const {userId, session} = phone.getActiveAccount();
+  const log = await readHandoverLog(phone.resources.devices.storage, userId);
+  const outcomes: HandoverOutcome[] = [];
+  for (const [storeId, records] of groupBy(log, record => record.storeId)) {
+    // Offline, or once the store is deleted, the records are listed without a status.
+    const {statuses} = await session
+      .callFunction('getHandoverStatuses', {
+        storeId,
+        records: records.map(({kind, id}) => ({kind, id})),
+      })
+      .catch(() => ({statuses: []}));
+    outcomes.push(
+      ...records.map((record, index) => ({
+        ...record,
+        status: REVIEW_STATUSES.find(status => status === statuses[index]),
+      })),
+    );
+  }
+  return outcomes.sort((a, b) => b.at - a.at);
 }
 
 async function pullOpenStores(phone: PhoneSession): Promise<void> {
@@ -90,6 +122,7 @@ export function createSyncStatusService(
       }));
     },
     listSetAsideRecords: () => listSetAsideRecords(getPhone()),
+    listHandoverOutcomes: async () => listHandoverOutcomes(getPhone()),
     sendNow: () => sendNow(getPhone()),
     pushNow: async () => getPhone().getActiveAccount().pushTask.runNow(),
     pullNow: () => pullOpenStores(getPhone()),

@@ -1,4 +1,5 @@
 import type {StoreRecord} from '../models/record.model';
+import type {HandedOverRecord} from '../sync/handover-log';
 import type {RefusalReason, SetAsideRecord} from '../sync/sync.types';
 
 /** The active account's sync. Immutable, for `useSyncExternalStore`. */
@@ -28,12 +29,19 @@ export interface UnsentUnit {
   refusal: RefusalReason | null;
 }
 
+export interface HandoverOutcome extends HandedOverRecord {
+  /** The owner's decision; undefined when the server cannot tell. */
+  status: 'pending' | 'accepted' | 'rejected' | undefined;
+}
+
 export interface SyncStatusService {
   getStatus(): SyncStatus;
   subscribe(listener: () => void): () => void;
   /** Oldest first. */
   listUnsentUnits(limit: number): Promise<UnsentUnit[]>;
   listSetAsideRecords(): SetAsideRecord[];
+  /** The records that the active account last handed over from this phone, newest first. */
+  listHandoverOutcomes(): Promise<HandoverOutcome[]>;
   /** Pushes, refused units included, and pulls, without waiting for the backoff. */
   sendNow(): Promise<void>;
   /** Sends the active account's waiting units. */

@@ -110,6 +110,9 @@ export async function handOverUnits(
     entries.filter(({record}) => statuses.get(record) === 'accepted'),
   );
   const selectUnits = groupByStatus(uncommitted, statuses);
+  await context.logHandovers(
+    selectUnits('pending', 'rejected').flatMap(unit => unit.entries),
+  );
   await acknowledgeUnits(
     context,
     selectUnits('accepted', 'pending', 'rejected'),

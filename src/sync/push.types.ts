@@ -2,7 +2,7 @@ import type {Membership} from '../models/member.model';
 import type {AdaptiveLimit} from './adaptive-limit';
 import type {BackendSession} from './backend';
 import type {LocalData} from './local-data';
-import type {Outbox} from './outbox';
+import type {Outbox, OutboxEntry} from './outbox';
 import type {PhotoCache} from './photo-cache';
 
 /** What sending one person's outbox needs. */
@@ -17,5 +17,6 @@ export interface PushContext {
   fetchMemberships(): Promise<readonly Membership[]>;
   /** Stores that have taken all the handovers they can, as learned during this push. */
   fullHandoverStoreIds: Set<string>;
+  logHandovers(entries: readonly OutboxEntry[]): Promise<void>;
   reportError(error: unknown): void;
 }

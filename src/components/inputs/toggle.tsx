@@ -14,6 +14,32 @@ export interface ToggleProps {
   onChange(value: boolean): void;
 }
 
+/** A switch with no visible text. Screen readers read `label`. */
+export function Toggle({
+  label,
+  value,
+  isDisabled,
+  onChange,
+}: Omit<ToggleProps, 'hint'>) {
+  const {colors} = useTheme();
+  // react-native-web reads `activeThumbColor` for the on state.
+  const thumbColors = {
+    thumbColor: colors.onFill,
+    activeThumbColor: colors.onFill,
+  };
+  return (
+    <Switch
+      aria-label={label}
+      value={value}
+      disabled={isDisabled}
+      onValueChange={onChange}
+      trackColor={{false: colors.outline, true: colors.brandFill}}
+      ios_backgroundColor={colors.outline}
+      {...thumbColors}
+    />
+  );
+}
+
 export type SwitchRowProps = ToggleProps & Pick<RowProps, 'icon' | 'tone'>;
 
 /** A row of a SettingsGroup that toggles when pressed anywhere. */
@@ -25,12 +51,6 @@ export function SwitchRow({
   onChange,
   ...rowProps
 }: SwitchRowProps) {
-  const {colors} = useTheme();
-  // react-native-web reads `activeThumbColor` for the on state.
-  const thumbColors = {
-    thumbColor: colors.onFill,
-    activeThumbColor: colors.onFill,
-  };
   return (
     <Pressable
       accessible={false}
@@ -42,14 +62,11 @@ export function SwitchRow({
         title={label}
         subtitle={hint}
         trailing={
-          <Switch
-            aria-label={label}
+          <Toggle
+            label={label}
             value={value}
-            disabled={isDisabled}
-            onValueChange={onChange}
-            trackColor={{false: colors.outline, true: colors.brandFill}}
-            ios_backgroundColor={colors.outline}
-            {...thumbColors}
+            isDisabled={isDisabled}
+            onChange={onChange}
           />
         }
         {...rowProps}

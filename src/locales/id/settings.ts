@@ -1,1 +1,88 @@
-export const settingsMessages = {};
+export const settingsMessages = {
+  title: 'Pengaturan',
+  version: 'Lacinota versi {{version}}',
+  account: {
+    ownerHint: 'Akun dan ekspor data',
+    cashierHint: 'Akun Anda',
+  },
+  store: {
+    title: 'Toko',
+    details: 'Detail toko',
+    detailsHint: 'Nama, struk, pajak, pembulatan',
+    qrisSaved: 'Tampil saat pembayaran',
+    qrisMissing: 'Belum diatur',
+  },
+  methods: {
+    title: 'Metode pembayaran',
+    hint: 'Metode yang aktif tampil di kasir. Ketuk untuk mengubah nama atau buku kasnya.',
+    add: 'Tambah metode',
+    edit: 'Ubah metode',
+    paidInto: 'Buku kas: {{bookName}}',
+    off: 'Nonaktif',
+    namePlaceholder: 'Misalnya GoPay atau BCA',
+    type: 'Jenis',
+    typeHint: 'Hanya tunai yang memberi kembalian.',
+    cashBook: 'Buku kas',
+    cashBookHint: 'Pembayaran berikutnya masuk ke buku ini.',
+    types: {
+      cash: 'Tunai',
+      transfer: 'Transfer bank',
+      qris: 'QRIS',
+      card: 'Kartu',
+      other: 'Dompet digital atau lainnya',
+    },
+  },
+  printer: {
+    title: 'Printer struk',
+    device: 'Printer',
+    notPaired: 'Belum dipasangkan',
+    paperWidth: 'Lebar kertas',
+    millimetres: '{{width}} mm',
+    paperHints: {
+      '58': 'Printer portabel, 32 huruf per baris',
+      '80': 'Printer meja, 48 huruf per baris',
+    },
+    autoPrint: 'Cetak otomatis',
+    autoPrintHint: 'Cetak struk setiap selesai menjual',
+    autoCut: 'Potong otomatis',
+    autoCutHint: 'Untuk printer yang punya pemotong',
+    drawerKick: 'Buka laci uang',
+    drawerKickHint: 'Setelah penjualan tunai',
+  },
+  picker: {
+    title: 'Pilih printer',
+    subtitle: 'Printer struk Bluetooth',
+    searching: 'Mencari printer…',
+    searchAgain: 'Cari lagi',
+    noneFound: 'Printer tidak ditemukan',
+    notListed: 'Printer Anda tidak ada?',
+    pairFirst:
+      'Nyalakan printer, lalu pasangkan dulu di pengaturan Bluetooth HP. PIN-nya biasanya 0000 atau 1234.',
+    bringCloser:
+      'Nyalakan printer dan dekatkan, lalu cari lagi. iPhone butuh printer yang mendukung Bluetooth LE.',
+    openBluetooth: 'Buka pengaturan Bluetooth',
+    shareInstead: 'Tanpa printer, struk tetap bisa dibagikan.',
+    testPrint: 'Tes cetak',
+    testPageMessage: 'Printer siap dipakai',
+    testSent:
+      'Halaman tes terkirim. Jika garisnya tidak pas selebar kertas, ubah lebar kertas.',
+    forget: 'Lupakan',
+    forgetLabel: 'Lupakan printer',
+  },
+  display: {
+    title: 'Tampilan',
+    language: 'Bahasa',
+    theme: 'Tema',
+    themes: {
+      system: 'Ikuti HP',
+      light: 'Terang',
+      dark: 'Gelap',
+    },
+  },
+  errors: {
+    lastActiveMethod: 'Minimal satu metode pembayaran harus aktif.',
+    methodNameTaken: 'Nama ini sudah dipakai metode lain.',
+    methodBookArchived:
+      'Buku kas metode ini sudah diarsipkan. Pilih buku kas lain dulu.',
+  },
+};

@@ -5,6 +5,8 @@ import {Banner} from '../../components';
 import {useAppNavigation} from '../../hooks/use-app-navigation';
 import {useSession} from '../../hooks/use-session';
 import {useSyncStatus} from '../../hooks/use-sync-status';
+import {HandoverNotice} from '../../screens/sync/components/handover-notice';
+import {usePendingHandoverCount} from '../../screens/sync/use-handovers';
 
 /** Sync problems that only the user can fix. */
 export function StatusBanners() {
@@ -12,10 +14,16 @@ export function StatusBanners() {
   const navigation = useAppNavigation();
   const email = useSession(session => session.activeAccount?.email);
   const {isSignInNeeded, isUpdateNeeded, clockSkewMs} = useSyncStatus();
+  const handoverCount = usePendingHandoverCount();
   const [isClockDismissed, setIsClockDismissed] = useState(false);
   const showsClock = clockSkewMs !== null && !isClockDismissed;
 
-  if (!isSignInNeeded && !isUpdateNeeded && !showsClock) {
+  if (
+    !isSignInNeeded &&
+    !isUpdateNeeded &&
+    !showsClock &&
+    handoverCount === 0
+  ) {
     return null;
   }
   return (
@@ -38,6 +46,7 @@ export function StatusBanners() {
             message={t('banners.updateNeeded')}
           />
         )}
+        {handoverCount > 0 && <HandoverNotice count={handoverCount} />}
         {showsClock && (
           <Banner
             tone="caution"

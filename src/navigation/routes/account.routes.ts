@@ -1,7 +1,10 @@
+import {AccountScreen} from '../../screens/account/account.screen';
 import type {Routes} from '../route-definition';
 
 export type AccountParamList = {
   Account: undefined;
 };
 
-export const accountRoutes: Routes<AccountParamList> = {};
+export const accountRoutes: Routes<AccountParamList> = {
+  Account: {getScreen: () => AccountScreen, title: 'account:title'},
+};

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {CALLABLES} from '../../models/api.model';
+import {CALLABLES, SIGN_IN_CODE_LENGTH} from '../../models/api.model';
 
 const requestFields = CALLABLES.verifyCode.request.shape;
 
@@ -18,3 +18,8 @@ export const emailFormSchema = z.object({
 export const codeFormSchema = z.object({
   code: withErrorCode(requestFields.code, 'codeIncomplete'),
 });
+
+/** A pasted code may come with spaces or the words around it. */
+export function extractSignInCode(text: string): string {
+  return text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+}

@@ -12,6 +12,7 @@ import {
 import {useFormSubmit} from '../../hooks/use-form-submit';
 import {useSession} from '../../hooks/use-session';
 import {useSignOut} from '../../hooks/use-sign-out';
+import {DeleteAccountButton} from '../account/components/delete-account-button';
 import {CanvasStatusBar} from '../startup/canvas-status-bar';
 import {
   CurrencyField,
@@ -72,6 +73,7 @@ export function FirstStoreScreen() {
       />
       <TaxRateField control={form.control} />
       <CurrencyField control={form.control} />
+      <DeleteAccountButton variant="plain" />
     </ScrollScreen>
   );
 }

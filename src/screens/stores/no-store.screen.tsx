@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner, Button, EmptyState, ScrollScreen} from '../../components';
 import {useBackHandler} from '../../hooks/use-back-handler';
@@ -5,7 +6,9 @@ import {useDisclosure} from '../../hooks/use-disclosure';
 import {useSession} from '../../hooks/use-session';
 import {useSignOut} from '../../hooks/use-sign-out';
 import {useSyncStatus} from '../../hooks/use-sync-status';
+import {DeleteAccountButton} from '../account/components/delete-account-button';
 import {CanvasStatusBar} from '../startup/canvas-status-bar';
+import {HandedOverSection} from '../sync/components/handed-over-section';
 import {FirstStoreScreen} from './first-store.screen';
 import {useCheckAccess} from './use-check-access';
 
@@ -19,6 +22,12 @@ export function NoStoreScreen() {
   const checkAccess = useCheckAccess();
   const signOut = useSignOut();
   useBackHandler(storeForm.isOpen, storeForm.close);
+  const [checkCount, setCheckCount] = useState(0);
+
+  async function checkAgain() {
+    await checkAccess();
+    setCheckCount(count => count + 1);
+  }
 
   if (!hasFormerStores || storeForm.isOpen) {
     return <FirstStoreScreen />;
@@ -44,7 +53,7 @@ export function NoStoreScreen() {
         action={{
           label: t('noAccess.checkAgain'),
           icon: 'refresh',
-          onPress: checkAccess,
+          onPress: checkAgain,
         }}
         secondaryAction={{
           label: t('noAccess.createOwn'),
@@ -58,6 +67,8 @@ export function NoStoreScreen() {
           message={t('noAccess.unsent', {count: pendingCount})}
         />
       )}
+      <HandedOverSection refreshCount={checkCount} />
+      <DeleteAccountButton variant="plain" />
     </ScrollScreen>
   );
 }

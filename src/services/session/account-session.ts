@@ -1,5 +1,6 @@
 import type {Membership} from '../../models/member.model';
 import type {BackendSession, Unsubscribe} from '../../sync/backend';
+import {addToHandoverLog} from '../../sync/handover-log';
 import type {Outbox} from '../../sync/outbox';
 import {createBatchWeightLimit} from '../../sync/outgoing-units';
 import {pushUnits} from '../../sync/push';
@@ -130,7 +131,7 @@ export class AccountSession {
   }
 
   private createPushContext(): PushContext {
-    const {localData, photos, reportSyncError} = this.resources;
+    const {devices, localData, photos, reportSyncError} = this.resources;
     let checkIn: Promise<void> | undefined;
     return {
       userId: this.userId,
@@ -140,6 +141,8 @@ export class AccountSession {
       photos,
       batchWeight: this.batchWeight,
       fullHandoverStoreIds: new Set(),
+      logHandovers: entries =>
+        addToHandoverLog(devices.storage, this.userId, entries),
       reportError: reportSyncError,
       fetchMemberships: async () => {
         await (checkIn ??= this.checkInTask.runNow());

@@ -2,6 +2,7 @@ import {dequal} from 'dequal/lite';
 import {canReadCollection} from '../../domain/permissions';
 import {COLLECTIONS, type CollectionName} from '../../models/collection.model';
 import type {Membership} from '../../models/member.model';
+import {eraseHandoverLog} from '../../sync/handover-log';
 import {isPhotoRecord} from '../../sync/photo-cache';
 import type {SessionResources} from './session-resources';
 import {
@@ -110,9 +111,10 @@ export async function removeCredentials({
 
 /** Drops the unsent records of an account that no longer exists. */
 export async function eraseOutbox(
-  {localData, photos}: SessionResources,
+  {devices, localData, photos}: SessionResources,
   userId: string,
 ): Promise<void> {
+  await eraseHandoverLog(devices.storage, userId);
   const outbox = await localData.openOutbox(userId);
   while (outbox.countUnsent() > 0) {
     const units = await outbox.readUnits('unsent', 0, ERASE_BATCH_SIZE);

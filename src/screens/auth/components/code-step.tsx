@@ -15,7 +15,7 @@ import {useErrorMessage} from '../../../hooks/use-error-message';
 import {useSession} from '../../../hooks/use-session';
 import {useZodForm} from '../../../hooks/use-zod-form';
 import {SIGN_IN_CODE_LENGTH} from '../../../models/api.model';
-import {codeFormSchema} from '../sign-in-schemas';
+import {codeFormSchema, extractSignInCode} from '../sign-in-schemas';
 import {AuthLayout} from './auth-layout';
 
 interface CodeStepProps {
@@ -55,8 +55,7 @@ export function CodeStep({email, onSubmit, onResend, onBack}: CodeStepProps) {
   }
 
   function changeCode(text: string) {
-    // A pasted code may come with spaces or the words around it.
-    const code = text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+    const code = extractSignInCode(text);
     const isNewCode = code !== field.value;
     field.onChange(code);
     if (isNewCode && code.length === SIGN_IN_CODE_LENGTH) {

@@ -1,0 +1,132 @@
+import type {RecordOf} from '../../models/record.model';
+import {BOOK_ROWS} from '../../storage/lists';
+import {GROUPS} from '../../storage/record-groups';
+import {TABLES} from '../../storage/tables';
+import {getBookBalance, getOpeningBalance} from '../cash-book.service';
+import type {StoreContext} from '../store-context';
+import type {ExportFormat} from './export-format';
+import {
+  createGroupReader,
+  createListsReader,
+  createTableReader,
+  defineSection,
+  type ExportSection,
+} from './export-section';
+
+const BOOK_ROW_WEIGHT = 10;
+const BOOK_ROW_TYPE_KEYS = {
+  payment: 'sync:kinds.payment',
+  refund: 'sync:kinds.refund',
+  purchase: 'sync:kinds.purchase',
+  income: 'sync:entryTypes.income',
+  expense: 'sync:entryTypes.expense',
+  capital_in: 'sync:entryTypes.capital_in',
+  capital_out: 'sync:entryTypes.capital_out',
+  transfer_in: 'sync:kinds.bookTransfer',
+  transfer_out: 'sync:kinds.bookTransfer',
+} as const;
+
+function toEntryItem(
+  records: RecordOf<
+    'cashEntry' | 'capitalEntry' | 'bookTransfer' | 'entryCancellation'
+  >[],
+) {
+  const entry = records.find(record => record.kind !== 'entryCancellation');
+  const cancellation = records.find(
+    record => record.kind === 'entryCancellation',
+  );
+  return entry && {record: entry, cancellation};
+}
+
+function toShiftItem(
+  records: RecordOf<
+    'shiftOpen' | 'shiftCash' | 'shiftClose' | 'shiftBooking'
+  >[],
+) {
+  const opening = records.find(record => record.kind === 'shiftOpen');
+  return (
+    opening && {
+      record: opening,
+      closing: records.find(record => record.kind === 'shiftClose'),
+      movements: records.filter(record => record.kind === 'shiftCash'),
+    }
+  );
+}
+
+export function createCashSections(
+  context: StoreContext,
+  format: ExportFormat,
+): ExportSection[] {
+  const {t, toMoney, getBookName} = format;
+  const bookIds = Array.from(context.view.getTable(TABLES.cashBooks).keys());
+  return [
+    defineSection(createTableReader(context, TABLES.cashBooks), defineFile => [
+      defineFile('cashBooks', book => [book]).withColumns({
+        name: book => book.name,
+        openingBalance: book => toMoney(getOpeningBalance(context, book.id)),
+        balance: book => toMoney(getBookBalance(context, book.id)),
+        archived: book => format.toYesNo(book.archived),
+      }),
+    ]),
+    defineSection(
+      createListsReader(context, BOOK_ROWS, bookIds),
+      defineFile => [
+        defineFile('cashBookRows', record => [{record}]).withColumns({
+          cashBook: ({record}) => getBookName(record.cashBookId),
+          ...format.attributionColumns,
+          type: ({record}) => t(BOOK_ROW_TYPE_KEYS[record.type]),
+          note: ({record}) => record.label,
+          amount: ({record}) => toMoney(record.amount),
+        }),
+      ],
+      BOOK_ROW_WEIGHT,
+    ),
+    defineSection(
+      createGroupReader(context, GROUPS.cashEntries, toEntryItem),
+      defineFile => [
+        defineFile('cashEntries', item => [item]).withColumns({
+          ...format.attributionColumns,
+          type: ({record}) =>
+            record.kind === 'bookTransfer'
+              ? t('sync:kinds.bookTransfer')
+              : t(`sync:entryTypes.${record.type}`),
+          category: ({record}) =>
+            record.kind === 'cashEntry' ? record.category : null,
+          cashBook: ({record}) => getBookName(record.cashBookId),
+          targetBook: ({record}) =>
+            record.kind === 'bookTransfer'
+              ? getBookName(record.targetBookId)
+              : null,
+          amount: ({record}) => toMoney(record.amount),
+          note: ({record}) => record.note,
+          ...format.cancellationColumns,
+        }),
+      ],
+    ),
+    defineSection(
+      createGroupReader(context, GROUPS.shifts, toShiftItem),
+      defineFile => [
+        defineFile('shifts', shift => [shift]).withColumns({
+          id: ({record}) => record.id,
+          ...format.attributionColumns,
+          openingFloat: ({record}) => toMoney(record.openingFloat),
+          closedDate: ({closing}) => closing?.day,
+          closedTime: ({closing}) => closing && format.toTime(closing.at),
+          expectedCash: ({closing}) => toMoney(closing?.expected),
+          countedCash: ({closing}) => toMoney(closing?.counted),
+          difference: ({closing}) =>
+            closing && toMoney(closing.counted - closing.expected),
+          note: ({closing}) => closing?.note,
+        }),
+        defineFile('shiftCash', ({movements}) =>
+          movements.map(record => ({record})),
+        ).withColumns({
+          shiftId: ({record}) => record.target.id,
+          ...format.attributionColumns,
+          amount: ({record}) => toMoney(record.amount),
+          note: ({record}) => record.note,
+        }),
+      ],
+    ),
+  ];
+}

@@ -1,0 +1,161 @@
+import type {accountMessages} from '../../locales/id/account';
+import type {Position} from '../../models/common.model';
+import type {ListDefinition, TableDefinition} from '../../storage/definitions';
+import type {Page} from '../../storage/read-page';
+import type {GroupDefinition} from '../../storage/record-groups';
+import {splitIntoChunks} from '../../utils/collections';
+import type {SpreadsheetCell} from '../spreadsheet/spreadsheet.service';
+import type {StoreContext} from '../store-context';
+
+export type FileName = keyof typeof accountMessages.export.files;
+type ColumnName = keyof typeof accountMessages.export.columns;
+type Columns<Row> = Partial<
+  Record<ColumnName, (row: Row) => SpreadsheetCell | undefined>
+>;
+
+interface ExportFile<Item> {
+  name: FileName;
+  columnNames: ColumnName[];
+  createRows(item: Item): SpreadsheetCell[][];
+}
+
+/** `selectRows` turns one item of the source into any number of rows. */
+type FileDefiner<Item> = <Row>(
+  name: FileName,
+  selectRows: (item: Item) => readonly Row[],
+) => {withColumns(columns: Columns<Row>): ExportFile<Item>};
+
+/** Reads a source in slices. `progress` is the share of the source read so far. */
+type SliceReader<Item> = (
+  onSlice: (items: Item[], progress: number) => Promise<void>,
+) => Promise<void>;
+
+interface FileRows {
+  name: FileName;
+  rows: SpreadsheetCell[][];
+}
+
+/** The files that one pass over one source fills. */
+export interface ExportSection {
+  /** Its share of the progress bar, relative to the other sections. */
+  weight: number;
+  files: Pick<ExportFile<never>, 'name' | 'columnNames'>[];
+  readSlices: SliceReader<FileRows>;
+}
+
+/** Bounds the items in memory, and the work between two yields to the event loop. */
+export const SLICE_SIZE = 200;
+
+function defineFile<Item, Row>(
+  name: FileName,
+  selectRows: (item: Item) => readonly Row[],
+) {
+  return {
+    withColumns(columns: Columns<Row>): ExportFile<Item> {
+      const cellGetters = Object.values(columns);
+      return {
+        name,
+        columnNames: Object.keys(columns) as ColumnName[],
+        createRows: item =>
+          selectRows(item).map(row =>
+            cellGetters.map(getCell => getCell(row) ?? null),
+          ),
+      };
+    },
+  };
+}
+
+export function defineSection<Item>(
+  readItems: SliceReader<Item>,
+  defineFiles: (defineItemFile: FileDefiner<Item>) => ExportFile<Item>[],
+  weight = 1,
+): ExportSection {
+  const files = defineFiles(defineFile);
+  return {
+    weight,
+    files,
+    readSlices: onSlice =>
+      readItems((items, progress) =>
+        onSlice(
+          files.map(({name, createRows}) => ({
+            name,
+            rows: items.flatMap(createRows),
+          })),
+          progress,
+        ),
+      ),
+  };
+}
+
+export function createTableReader<Value>(
+  {view}: StoreContext,
+  table: TableDefinition<Value>,
+): SliceReader<Value> {
+  return async onSlice => {
+    const slices = splitIntoChunks(
+      Array.from(view.getTable(table).values()),
+      SLICE_SIZE,
+    );
+    for (const [index, slice] of slices.entries()) {
+      await onSlice(slice, (index + 1) / slices.length);
+    }
+  };
+}
+
+async function forEachPage<Row extends Position>(
+  {view}: StoreContext,
+  list: ListDefinition<Row>,
+  listKeys: string[] | undefined,
+  onPage: (page: Page<Row>) => Promise<void>,
+): Promise<void> {
+  let cursor: Position | null = null;
+  do {
+    const page: Page<Row> = await view.readPage(list, {
+      listKeys,
+      cursor,
+      order: 'oldestFirst',
+      limit: SLICE_SIZE,
+    });
+    await onPage(page);
+    cursor = page.nextCursor;
+  } while (cursor);
+}
+
+/** Reads oldest first, and skips a group for which `toItem` returns nothing. */
+export function createGroupReader<GroupRecord, Item>(
+  context: StoreContext,
+  group: GroupDefinition<GroupRecord>,
+  toItem: (records: GroupRecord[]) => Item | null | undefined,
+): SliceReader<Item> {
+  return onSlice => {
+    const endTime = context.clock.now();
+    let startTime: number | undefined;
+    return forEachPage(context, group, undefined, ({rows, nextCursor}) => {
+      // A list does not know its length, so progress is measured in record time.
+      startTime ??= rows[0]?.at ?? 0;
+      const isBeforeEnd = nextCursor !== null && nextCursor.at < endTime;
+      return onSlice(
+        rows.flatMap(({records}) => toItem(records) ?? []),
+        isBeforeEnd ? (nextCursor.at - startTime) / (endTime - startTime) : 1,
+      );
+    });
+  };
+}
+
+/** Reads the lists of a family one after another, each oldest first. */
+export function createListsReader<Row extends Position>(
+  context: StoreContext,
+  list: ListDefinition<Row>,
+  listKeys: readonly string[],
+): SliceReader<Row & {listKey: string}> {
+  return async onSlice => {
+    for (const [index, listKey] of listKeys.entries()) {
+      await forEachPage(context, list, [listKey], ({rows}) =>
+        onSlice(
+          rows.map(row => ({...row, listKey})),
+          index / listKeys.length,
+        ),
+      );
+    }
+  };
+}
