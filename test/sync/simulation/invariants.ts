@@ -40,6 +40,16 @@ export function assertServerRecords(world) {
   );
 }
 
+/** An owner can accept an edit and reject the creation; the entity then does not exist. */
+function dropOrphanedEdits(records) {
+  const namedIds = new Set(
+    records.filter(({set}) => set?.name).map(({recordId}) => recordId),
+  );
+  return records.filter(
+    ({recordId}) => recordId === undefined || namedIds.has(recordId),
+  );
+}
+
 export async function assertPhoneState(world, phone) {
   const {activeAccount, accounts, activeStore} = phone.runtime.getSnapshot();
   for (const {userId} of accounts) {
@@ -64,7 +74,7 @@ export async function assertPhoneState(world, phone) {
     assertSameJson(
       await readFigures(activeStore.context),
       computeExpectedFigures(
-        world.server.listRecords(STORE_ID),
+        dropOrphanedEdits(world.server.listRecords(STORE_ID)),
         activeStore.membership.role,
       ),
     );
