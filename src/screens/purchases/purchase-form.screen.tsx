@@ -10,7 +10,6 @@ import {
   MoneyField,
   SectionLabel,
   SegmentedField,
-  SelectField,
   TextField,
 } from '../../components';
 import {useNotice} from '../../context/notice.context';
@@ -19,6 +18,7 @@ import {useToday} from '../../hooks/use-today';
 import {useZodForm} from '../../hooks/use-zod-form';
 import type {ScreenProps} from '../../navigation/types';
 import {recordPurchaseAndCompareCosts} from '../../services/purchase-effects.service';
+import {CashBookField} from '../books/components/entry-fields';
 import {HardwareProductScanner} from '../products/components/hardware-product-scanner';
 import {HistoryGate} from '../startup/history-gate';
 import {SupplierInput} from '../suppliers/components/supplier-input';
@@ -37,7 +37,6 @@ import {isPurchasable, usePurchaseLines} from './use-purchase-lines';
 
 function PaymentFields({form: {control, resetField}}: {form: PurchaseForm}) {
   const {t} = useTranslation('purchases');
-  const bookOptions = useCashBookOptions();
   const status = useWatch({control, name: 'status'});
 
   // A hidden field must not keep a value that fails validation.
@@ -69,11 +68,10 @@ function PaymentFields({form: {control, resetField}}: {form: PurchaseForm}) {
         />
       )}
       {status !== 'unpaid' && (
-        <SelectField
+        <CashBookField
           control={control}
           name="cashBookId"
           label={t('form.cashBook')}
-          options={bookOptions}
         />
       )}
     </>

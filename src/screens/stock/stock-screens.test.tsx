@@ -5,8 +5,10 @@ import {
   CARTON_OF_40,
   createStockedProduct,
 } from '../../../test/support/products';
+import {sellProducts} from '../../../test/support/sell';
 import {getStockLevel} from '../../services/product.service';
 import {setCountedQty} from '../../services/stock-count.service';
+import {voidSale} from '../../services/void.service';
 
 async function createStockKeeper() {
   const shop = await createTestShop();
@@ -83,4 +85,19 @@ test('an edited restock quantity goes into the purchase', async () => {
   fireEvent.press(screen.getByText('Record purchase'));
 
   expect(await screen.findByLabelText('Quantity')).toHaveDisplayValue('6');
+});
+
+test('a void on the stock card opens its sale', async () => {
+  const {owner} = await createTestShop();
+  const productId = await createStockedProduct(owner.context);
+  await voidSale(
+    owner.context,
+    await sellProducts(owner.context, [[productId, 2000]]),
+    'Salah pilih',
+  );
+  await renderScreen(owner, 'StockCard', {productId});
+
+  fireEvent.press(await screen.findByText('Void'));
+
+  expect(await screen.findAllByText(/Salah pilih/)).not.toHaveLength(0);
 });

@@ -1,12 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
-import {
-  Banner,
-  FormSheet,
-  MoneyField,
-  SelectField,
-  TextField,
-} from '../../../components';
+import {Banner, FormSheet, MoneyField, TextField} from '../../../components';
 import {useFormat} from '../../../context/format.context';
 import {useNotice} from '../../../context/notice.context';
 import {useStoreContext} from '../../../context/store.context';
@@ -21,6 +15,7 @@ import {
 } from '../../../models/common.model';
 import type {BookAmount} from '../../../models/purchase.model';
 import {cancelPurchase, payPurchase} from '../../../services/purchase.service';
+import {CashBookField} from '../../books/components/entry-fields';
 import {useCashBookOptions} from '../use-cash-book-options';
 
 interface PurchaseSheetProps {
@@ -74,11 +69,10 @@ export function PayPurchaseSheet({
         hint={t('pay.hint')}
         variant="large"
       />
-      <SelectField
+      <CashBookField
         control={form.control}
         name="cashBookId"
         label={t('form.cashBook')}
-        options={bookOptions}
       />
     </FormSheet>
   );
