@@ -74,6 +74,6 @@ export async function exportStore(
   return {
     fileName: createArchiveName(context),
     mimeType: 'application/zip',
-    bytes: writer.finishArchive(),
+    bytes: await writer.finishArchive(),
   };
 }
