@@ -16,7 +16,7 @@ module.exports = {
   ],
   transform: {
     // These load their libraries with import(), which Jest's CommonJS runtime lacks.
-    '/src/(domain/import|services/spreadsheet)/': [
+    '/src/(domain/import|screens/dashboard|services/spreadsheet)/': [
       'babel-jest',
       {plugins: ['@babel/plugin-transform-dynamic-import']},
     ],
