@@ -168,9 +168,10 @@ service cloud.firestore {
         allow get: if isMissingForMember();
         allow read: if isOwnerOrSubject(resource);
         allow create: if isOwnerOrSubject(request.resource) && hasEnvelope(id) && (
-          isKind('shiftOpen', ['subjectId', 'openingFloat'], [])
+          isKind('shiftOpen', ['subjectId', 'openingFloat', 'cashBookId'], [])
           || isKind('shiftCash', ['subjectId', 'target', 'amount', 'note'], [])
-          || isKind('shiftClose', ['subjectId', 'target', 'denominations', 'counted', 'expected', 'note'], [])
+          || isKind('shiftClose', ['subjectId', 'target', 'closedAt', 'denominations', 'counted', 'expected',
+            'figures', 'note'], [])
           || (isOwner()
             && isKind('shiftBooking', ['subjectId', 'target', 'sourceId', 'cashBookId', 'category', 'amount'], [])));
       }

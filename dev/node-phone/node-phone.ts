@@ -7,6 +7,9 @@ import type {TestServer} from '../backend/test-server';
 import {createMemoryDevices} from '../stand-ins/memory-devices';
 import {createPhoneNetwork} from './phone-network';
 
+/** The PIN of every cashier on a shared headless phone. */
+export const NODE_PHONE_PIN = '2580';
+
 export interface NodePhoneOptions {
   /** Replaces the in-memory storage behind `controls.storage`. */
   storage?: KeyValueStorage;
@@ -78,6 +81,14 @@ export async function createNodePhone(
     return newRuntime;
   }
 
+  /** Gives the active cashier the PIN that they need before someone else takes over. */
+  async function ensurePin() {
+    const {activeAccount} = runtime.getSnapshot();
+    if (activeAccount && !activeAccount.isOwner && !activeAccount.hasPin) {
+      await runtime.setPin(NODE_PHONE_PIN);
+    }
+  }
+
   let runtime = createProcess();
   await runtime.start();
 
@@ -101,10 +112,18 @@ export async function createNodePhone(
     setOnline: controls.connectivity.setOnline,
     /** Resolves when the person's store, if they have one, is loaded in full. */
     async signIn(email: string) {
+      await ensurePin();
       await runtime.requestCode(email, 'en');
       await runtime.verifyCode(email, await server.getSignInCode(email));
+      if (runtime.getSnapshot().accounts.length > 1) {
+        await ensurePin();
+      }
       await runtime.sync.pullNow();
     },
+    ensurePin,
+    /** Also unlocks a shared phone after `restart`. */
+    switchAccount: (userId: string) =>
+      runtime.switchAccount(userId, NODE_PHONE_PIN),
     push: () => runtime.sync.pushNow(),
     pull: () => runtime.sync.pullNow(),
     /** Pushes every outbox, checks in and pulls. */

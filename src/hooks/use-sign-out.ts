@@ -2,8 +2,11 @@ import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../context/notice.context';
 import {useRuntime} from '../context/runtime.context';
 
-/** Returns a function that asks, with a warning about unsent records, and signs out. */
-export function useSignOut(): () => Promise<void> {
+/**
+ * Returns a function that asks, with a warning about unsent records, and signs out.
+ * `explanation` replaces the usual message, and precedes that warning.
+ */
+export function useSignOut(explanation?: string): () => Promise<void> {
   const {t} = useTranslation('auth');
   const runtime = useRuntime();
   const confirm = useConfirm();
@@ -14,13 +17,15 @@ export function useSignOut(): () => Promise<void> {
       unsentCount > 0
         ? {
             title: t('signOut.unsentTitle', {count: unsentCount}),
-            message: t('signOut.unsentMessage'),
+            message: [explanation, t('signOut.unsentMessage')]
+              .filter(Boolean)
+              .join('\n\n'),
             confirmLabel: t('signOut.confirmAnyway'),
             isDestructive: true,
           }
         : {
             title: t('signOut.title'),
-            message: t('signOut.message'),
+            message: explanation ?? t('signOut.message'),
             confirmLabel: t('signOut.action'),
           },
     );

@@ -1,9 +1,10 @@
 import type {CostInput} from '../domain/average-cost';
 import type {SaleFacets} from '../domain/sale-filter';
 import type {SaleBalance, SaleStatus} from '../domain/sale-state';
+import type {SparseFigures} from '../domain/shift-figures';
 import type {LedgerEntry} from '../domain/stock-entry';
 import type {Valuation} from '../domain/valuation';
-import type {Day, Money, Position} from '../models/common.model';
+import type {Day, Envelope, Money, Position} from '../models/common.model';
 import type {MethodSnapshot} from '../models/sale.model';
 import type {ListDefinition, Scope} from './definitions';
 
@@ -165,3 +166,24 @@ export const ENTRY_ROWS = defineList<EntryRow>('entryRows', [
   'shared',
   'private',
 ]);
+
+export interface DrawerRow extends Position {
+  figures: SparseFigures;
+}
+/** Per `getDrawerKey`: what each record adds to a shift, as it was first recorded. */
+export const DRAWER_ROWS = defineList<DrawerRow>('drawerRows', [
+  'shared',
+  'private',
+]);
+/** What voids, payment corrections and cancellations changed, at the position of each changed row. */
+export const DRAWER_CORRECTIONS = defineList<DrawerRow & {drawerKey: string}>(
+  'drawerCorrections',
+  ['shared', 'private'],
+);
+/** One person's sales on one phone or, with `cashBookId`, their other movements in that book. */
+export function getDrawerKey(
+  {employeeId, deviceCode}: Pick<Envelope, 'employeeId' | 'deviceCode'>,
+  cashBookId = '',
+): string {
+  return `${employeeId}:${deviceCode}:${cashBookId}`;
+}

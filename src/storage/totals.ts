@@ -1,3 +1,4 @@
+import {CONCESSION_FIGURES} from '../models/shift.model';
 import type {Scope, TotalsDefinition} from './definitions';
 
 function defineTotals<const Column extends string>(
@@ -91,6 +92,8 @@ export const TOTALS = {
     ['shared', 'private'],
     ['moneyIn', 'moneyOut'],
   ),
+  /** Keyed by employee. Voided sales do not count. */
+  concessions: defineTotals('concessions', ['shared'], CONCESSION_FIGURES),
   /** Keyed by category. Cash rounding and write-offs are in `dailySales`. */
   entries: defineTotals('entries', ['private'], ['income', 'expense']),
   /** Keyed by supplier; `paid` counts on the day of the purchase. */

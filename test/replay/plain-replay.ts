@@ -70,7 +70,6 @@ export function replayRecords(allRecords) {
     stock,
     addFact,
   );
-  const bookedSourceIds = new Set();
 
   function moveStock(record, {productId, qty, untracked}, index) {
     const product = stock.getProduct(productId);
@@ -153,8 +152,11 @@ export function replayRecords(allRecords) {
       addFact(record, {cashBookId: record.targetBookId, cash: record.amount});
     },
     shiftBooking(record) {
-      if (!bookedSourceIds.has(record.sourceId)) {
-        bookedSourceIds.add(record.sourceId);
+      const latestBooking = records.findLast(
+        ({kind, sourceId}) =>
+          kind === 'shiftBooking' && sourceId === record.sourceId,
+      );
+      if (record === latestBooking && record.amount !== 0) {
         bookEntry(record, record.amount);
       }
     },

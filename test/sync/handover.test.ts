@@ -58,7 +58,7 @@ test('sales past the cap stay on the phone until the owner makes room', async ()
   const {shop, phone, userId} = await createDeactivatedCashier(
     HANDOVER_LIMITS.pendingCount + 10,
   );
-  await phone.runtime.switchAccount(userId);
+  await phone.switchAccount(userId);
   const units = await phone.runtime.sync.listUnsentUnits(100);
   expect(units.map(unit => unit.refusal)).toEqual(
     Array(10).fill('handoverFull'),

@@ -13,7 +13,7 @@ test('offline, the next cashier sees the stock that the last one left', async ()
   const {shop, phone, evening} = await createSharedPhone();
   phone.setOnline(false);
   await shop.sellUnits(phone, 2);
-  await phone.runtime.switchAccount(evening.userId);
+  await phone.switchAccount(evening.userId);
 
   expect(phone.context.userName).toBe('Evening');
   expect(await shop.countSoldUnits(phone)).toBe(2);
@@ -22,7 +22,7 @@ test('offline, the next cashier sees the stock that the last one left', async ()
 test('every outbox is sent under its own employee, in one receipt series', async () => {
   const {shop, phone, morning, evening} = await createSharedPhone();
   await shop.sellUnits(phone);
-  await phone.runtime.switchAccount(evening.userId);
+  await phone.switchAccount(evening.userId);
   await shop.sellUnits(phone);
   await phone.restart();
   await phone.sync();
@@ -51,7 +51,7 @@ test('an owner must sign out before a cashier takes over', async () => {
   const {runtime} = phone;
   await phone.signIn(shop.ownerEmail);
   const refusal = {code: 'ownerMustSignOut'};
-  await expect(runtime.switchAccount(morning.userId)).rejects.toMatchObject(
+  await expect(phone.switchAccount(morning.userId)).rejects.toMatchObject(
     refusal,
   );
   await expect(
@@ -59,7 +59,7 @@ test('an owner must sign out before a cashier takes over', async () => {
   ).rejects.toMatchObject(refusal);
 
   await runtime.signOut();
-  await runtime.switchAccount(morning.userId);
+  await phone.switchAccount(morning.userId);
 
   expect(phone.context.userId).toBe(morning.userId);
 });

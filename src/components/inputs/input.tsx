@@ -13,6 +13,7 @@ import {
 const VARIANT_CLASSES = {
   regular: 'text-[15px]',
   large: 'text-[26px]',
+  count: 'text-center text-[15px]',
   code: 'text-center text-[28px] tracking-[12px]',
 };
 

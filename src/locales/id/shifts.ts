@@ -1,1 +1,217 @@
-export const shiftsMessages = {};
+export const shiftsMessages = {
+  titles: {
+    shift: 'Shift',
+    count: 'Hitung Laci',
+    detail: 'Rekap Shift',
+  },
+  lock: {
+    title: 'Siapa yang jaga kasir?',
+    subtitle: 'Pilih nama Anda, lalu masukkan PIN. Tidak perlu internet.',
+    unsent: '{{unsentCount}} belum terkirim',
+    addCashier: 'Tambah kasir',
+    ownerSignIn: 'Pemilik? Masuk dengan email',
+    forgotPin: 'Lupa PIN?',
+    resetTitle: 'Masuk lagi untuk membuat PIN baru',
+    resetMessage:
+      'Perlu internet dan kode yang dikirim ke {{email}}. Keranjang dan penjualan Anda tetap tersimpan.',
+    remove: 'Hapus dari HP ini',
+    removeTitle: 'Hapus {{name}} dari HP ini?',
+    removeMessage:
+      'Penjualannya tetap tersimpan. Untuk kembali, perlu internet dan kode dari email.',
+    removeUnsent:
+      'Data {{name}} belum terkirim semua. Sambungkan ke internet dulu.',
+  },
+  pin: {
+    enter: 'Masukkan PIN Anda',
+    enterCurrent: 'Masukkan PIN Anda yang sekarang',
+    createTitle: 'Buat PIN, {{name}}',
+    createSubtitle:
+      '{{length}} angka untuk membuka akun Anda saat HP ini dipakai bergantian.',
+    repeatTitle: 'Ulangi PIN',
+    repeatSubtitle:
+      'Rahasiakan PIN ini: setiap penjualan tercatat atas nama Anda.',
+    progress: 'PIN: {{digitCount}} dari {{length}} angka',
+    change: 'Ganti PIN',
+    changed: 'PIN sudah diganti.',
+  },
+  switch: {
+    action: 'Ganti kasir',
+    confirm: 'Tetap ganti',
+    openShiftTitle: 'Shift Anda masih buka',
+    openShiftMessage:
+      'Uang yang diterima kasir berikutnya tidak masuk shift Anda. Kalau lacinya ikut diserahkan, tutup shift dulu.',
+    ownerMessage:
+      'Pemilik harus keluar sebelum kasir memakai HP ini, supaya harga modal dan laba tidak tertinggal. Untuk masuk lagi perlu internet dan kode dari email.',
+  },
+  none: {
+    title: 'Shift belum dibuka',
+    message: 'Buka shift supaya uang di laci bisa dicocokkan saat tutup.',
+  },
+  banner: {
+    stale: 'Shift {{day}} masih buka',
+  },
+  badge: {
+    cashOnHand: 'Uang tunai toko',
+    drawer: 'Laci kasir',
+    since: 'Shift sejak {{time}}',
+    float: 'Kas awal {{amount}}',
+  },
+  open: {
+    title: 'Buka shift',
+    subtitle: 'Hitung uang yang ada di laci sekarang.',
+    hint: 'Isi 0 kalau laci kosong.',
+    lastFloat: 'Seperti sebelumnya: {{amount}}',
+    submit: 'Mulai shift',
+  },
+  current: {
+    since: 'Sejak {{time}}',
+    blindHint: 'Jumlah seharusnya muncul setelah laci dihitung.',
+  },
+  movement: {
+    title: 'Kas masuk dan keluar',
+    entriesHint:
+      'Yang sudah Anda catat sebagai pemasukan atau pengeluaran tunai tidak perlu diisi lagi.',
+    in: {
+      title: 'Kas masuk',
+      subtitle: 'Uang yang ditaruh di laci, di luar penjualan.',
+      reasons: {
+        change: 'Tambah uang kembalian',
+        owner: 'Dari pemilik',
+      },
+    },
+    out: {
+      title: 'Kas keluar',
+      subtitle: 'Uang yang diambil dari laci.',
+      reasons: {
+        owner: 'Setor ke pemilik',
+        supplies: 'Keperluan toko',
+        supplier: 'Bayar supplier',
+      },
+    },
+  },
+  count: {
+    hint: 'Hitung semua uang di laci, termasuk kas awal.',
+    recountHint: 'Hitungan pertama tetap tercantum di rekap shift.',
+    banknotes: 'Uang kertas',
+    coins: 'Uang logam',
+    pieces: 'Jumlah {{amount}}',
+    otherAmount: 'Uang lainnya',
+    otherAmountHint:
+      'Receh campuran, atau uang yang tidak dihitung per pecahan.',
+    submit: 'Selesai menghitung',
+    again: 'Hitung ulang',
+  },
+  close: {
+    action: 'Tutup shift',
+    title: 'Tutup shift dengan {{amount}}?',
+    message: 'Hitungan ini disimpan, lalu dicocokkan dengan jumlah seharusnya.',
+  },
+  status: {
+    open: 'Masih buka',
+    balanced: 'Pas',
+    short: 'Kurang',
+    over: 'Lebih',
+  },
+  result: {
+    balanced: 'Uang di laci pas',
+    short: 'Uang di laci kurang',
+    over: 'Uang di laci lebih',
+    corrected:
+      'Ada catatan yang dikoreksi atau baru masuk setelah shift ditutup. Saat ditutup, jumlah seharusnya {{amount}}.',
+  },
+  note: {
+    title: 'Catatan shift',
+    subtitle: 'Misalnya, penyebab selisih.',
+    add: 'Beri catatan',
+    edit: 'Ubah catatan',
+  },
+  history: {
+    title: 'Riwayat shift',
+    report: 'Laporan',
+    empty: 'Shift yang sudah ditutup akan muncul di sini.',
+  },
+  booking: {
+    title: 'Catat ke buku kas',
+    difference: 'Selisih kas',
+    action: 'Bukukan',
+    booked: 'Dibukukan',
+    outdated: 'Dibukukan {{amount}}',
+    titles: {
+      income: 'Bukukan pemasukan',
+      expense: 'Bukukan pengeluaran',
+    },
+    movementHint:
+      'Ini mengubah laba. Jangan bukukan uang yang hanya pindah tangan, atau yang sudah dicatat sebagai pembelian.',
+    cancel: 'Batalkan pembukuan',
+    obsoleteTitle: 'Selisihnya sudah tidak ada',
+    obsoleteMessage:
+      'Batalkan pembukuannya supaya buku kas dan laba kembali benar.',
+  },
+  paper: {
+    title: 'REKAP SHIFT',
+    difference: 'Selisih ({{result}})',
+  },
+  report: {
+    shiftsTitle: 'Laporan Shift',
+    employeesTitle: 'Shift Karyawan',
+    grouping: 'Tampilan laporan',
+    byShift: 'Per shift',
+    byEmployee: 'Per karyawan',
+  },
+  fields: {
+    booked: 'Selisih dibukukan',
+    card: 'Kartu',
+    cashExpenses: 'Pengeluaran',
+    cashIn: 'Kas masuk',
+    cashIncome: 'Pemasukan lain',
+    cashOut: 'Kas keluar',
+    cashRefunds: 'Uang dikembalikan',
+    cashRepayments: 'Bayar kasbon',
+    cashSales: 'Penjualan tunai',
+    closedAt: 'Ditutup',
+    closedBy: 'Ditutup oleh',
+    counted: 'Dihitung',
+    device: 'Kode HP',
+    difference: 'Selisih',
+    discount: 'Diskon',
+    employee: 'Kasir',
+    expected: 'Seharusnya',
+    expectedAtClose: 'Seharusnya saat tutup',
+    firstCount: 'Hitungan pertama',
+    note: 'Catatan',
+    openedAt: 'Dibuka',
+    openingFloat: 'Kas awal',
+    other: 'Nontunai lain',
+    otherCash: 'Pembelian, modal, pindah kas',
+    priceChange: 'Ubah harga',
+    priceChangeCount: 'Harga diubah',
+    qris: 'QRIS',
+    returnCount: 'Jumlah retur',
+    returned: 'Retur',
+    revenue: 'Omzet',
+    saleCount: 'Transaksi',
+    salesTotal: 'Penjualan',
+    shiftCount: 'Jumlah shift',
+    shortage: 'Kas kurang',
+    status: 'Status',
+    surplus: 'Kas lebih',
+    transfer: 'Transfer',
+  },
+  errors: {
+    pinInvalid: 'PIN harus 4 angka.',
+    pinTooSimple:
+      'Terlalu mudah ditebak. Hindari angka yang sama atau berurutan.',
+    pinMismatch: 'Kedua PIN tidak sama. Ulangi dari awal.',
+    pinNotSet: 'Akun ini belum punya PIN. Masuk dengan email.',
+    pinRequired: 'Untuk menambah orang lain, pilih Ganti kasir di menu.',
+    pinWait: 'Terlalu sering salah. Coba lagi dalam {{seconds}} detik.',
+    wrongPin: 'PIN salah. Coba lagi.',
+    shiftsDisabled: 'Toko ini tidak memakai shift.',
+    shiftAlreadyOpen: 'Shift Anda sudah dibuka.',
+    shiftClosed: 'Shift ini sudah ditutup.',
+    shiftOpen: 'Tutup shift ini dulu.',
+    recountExpired:
+      'Shift ini sudah tidak bisa dihitung ulang. Beri catatan saja.',
+    nothingToBook: 'Tidak ada jumlah yang perlu dibukukan.',
+  },
+};

@@ -33,7 +33,7 @@ export function DrawerContent({navigation}: DrawerContentComponentProps) {
       aria-hidden={isClosed}
       className="flex-1 bg-surface"
       style={{paddingLeft: left}}>
-      <DrawerHeader />
+      <DrawerHeader onOpenRoute={openRoute} />
       <ScrollView contentContainerClassName="px-3 pb-2">
         {listDrawerSections(access, {settings, storeCount}).map(
           ({group, items}) => (
@@ -56,7 +56,7 @@ export function DrawerContent({navigation}: DrawerContentComponentProps) {
           ),
         )}
       </ScrollView>
-      <DrawerFooter />
+      <DrawerFooter onOpenRoute={openRoute} />
     </View>
   );
 }

@@ -4,8 +4,14 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText, Icon, Logo} from '../../components';
 import {useStoreContext} from '../../context/store.context';
 import {useStoreSettings} from '../../hooks/use-store-selector';
+import {CashBadge} from '../../screens/shifts/components/cash-badge';
+import type {RouteName} from '../types';
 
-export function DrawerHeader() {
+export function DrawerHeader({
+  onOpenRoute,
+}: {
+  onOpenRoute(name: RouteName): void;
+}) {
   const {t} = useTranslation('shell');
   const {top} = useSafeAreaInsets();
   const {access, userName} = useStoreContext();
@@ -36,6 +42,7 @@ export function DrawerHeader() {
             {storeName}
           </AppText>
         </View>
+        <CashBadge onOpenRoute={onOpenRoute} />
       </View>
     </View>
   );

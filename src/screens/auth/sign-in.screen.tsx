@@ -1,7 +1,7 @@
 import type {ScreenProps} from '../../navigation/types';
 import {SignInFlow} from './sign-in-flow';
 
-/** Signs in from inside a store: to renew an ended session or to add a person. */
+/** Signs in from inside a store, to renew an ended session. */
 export function SignInScreen({route, navigation}: ScreenProps<'SignIn'>) {
   return (
     <SignInFlow

@@ -4,6 +4,7 @@ import appConfig from '../../../app.json';
 import {AppText, Avatar, Button, ListRow, ScrollScreen} from '../../components';
 import {useStoreContext} from '../../context/store.context';
 import {usePermission} from '../../hooks/use-permission';
+import {useSession} from '../../hooks/use-session';
 import {useSignOut} from '../../hooks/use-sign-out';
 import type {ScreenProps} from '../../navigation/types';
 import {DisplayGroup} from './components/display-group';
@@ -11,9 +12,10 @@ import {PrinterGroup} from './components/printer-group';
 import {StoreGroup} from './components/store-group';
 
 export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
-  const {t} = useTranslation(['settings', 'auth']);
+  const {t} = useTranslation(['settings', 'auth', 'shifts']);
   const {userName} = useStoreContext();
   const isOwner = usePermission('owner');
+  const hasPin = useSession(session => session.activeAccount?.hasPin);
   const signOut = useSignOut();
   return (
     <ScrollScreen>
@@ -23,6 +25,13 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
         subtitle={isOwner ? t('account.ownerHint') : t('account.cashierHint')}
         onPress={() => navigation.navigate('Account')}
       />
+      {hasPin && (
+        <ListRow
+          icon="keypad-outline"
+          title={t('shifts:pin.change')}
+          onPress={() => navigation.navigate('ChangePin')}
+        />
+      )}
       {isOwner && <StoreGroup />}
       <PrinterGroup />
       <DisplayGroup />

@@ -3,6 +3,7 @@ import {createEmitter} from '../../utils/emitter';
 import {createSerialQueue} from '../../utils/serial-queue';
 import {createSyncStatusService} from '../sync-status.service';
 import {PhoneSession} from './phone-session';
+import {PinLock} from './pin-lock';
 import * as commands from './session-commands';
 import {openSessionResources} from './session-resources';
 import type {AppRuntime, RuntimeOptions} from './session.types';
@@ -14,6 +15,7 @@ import {startSyncTriggers} from './sync-triggers';
 interface RunningSession {
   phone: PhoneSession;
   signIn: SignIn;
+  pinLock: PinLock;
   stopSyncTriggers(): void;
 }
 
@@ -56,6 +58,7 @@ export function createAppRuntime(options: RuntimeOptions): AppRuntime {
     const phone = new PhoneSession(resources);
     try {
       await phone.reconcile();
+      await phone.signOutPromotedCashiers().catch(resources.reportStorageError);
     } catch (error) {
       await phone.close();
       throw error;
@@ -64,6 +67,7 @@ export function createAppRuntime(options: RuntimeOptions): AppRuntime {
     return {
       phone,
       signIn: new SignIn(phone),
+      pinLock: new PinLock(phone),
       stopSyncTriggers: startSyncTriggers(phone),
     };
   }
@@ -87,12 +91,18 @@ export function createAppRuntime(options: RuntimeOptions): AppRuntime {
     requestCode: (email, language) =>
       getRunning().signIn.requestCode(email, language),
     verifyCode: (email, code) => getRunning().signIn.verifyCode(email, code),
-    switchAccount: userId => commands.switchAccount(getPhone(), userId),
     getUnsentCount: (userId = snapshot.activeAccount?.userId ?? '') =>
       running?.phone.accounts.get(userId)?.outbox.countUnsent() ?? 0,
     signOut: (userId = snapshot.activeAccount?.userId ?? '') =>
       getPhone().signOut(userId),
     deleteAccount: code => commands.deleteAccount(getPhone(), code),
+
+    setPin: (pin, currentPin) => getRunning().pinLock.setPin(pin, currentPin),
+    verifyPin: (userId, pin) => getRunning().pinLock.verifyPin(userId, pin),
+    getPinWaitMs: userId => running?.pinLock.getWaitMs(userId) ?? 0,
+    lockPhone: () => getRunning().pinLock.lockPhone(),
+    switchAccount: (userId, pin) =>
+      getRunning().pinLock.switchAccount(userId, pin),
 
     createStore: input => commands.createStore(getPhone(), input),
     switchStore: storeId => commands.switchStore(getPhone(), storeId),

@@ -88,6 +88,16 @@ export class PhoneSession {
     }
   }
 
+  /** A PIN must never lead to an owner's access: an owner gets it only by e-mailed code. */
+  async signOutPromotedCashiers(): Promise<void> {
+    const {accounts, activeUserId} = this.getState();
+    for (const {userId, pin} of accounts.filter(isOwnerAccount)) {
+      if (pin || userId !== activeUserId) {
+        await this.signOut(userId);
+      }
+    }
+  }
+
   /** `task` must not wait for the network. */
   runExclusively<Result>(task: () => Promise<Result>): Promise<Result> {
     return this.enqueue(() => {
@@ -209,12 +219,8 @@ export class PhoneSession {
       ...updateAccount(state, userId, {memberships}),
       clock: this.resources.clock.getState(),
     }));
-    const state = this.getState();
-    const account = findAccount(state, userId);
-    if (account && isOwnerAccount(account) && userId !== state.activeUserId) {
-      // A promoted cashier must not stay one PIN away from the till.
-      await this.signOut(userId);
-    } else if (!dequal(previous, memberships)) {
+    await this.signOutPromotedCashiers();
+    if (!dequal(previous, memberships)) {
       this.accounts.get(userId)?.requestPush();
     }
   }

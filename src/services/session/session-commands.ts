@@ -2,24 +2,9 @@ import type {PhotoRecord} from '../../models/photo.model';
 import {AppError} from '../../utils/app-error';
 import type {StoreContext} from '../store-context';
 import type {PhoneSession} from './phone-session';
-import {findAccount, updateAccount} from './session-state';
+import {updateAccount} from './session-state';
 import type {CreateStoreInput} from './session.types';
-import {assertNoOtherOwner} from './sign-in';
 import {eraseOutbox, removeUnusedStores} from './stored-data';
-
-export function switchAccount(
-  phone: PhoneSession,
-  userId: string,
-): Promise<void> {
-  return phone.reconcile(state => {
-    const account = findAccount(state, userId);
-    if (!account) {
-      throw new AppError('unauthenticated', `User ${userId} is not signed in`);
-    }
-    assertNoOtherOwner(state, account.email);
-    return {activeUserId: userId};
-  });
-}
 
 export async function deleteAccount(
   phone: PhoneSession,

@@ -5,8 +5,14 @@ import {readJson} from '../../storage/bulk-operations';
 import type {ClockState} from '../../sync/server-clock';
 import {AppError} from '../../utils/app-error';
 import {createSerialQueue} from '../../utils/serial-queue';
+import type {PinHash} from './pin-hash';
 
 const STORAGE_KEY = 'session/state';
+
+export interface StoredPin extends PinHash {
+  /** Consecutive wrong attempts. */
+  failureCount: number;
+}
 
 export interface StoredAccount {
   userId: string;
@@ -14,6 +20,8 @@ export interface StoredAccount {
   /** Present and former, as of the last check-in. */
   memberships: readonly Membership[];
   selectedStoreId: string | null;
+  /** Only a cashier who shares the phone has one. Signing in again removes it. */
+  pin?: StoredPin;
 }
 
 /** One person's private data of one store. */
@@ -80,15 +88,24 @@ export function updateAccount(
   };
 }
 
+/** A phone's only user needs no PIN once they are active. */
+export function removeSoleUserPin(state: SessionState): SessionState {
+  const [account, ...otherAccounts] = state.accounts;
+  return account?.userId === state.activeUserId && otherAccounts.length === 0
+    ? {...state, accounts: [{...account, pin: undefined}]}
+    : state;
+}
+
 export function removeAccount(
   state: SessionState,
   {userId, email}: StoredAccount,
 ): Partial<SessionState> {
-  return {
+  return removeSoleUserPin({
+    ...state,
     accounts: state.accounts.filter(account => account.userId !== userId),
     activeUserId: state.activeUserId === userId ? null : state.activeUserId,
     signedOutEmails: [...state.signedOutEmails, email],
-  };
+  });
 }
 
 export type StateUpdate = (state: SessionState) => Partial<SessionState>;
@@ -112,7 +129,12 @@ export class SessionStateStore {
       partitions: [],
       signedOutEmails: [],
     };
-    return new SessionStateStore(storage, state);
+    const startsLocked =
+      findAccount(state, state.activeUserId)?.pin !== undefined;
+    return new SessionStateStore(
+      storage,
+      startsLocked ? {...state, activeUserId: null} : state,
+    );
   }
 
   getState(): SessionState {

@@ -20,6 +20,7 @@ export interface Account {
   name: string;
   /** Whether the person is an owner of any store. */
   isOwner: boolean;
+  hasPin: boolean;
 }
 
 export type {LoadState};
@@ -38,7 +39,7 @@ export interface ActiveStore {
 export interface SessionSnapshot {
   /** `starting` lasts until local storage is read; it never waits for the network. */
   status: 'starting' | 'signedOut' | 'signedIn';
-  /** Everyone signed in on this phone. After a sign-out nobody is active until `switchAccount`. */
+  /** Everyone signed in on this phone. While none of them is active, the phone is locked. */
   accounts: readonly Account[];
   activeAccount: Account | null;
   /** The active account's active memberships. Empty for a first-time owner. */
@@ -66,16 +67,24 @@ export interface AppRuntime {
 
   /** Both reject with `signInWait` and `{seconds}` before `signInRetryAt`. */
   requestCode(email: string, language: Language): Promise<void>;
-  /** Adds the account to this phone and makes it the active one. */
+  /** Adds the account to this phone, without a PIN, and makes it the active one. */
   verifyCode(email: string, code: string): Promise<void>;
-  /** Rejects with `ownerMustSignOut` while the active account is an owner. */
-  switchAccount(userId: string): Promise<void>;
   /** For the warning before `signOut`. Defaults to the active account. */
   getUnsentCount(userId?: string): number;
   /** Unsent records stay on the phone for the person's return. */
   signOut(userId?: string): Promise<void>;
   /** Deletes the active account on the server, then all that it left on this phone. */
   deleteAccount(code: string): Promise<void>;
+
+  /** Sets the active cashier's PIN. Replacing one needs `currentPin`. */
+  setPin(pin: string, currentPin?: string): Promise<void>;
+  /** Rejects with `wrongPin`, or with `pinWait` while `getPinWaitMs` is above 0. */
+  verifyPin(userId: string, pin: string): Promise<void>;
+  getPinWaitMs(userId: string): number;
+  /** Leaves nobody active. The active account must be a cashier with a PIN. */
+  lockPhone(): Promise<void>;
+  /** Rejects like `verifyPin`, and with `ownerMustSignOut` while an owner is signed in. */
+  switchAccount(userId: string, pin: string): Promise<void>;
 
   /** Creates the store, or finds it after a lost reply, and makes it active. */
   createStore(input: CreateStoreInput): Promise<void>;

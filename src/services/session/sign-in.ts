@@ -31,6 +31,14 @@ export function assertNoOtherOwner(state: SessionState, email: string): void {
   }
 }
 
+/** Without a PIN, the active person could not return after `email` takes over. */
+function assertActiveUserHasPin(state: SessionState, email: string): void {
+  const account = findAccount(state, state.activeUserId);
+  if (account && account.email !== email && !account.pin) {
+    throw new AppError('pinRequired', `User ${account.userId} has no PIN`);
+  }
+}
+
 /** Sign-in by e-mailed code. */
 export class SignIn {
   retryAt = NO_SIGN_IN_WAIT;
@@ -114,6 +122,7 @@ export class SignIn {
 
   private assertAllowed(step: keyof RetryTimes, email: string): void {
     assertNoOtherOwner(this.phone.getState(), email);
+    assertActiveUserHasPin(this.phone.getState(), email);
     const waitMs =
       this.retryAt[step] - this.phone.resources.system.getDeviceTime();
     if (email === this.waitingEmail && waitMs > 0) {

@@ -55,6 +55,7 @@ function toAccount(account: StoredAccount): Account {
     email: account.email,
     name: findCurrentMembership(account)?.displayName ?? account.email,
     isOwner: isOwnerAccount(account),
+    hasPin: account.pin !== undefined,
   };
 }
 

@@ -7,6 +7,7 @@ import {COST_INPUTS, SUPPLIER_PURCHASES, UNPAID_PURCHASES} from '../lists';
 import type {Postings} from '../postings';
 import {TABLES} from '../tables';
 import {NO_ID, TOTALS} from '../totals';
+import {postBookDrawerRow} from './drawer.projection';
 import {postBookRow} from './money.projection';
 
 export function projectPurchase(
@@ -22,6 +23,15 @@ export function projectPurchase(
   const {at, id} = getPosition(purchase);
   if (supplierId) {
     postings.addRow(SUPPLIER_PURCHASES, {at, id}, supplierId);
+  }
+  for (const record of records) {
+    if ('payment' in record && record.payment) {
+      postBookDrawerRow(postings, record, {
+        cashBookId: record.payment.cashBookId,
+        figures: {otherCash: -record.payment.amount},
+        isCancelled: state.cancellation !== null,
+      });
+    }
   }
   if (state.cancellation) {
     return;

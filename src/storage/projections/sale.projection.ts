@@ -21,6 +21,7 @@ import type {Amounts} from '../definitions';
 import {ENTRY_ROWS, RETURN_ROWS, type RowSource} from '../lists';
 import type {Postings} from '../postings';
 import {NO_ID, TOTALS} from '../totals';
+import {postSaleDrawerRows} from './drawer.projection';
 import {postBookRow} from './money.projection';
 import {
   postCustomerPayments,
@@ -185,6 +186,7 @@ export function projectSale(
     return;
   }
   postMoney(postings, state);
+  postSaleDrawerRows(postings, records, state);
   postDebt(postings, state);
   postCustomerPayments(postings, state);
   postFacets(postings, state);

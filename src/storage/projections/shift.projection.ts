@@ -1,11 +1,8 @@
-import type {RecordOf} from '../../models/record.model';
+import {listEffectiveBookings} from '../../domain/shift-state';
+import type {ShiftRecord} from '../../models/shift.model';
 import type {Postings} from '../postings';
 import {TABLES} from '../tables';
 import {postEntry} from './money.projection';
-
-export type ShiftRecord = RecordOf<
-  'shiftOpen' | 'shiftCash' | 'shiftClose' | 'shiftBooking'
->;
 
 export function projectShift(
   records: readonly ShiftRecord[],
@@ -15,24 +12,19 @@ export function projectShift(
   if (opening && !records.some(record => record.kind === 'shiftClose')) {
     postings.setValue(TABLES.openShifts, opening.id, opening);
   }
-  const bookedSourceIds = new Set<string>();
-  for (const record of records) {
-    if (
-      record.kind === 'shiftBooking' &&
-      !bookedSourceIds.has(record.sourceId)
-    ) {
-      bookedSourceIds.add(record.sourceId);
-      const {at, id, employeeId, cashBookId, category, amount, target} = record;
-      postEntry(postings, amount > 0 ? 'income' : 'expense', {
-        at,
-        id,
-        employeeId,
-        cashBookId,
-        category,
-        amount: Math.abs(amount),
-        note: '',
-        source: {...target, group: 'shifts'},
-      });
-    }
+  const movements = records.filter(record => record.kind === 'shiftCash');
+  for (const booking of listEffectiveBookings(records)) {
+    const {at, id, employeeId, cashBookId, category, amount, target} = booking;
+    const movement = movements.find(other => other.id === booking.sourceId);
+    postEntry(postings, amount > 0 ? 'income' : 'expense', {
+      at,
+      id,
+      employeeId,
+      cashBookId,
+      category,
+      amount: Math.abs(amount),
+      note: movement?.note ?? opening?.employeeName ?? '',
+      source: {...target, group: 'shifts'},
+    });
   }
 }

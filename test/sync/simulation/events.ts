@@ -37,12 +37,16 @@ function signOut({runtime, signedOutEmails}) {
 export async function takeOverPhone(world, phone, email: string) {
   const {runtime} = phone;
   const {accounts, activeAccount} = runtime.getSnapshot();
-  if (activeAccount?.isOwner && activeAccount.email !== email) {
+  if (activeAccount?.email === email) {
+    return;
+  }
+  if (activeAccount?.isOwner) {
     await signOut(phone);
   }
+  await phone.ensurePin();
   const account = accounts.find(candidate => candidate.email === email);
-  if (account) {
-    await runtime.switchAccount(account.userId);
+  if (account?.hasPin) {
+    await phone.switchAccount(account.userId);
   } else {
     await world.admin.callFunction('requestCode', {email, language: 'en'});
     await runtime.verifyCode(email, await world.server.getSignInCode(email));

@@ -1,0 +1,24 @@
+import {useTranslation} from 'react-i18next';
+import type {EntryType} from '../../storage/lists';
+import {useUsedCategories} from './use-used-categories';
+
+/** The categories to suggest: those in use, then the common ones. */
+export function useCategories(type: EntryType): string[] {
+  const {t} = useTranslation('books');
+  const commonCategories = Object.values(
+    t(`categories.${type}`, {returnObjects: true}),
+  );
+  return [...new Set([...useUsedCategories()[type], ...commonCategories])];
+}
+
+/** Returns the known spelling of `category`, so that "rent" and "Rent" are one line in reports. */
+export function matchCategory(
+  category: string,
+  knownCategories: readonly string[],
+): string {
+  return (
+    knownCategories.find(
+      known => known.toLowerCase() === category.toLowerCase(),
+    ) ?? category
+  );
+}
