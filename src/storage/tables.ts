@@ -21,6 +21,11 @@ export interface ProductCost {
   firstCost: Money;
 }
 
+interface EmployeeActivity {
+  name: string;
+  lastRecordAt: number;
+}
+
 /** Each is keyed by the id of what it describes. A balance of 0 has no row. */
 export const TABLES = {
   settings: defineTable<StoreSettings>('settings', 'shared'),
@@ -38,15 +43,17 @@ export const TABLES = {
   /** Per cash book: payments less refunds. */
   salesCash: defineTable<Money>('salesCash', 'shared'),
   /** Per employee: the name on their newest shared record. */
-  employees: defineTable<{name: string; lastRecordAt: number}>(
-    'employees',
-    'shared',
-  ),
+  employees: defineTable<EmployeeActivity>('employees', 'shared'),
   /** Per device code: the time of its newest shared record. */
   deviceActivity: defineTable<number>('deviceActivity', 'shared'),
   /** Per device code: the sequence numbers of the sales on this phone. */
   receiptRanges: defineTable<IntegerRanges>('receiptRanges', 'shared'),
 
+  /** Like `employees`, from private records: someone may have recorded nothing but expenses. */
+  privateEmployees: defineTable<EmployeeActivity>(
+    'privateEmployees',
+    'private',
+  ),
   suppliers: defineTable<Supplier>('suppliers', 'private', 4),
   supplierDebts: defineTable<Money>('supplierDebts', 'private'),
   productCosts: defineTable<ProductCost>('productCosts', 'private', 16),

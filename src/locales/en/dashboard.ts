@@ -13,6 +13,7 @@ export const dashboardMessages: typeof indonesian = {
     thisMonth: 'vs last month to date',
     up: 'Up {{percent}}%',
     down: 'Down {{percent}}%',
+    none: 'Nothing to compare',
     same: 'No change',
   },
   saleCount: 'Sales',

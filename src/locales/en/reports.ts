@@ -138,7 +138,6 @@ export const reportsMessages: typeof indonesian = {
     action: 'Show everything',
   },
   export: {
-    action: 'CSV',
     label: 'Share as CSV',
     progress: 'Preparing the file',
   },

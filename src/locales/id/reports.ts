@@ -137,7 +137,6 @@ export const reportsMessages = {
     action: 'Tampilkan semua',
   },
   export: {
-    action: 'CSV',
     label: 'Bagikan sebagai CSV',
     progress: 'Menyiapkan berkas',
   },

@@ -6,7 +6,7 @@ import type {
   ReportRow,
 } from '../../services/reports/report.types';
 
-const MIN_TITLE_WIDTH = 132;
+const MIN_TITLE_WIDTH = 116;
 const MIN_FIGURE_WIDTH = 56;
 const TEXT_COLUMN_WIDTH = 120;
 const CELL_PADDING = 12;

@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {useDevices} from '../../context/devices.context';
 import {useFormat} from '../../context/format.context';
 import {useStoreContext} from '../../context/store.context';
@@ -21,7 +21,7 @@ export function useReportExport(
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  async function shareCsv() {
+  const shareCsv = useCallback(async () => {
     controllerRef.current = new AbortController();
     const file = await createReportCsv(context, {
       definition,
@@ -33,7 +33,7 @@ export function useReportExport(
     if (file) {
       await share.shareFile(file);
     }
-  }
+  }, [context, definition, query, language, share]);
 
   return {
     percent,

@@ -1,6 +1,7 @@
 import {toBusinessDay, toTimeOfDay} from '../../domain/day';
 import type {Language} from '../../models/common.model';
 import {TABLES} from '../../storage/tables';
+import {findEmployeeName} from '../employee-names.service';
 import {getSettings} from '../settings.service';
 import {toMoneyCell, toQuantityCell} from '../spreadsheet/number-cells';
 import type {SpreadsheetCell} from '../spreadsheet/spreadsheet.service';
@@ -52,7 +53,7 @@ function describeQuery(
     ['currency', currency],
     ['from', query.range?.from],
     ['to', query.range?.to],
-    ['employee', findName(context, TABLES.employees, query.employeeId)],
+    ['employee', findEmployeeName(context, query.employeeId)],
     ['method', findName(context, TABLES.paymentMethods, query.methodId)],
     ['cashBook', findName(context, TABLES.cashBooks, query.cashBookId)],
   ] as const;

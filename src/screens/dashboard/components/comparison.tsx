@@ -29,7 +29,7 @@ interface ComparisonProps {
   name: keyof SalesFigures;
 }
 
-/** The change from the period before. Renders nothing if that period had no sales. */
+/** The change from the period before. Renders nothing if neither period had sales. */
 export function Comparison({period, figures, name}: ComparisonProps) {
   const {t} = useTranslation('dashboard');
   const changePercent = calculateChangePercent(
@@ -37,7 +37,13 @@ export function Comparison({period, figures, name}: ComparisonProps) {
     figures.previous[name],
   );
   if (changePercent === null) {
-    return null;
+    return (
+      figures.current[name] !== 0 && (
+        <AppText variant="caption" tone="muted">
+          {t('comparison.none')}
+        </AppText>
+      )
+    );
   }
   const direction = getDirection(changePercent);
   const {icon, tone} = DIRECTION_STYLES[direction];

@@ -74,7 +74,7 @@ export function ValueCell({
       isTabular={isNumeric}
       adjustsFontSizeToFit={isNumeric}
       numberOfLines={isNumeric ? 1 : 2}
-      className={isNumeric ? 'text-right' : undefined}>
+      className={isNumeric ? 'text-right' : 'pl-3 text-right'}>
       {text}
     </AppText>
   );

@@ -1,4 +1,3 @@
-import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ChipScroller, DateRangePicker, FilterChip} from '../../../components';
@@ -16,18 +15,15 @@ export interface ReportSelection extends Omit<ReportQuery, 'range'> {
   dates: DateSelection | 'all';
 }
 
-interface ReportFiltersProps
-  extends PropsWithChildren, Pick<ReportDefinition, 'filters'> {
+interface ReportFiltersProps extends Pick<ReportDefinition, 'filters'> {
   value: ReportSelection;
   onChange(value: ReportSelection): void;
 }
 
-/** `children` are pinned at the end of the filter chips. */
 export function ReportFilters({
   filters = [],
   value,
   onChange,
-  children,
 }: ReportFiltersProps) {
   const {t} = useTranslation('reports');
   const choices = {
@@ -47,29 +43,25 @@ export function ReportFilters({
         onChange={dates => onChange({...value, dates})}
         onClear={() => onChange({...value, dates: 'all'})}
       />
-      <View className="flex-row items-center gap-6">
-        <View className="flex-1">
-          <ChipScroller>
-            <EmployeeFilter
-              value={value.employeeId}
-              onChange={employeeId => onChange({...value, employeeId})}
-            />
-            {filters.map(filter => (
-              <FilterChip
-                key={filter}
-                label={choices[filter].label}
-                options={choices[filter].entities.map(({id, name}) => ({
-                  value: id,
-                  label: name,
-                }))}
-                value={value[filter]}
-                onChange={id => onChange({...value, [filter]: id})}
-              />
-            ))}
-          </ChipScroller>
-        </View>
-        {children}
-      </View>
+
+      <ChipScroller>
+        <EmployeeFilter
+          value={value.employeeId}
+          onChange={employeeId => onChange({...value, employeeId})}
+        />
+        {filters.map(filter => (
+          <FilterChip
+            key={filter}
+            label={choices[filter].label}
+            options={choices[filter].entities.map(({id, name}) => ({
+              value: id,
+              label: name,
+            }))}
+            value={value[filter]}
+            onChange={id => onChange({...value, [filter]: id})}
+          />
+        ))}
+      </ChipScroller>
     </View>
   );
 }

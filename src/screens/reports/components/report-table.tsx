@@ -11,12 +11,7 @@ import type {
   ReportColumn,
   ReportRow,
 } from '../../../services/reports/report.types';
-import {
-  fitTitleColumn,
-  formatCell,
-  isNumericColumn,
-  measureColumn,
-} from '../table-layout';
+import {fitTitleColumn, formatCell, measureColumn} from '../table-layout';
 import {TitleCell, ValueCell} from './report-cells';
 
 interface ReportTableProps extends Omit<
@@ -43,7 +38,8 @@ export function ReportTable({
     .map(column => ({
       title: column.label,
       width: measureColumn(format, column, tableProps.items),
-      isNumeric: isNumericColumn(column),
+      // Text is right-aligned too, so that a hidden column shows no stray letters at the edge.
+      isNumeric: true,
       total:
         column.total === undefined
           ? undefined

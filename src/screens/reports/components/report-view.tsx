@@ -6,12 +6,14 @@ import {
   Button,
   EmptyState,
   ErrorState,
+  IconButton,
   ProgressBar,
   Screen,
   Skeleton,
 } from '../../../components';
 import {useFormat} from '../../../context/format.context';
 import {useAppNavigation} from '../../../hooks/use-app-navigation';
+import {useIsHistoryLoaded} from '../../../hooks/use-session';
 import {useDayRange} from '../../../hooks/use-today';
 import type {
   ReportDefinition,
@@ -146,6 +148,7 @@ export function ReportView({definition, initialSelection}: ReportViewProps) {
   const {t} = useTranslation('reports');
   const navigation = useAppNavigation();
   const title = definition.getTitle(useFormat().language);
+  const isHistoryLoaded = useIsHistoryLoaded();
   const [selection, setSelection] = useState<ReportSelection>({
     dates: definition.initialDates ?? 'thisMonth',
     ...initialSelection,
@@ -158,7 +161,20 @@ export function ReportView({definition, initialSelection}: ReportViewProps) {
   );
   const {percent, shareCsv, cancelExport} = useReportExport(definition, query);
 
-  useLayoutEffect(() => navigation.setOptions({title}), [navigation, title]);
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      title,
+      headerRight: () =>
+        isHistoryLoaded && (
+          <IconButton
+            isOnFill
+            icon="share-social-outline"
+            label={t('export.label')}
+            onPress={shareCsv}
+          />
+        ),
+    });
+  }, [navigation, title, isHistoryLoaded, shareCsv, t]);
 
   return (
     <HistoryGate isScreen>
@@ -168,16 +184,8 @@ export function ReportView({definition, initialSelection}: ReportViewProps) {
           <ReportFilters
             filters={definition.filters}
             value={selection}
-            onChange={setSelection}>
-            <Button
-              variant="tinted"
-              size="small"
-              icon="share-outline"
-              label={t('export.action')}
-              accessibilityLabel={t('export.label')}
-              onPress={shareCsv}
-            />
-          </ReportFilters>
+            onChange={setSelection}
+          />
         }
         footer={
           percent !== null && (

@@ -1,14 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {FilterChip, type Option} from '../../../components';
 import {useStoreSelector} from '../../../hooks/use-store-selector';
+import {listEmployeeNames} from '../../../services/employee-names.service';
 import type {StoreContext} from '../../../services/store-context';
-import {TABLES} from '../../../storage/tables';
 
-function listEmployeeOptions({view}: StoreContext): Option[] {
-  return Array.from(view.getTable(TABLES.employees), ([id, {name}]) => ({
+function listEmployeeOptions(context: StoreContext): Option[] {
+  return listEmployeeNames(context).map(({id, name}) => ({
     value: id,
     label: name,
-  })).sort((a, b) => a.label.localeCompare(b.label));
+  }));
 }
 
 interface EmployeeFilterProps {

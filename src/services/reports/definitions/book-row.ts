@@ -1,6 +1,7 @@
 import type {BookRow} from '../../../storage/lists';
 import {TABLES} from '../../../storage/tables';
 import type {LedgerRow} from '../../book-ledger.service';
+import {findEmployeeName} from '../../employee-names.service';
 import type {StoreContext} from '../../store-context';
 import {findName, type ReportLocale} from '../report-builder';
 import type {ReportRow} from '../report.types';
@@ -17,7 +18,7 @@ export function createBookRowBuilder(context: StoreContext, {t}: ReportLocale) {
       type: typeLabels[row.type],
       method: findName(context, TABLES.paymentMethods, row.methodId),
       cashBook: findName(context, TABLES.cashBooks, row.cashBookId),
-      employee: findName(context, TABLES.employees, row.employeeId),
+      employee: findEmployeeName(context, row.employeeId),
       amount: row.amount,
       moneyIn: row.amount > 0 ? row.amount : null,
       moneyOut: row.amount < 0 ? Math.abs(row.amount) : null,

@@ -10,6 +10,7 @@ import {mapPage, mergePages} from '../../../storage/read-page';
 import {TABLES} from '../../../storage/tables';
 import {TOTALS} from '../../../storage/totals';
 import {sumBy} from '../../../utils/collections';
+import {findEmployeeName} from '../../employee-names.service';
 import {defineReport, findName} from '../report-builder';
 import type {ReportFigure, ReportRow} from '../report.types';
 import {listProfitCategories} from './profit-categories';
@@ -47,7 +48,7 @@ function defineEntryReport(id: 'income' | 'expenses', type: EntryType) {
           note: row.note,
           amount: row.amount,
           cashBook: findName(context, TABLES.cashBooks, row.cashBookId),
-          employee: findName(context, TABLES.employees, row.employeeId),
+          employee: findEmployeeName(context, row.employeeId),
         },
       });
       const createRoundingRow = (day: Day): ReportRow & Position => ({

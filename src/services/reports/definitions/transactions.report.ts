@@ -159,6 +159,7 @@ export const transactionsReport = defineReport({
       ? (await view.readTotals(TOTALS.payments, query)).getRow(query.methodId)
       : (await view.readTotals(TOTALS.dailySales, query)).sumRows();
     const {createSaleRows, createReturnRows} = createRowBuilders(locale);
+    const taxPlacement = tax === 0 ? 'file' : undefined;
     return {
       figures: [
         {id: 'revenue', type: 'money', value: revenue},
@@ -178,8 +179,13 @@ export const transactionsReport = defineReport({
         {id: 'status', type: 'text', placement: 'subtitle'},
         {id: 'customer', type: 'text', placement: 'subtitle'},
         {id: 'revenue', type: 'money', total: revenue},
-        {id: 'tax', type: 'money', total: tax},
-        {id: 'total', type: 'money', total: revenue + tax},
+        {id: 'tax', type: 'money', total: tax, placement: taxPlacement},
+        {
+          id: 'total',
+          type: 'money',
+          total: revenue + tax,
+          placement: taxPlacement,
+        },
         {id: 'discount', type: 'money', total: discount, placement: 'file'},
         {id: 'rounding', type: 'money', total: rounding, placement: 'file'},
         {id: 'paid', type: 'money', placement: 'file'},
