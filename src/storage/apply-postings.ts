@@ -45,6 +45,9 @@ export async function applyListChanges(
   for (const {list, listKey, pages, removed, added} of changes) {
     const removedRows = await pages.remove(Array.from(removed.values()));
     await pages.put(added);
+    if (removedRows.length > 0) {
+      await pages.unlinkEmptyPages(removedRows);
+    }
     const fromAt = [...removedRows, ...added].reduce(
       (earliest, row) => Math.min(earliest, row.at),
       Infinity,

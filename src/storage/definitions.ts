@@ -29,8 +29,10 @@ export interface TotalsDefinition<Column extends string> {
   name: string;
   scopes: readonly Scope[];
   columns: readonly Column[];
-  /** Of a month's rows; a day's rows are one value. */
+  /** Of a month's rows. */
   shardCount: number;
+  /** Of a day's rows; 1 when absent. */
+  dayShardCount?: number;
 }
 
 export type Amounts<Column extends string> = Record<Column, number>;

@@ -19,7 +19,7 @@ test('any puts and removals read back like a sorted array', async () => {
   const batches = fc.array(
     fc.record({
       added: fc.array(time, {maxLength: 30}),
-      removed: fc.array(time),
+      removed: fc.array(time, {maxLength: 120, size: 'max'}),
     }),
   );
   await fc.assert(
@@ -30,6 +30,7 @@ test('any puts and removals read back like a sorted array', async () => {
         await changeList(storage, async list => {
           await list.remove(removed.map(createRow));
           await list.put(added.map(createRow));
+          await list.unlinkEmptyPages(removed.map(createRow));
         });
         removed.forEach(at => times.delete(at));
         added.forEach(at => times.add(at));

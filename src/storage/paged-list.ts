@@ -160,6 +160,23 @@ export class PagedList<Row extends Position> {
     }
   }
 
+  /** Takes the empty pages at `positions` out of the list, so that scans do not read them. */
+  async unlinkEmptyPages(positions: readonly Position[]): Promise<void> {
+    const handlesByKey = new Map<string, PageHandle<Row>>();
+    await this.visitSlots(positions, (_position, handle) =>
+      handlesByKey.set(handle.key, handle),
+    );
+    for (const {page, upperBound} of handlesByKey.values()) {
+      if (upperBound && page.rows.length === 0) {
+        const next = await this.findPage(getSuccessor(upperBound));
+        next.page.lowerBound = page.lowerBound;
+        this.transaction.set(next.key, next.page);
+        await this.getIndex().remove([upperBound]);
+        await this.getIndex().unlinkEmptyPages([upperBound]);
+      }
+    }
+  }
+
   private async visitSlots<Item extends Position>(
     items: readonly Item[],
     visit: (

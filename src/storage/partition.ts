@@ -75,7 +75,7 @@ export class Partition {
     const isMonth = period.length === 'YYYY-MM'.length;
     return new Shards(
       `${this.derivedPrefix}${totals.name}/${employeeId}/${period}`,
-      isMonth ? totals.shardCount : 1,
+      isMonth ? totals.shardCount : (totals.dayShardCount ?? 1),
     );
   }
 

@@ -60,12 +60,16 @@ export const TOTALS = {
     PRODUCT_SHARD_COUNT,
   ),
   /** Keyed by product; signed changes of stock. */
-  stockFlows: defineTotals(
-    'stockFlows',
-    ['shared'],
-    ['sold', 'purchased', 'adjusted', 'transferred'],
-    PRODUCT_SHARD_COUNT,
-  ),
+  stockFlows: {
+    ...defineTotals(
+      'stockFlows',
+      ['shared'],
+      ['sold', 'purchased', 'adjusted', 'transferred'],
+      PRODUCT_SHARD_COUNT,
+    ),
+    // An import or a full count can move every product on one day.
+    dayShardCount: PRODUCT_SHARD_COUNT,
+  },
   /**
    * Keyed by payment method. The columns from `saleCount` on are those of
    * `dailySales`, over the sales with any payment by the method.
