@@ -15,7 +15,6 @@ test.each([
   ' 17 500 ',
   '17.500,00',
   '17,500.00',
-  '17500.000',
   '17,5rb',
   '17.5k',
   'IDR 17500',
@@ -37,6 +36,8 @@ test.each([
   ['Rp', 'numberInvalid'],
   ['17.50.0', 'numberInvalid'],
   ['8.99E+12', 'numberInvalid'],
+  ['1500.000', 'numberInvalid'],
+  ['Rp1000,000', 'numberInvalid'],
   ['17,5', 'numberTooPrecise'],
   ['-Rp5', 'numberNegative'],
   ['1000000000000', 'numberTooLarge'],
@@ -58,6 +59,13 @@ test('a given decimal mark overrides the inferred one', () => {
   expect(parseQuantity('1.250', {decimalMark: ','})).toEqual({
     ok: true,
     value: 1_250_000,
+  });
+});
+
+test('money may end in three zero decimals when the decimal mark is given', () => {
+  expect(parseMoney('17500.000', 'IDR', {decimalMark: '.'})).toEqual({
+    ok: true,
+    value: 17_500,
   });
 });
 

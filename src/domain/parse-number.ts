@@ -37,6 +37,8 @@ const NO_CENTS_SUFFIX = /[.,]\s*[-–]+$/;
 const THOUSAND_SUFFIX = /(?:ribu|rb|k)$/;
 const MILLION_SUFFIX = /(?:juta|jt)$/;
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([., ])\d{3}(?:\1\d{3})*$/;
+/** `1500.000` is 1,500,000 with a mark left out at least as often as it is 1,500. */
+const PARTLY_GROUPED_INTEGER = /^\d{4,}[.,]\d{3}$/;
 
 function inferDecimalMark(
   digits: string,
@@ -44,7 +46,9 @@ function inferDecimalMark(
 ): string | undefined {
   const marks = digits.match(/[.,]/g) ?? [];
   const hasOnlyGroups =
-    GROUPED_INTEGER.test(digits) && (marks.length > 1 || loneMark === 'group');
+    loneMark === 'group'
+      ? GROUPED_INTEGER.test(digits) || PARTLY_GROUPED_INTEGER.test(digits)
+      : GROUPED_INTEGER.test(digits) && marks.length > 1;
   return hasOnlyGroups ? undefined : marks[marks.length - 1];
 }
 
