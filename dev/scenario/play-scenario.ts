@@ -11,6 +11,18 @@ import type {PhoneName, Scenario} from './scenario.model';
 const FIRST_STEP_AT = Date.parse('2027-01-04T09:00+07:00');
 const STEP_INTERVAL_MS = 60_000;
 
+/** Steps that share a time stand 1 ms apart, as a phone's clock would time them. */
+function listStepTimes(steps: Scenario['steps']): number[] {
+  const stepCountByTime = new Map<number, number>();
+  let time = FIRST_STEP_AT - STEP_INTERVAL_MS;
+  return steps.map(step => {
+    time = step.at ?? time + STEP_INTERVAL_MS;
+    const earlierStepCount = stepCountByTime.get(time) ?? 0;
+    stepCountByTime.set(time, earlierStepCount + 1);
+    return time + earlierStepCount;
+  });
+}
+
 /**
  * Plays `scenario` on phones that meet at `server`, and returns the figures on
  * the owner's. A step that the app refuses is listed in `refusals` and skipped.
@@ -19,6 +31,7 @@ export async function playScenario(
   server: TestServer,
   {store, steps}: Scenario,
 ) {
+  const stepTimes = listStepTimes(steps);
   let time = FIRST_STEP_AT - STEP_INTERVAL_MS;
   const {taxRatePct: taxRate, utcOffset, ...settings} = store;
   const shop = await createShop(server, {
@@ -42,7 +55,7 @@ export async function playScenario(
       await getPhone(step.phone);
     }
     for (const [stepIndex, step] of steps.entries()) {
-      time = step.at ?? time + STEP_INTERVAL_MS;
+      time = stepTimes[stepIndex] ?? time;
       const phone = await getPhone(step.phone);
       if (step.do === 'online') {
         phone.setOnline(true);

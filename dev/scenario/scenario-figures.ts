@@ -4,8 +4,9 @@ import type {Position} from '../../src/models/common.model';
 import {getBookBalance} from '../../src/services/cash-book.service';
 import {getCustomerDebt} from '../../src/services/customer.service';
 import {
-  getAverageCost,
+  getProduct,
   getStockLevel,
+  getUnitCost,
 } from '../../src/services/product.service';
 import {getProfitAndLoss} from '../../src/services/profit.service';
 import {getSale} from '../../src/services/sale.service';
@@ -50,7 +51,7 @@ export async function readScenarioFigures(
   return {
     products: await readEach(names.productIds, id => ({
       stock: getStockLevel(context, id) / ONE_UNIT,
-      cost: getAverageCost(context, id) ?? undefined,
+      cost: getUnitCost(context, getProduct(context, id)) ?? undefined,
     })),
     sales: await readEach(names.sales, position =>
       readSaleFigures(context, position),

@@ -26,6 +26,7 @@ export interface PricedCart extends CartTotals {
 export interface CheckoutPayment {
   tenders: readonly Tender[];
   dueDay?: Day;
+  isHistoryPartial?: boolean;
 }
 
 export interface CreditStatus {

@@ -160,7 +160,7 @@ export async function cancelCashEntry(
   }
   await commitRecords(context, [
     {
-      ...createEventEnvelope(context, entry, []),
+      ...createEventEnvelope(context, entry),
       kind: 'entryCancellation',
       reason,
       subjectId: entry.employeeId,

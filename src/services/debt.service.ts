@@ -94,11 +94,11 @@ export async function repayDebts(
 
 function createWriteOff(
   context: StoreContext,
-  {root, records, owed}: StoredSale,
+  {root, owed}: StoredSale,
   reason: string,
 ): WriteOff {
   return {
-    ...createEventEnvelope(context, root, records),
+    ...createEventEnvelope(context, root),
     kind: 'writeOff',
     amount: owed,
     reason,

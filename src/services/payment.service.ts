@@ -37,10 +37,10 @@ export async function addPayment(
   sale: Position,
   tender: Tender,
 ): Promise<{change: Money}> {
-  const {root, records, owed} = await getSale(context, sale);
+  const {root, owed} = await getSale(context, sale);
   const {payment, change} = settleDebt(context, owed, tender);
   await commitRecords(context, [
-    {...createEventEnvelope(context, root, records), kind: 'payment', payment},
+    {...createEventEnvelope(context, root), kind: 'payment', payment},
   ]);
   return {change};
 }
@@ -52,13 +52,13 @@ export async function settleRefundDue(
   methodId: string,
 ): Promise<void> {
   assertPermission(context.access, 'owner');
-  const {root, records, refundDue} = await getSale(context, sale);
+  const {root, refundDue} = await getSale(context, sale);
   if (refundDue === 0) {
     throw new AppError('noRefundDue', `Sale id=${sale.id} has refundDue=0`);
   }
   const refunds = [resolveTender(context, {methodId, amount: refundDue})];
   await commitRecords(context, [
-    {...createEventEnvelope(context, root, records), kind: 'refund', refunds},
+    {...createEventEnvelope(context, root), kind: 'refund', refunds},
   ]);
 }
 
@@ -83,9 +83,12 @@ export async function correctPayment(
   const method = createMethodSnapshot(
     getEntity(context, TABLES.paymentMethods, methodId),
   );
+  const predecessors = records.filter(
+    record => record.id === paymentId || record.kind === 'paymentCorrection',
+  );
   await commitRecords(context, [
     {
-      ...createEventEnvelope(context, root, records),
+      ...createEventEnvelope(context, root, predecessors),
       kind: 'paymentCorrection',
       paymentId,
       method,

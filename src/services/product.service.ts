@@ -128,7 +128,7 @@ async function createProductRecords(
 ): Promise<StoreRecord[]> {
   assertComponentsValid(context, base.id, fields.components);
   const records: StoreRecord[] = [];
-  if (cost !== undefined && cost !== getAverageCost(context, base.id)) {
+  if (cost !== undefined) {
     assertPermission(context.access, 'owner');
     const type = base.rev === undefined ? 'opening' : 'edit';
     records.push({

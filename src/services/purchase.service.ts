@@ -4,7 +4,6 @@ import {getPosition} from '../domain/position';
 import {hasOwnStock, isBundle} from '../domain/product';
 import {
   derivePurchaseState,
-  type PurchaseRecord,
   type PurchaseState,
 } from '../domain/purchase-state';
 import type {Money, Position, Quantity} from '../models/common.model';
@@ -40,7 +39,7 @@ export interface PurchaseInput {
 export async function getPurchase(
   context: StoreContext,
   position: Position,
-): Promise<PurchaseState & {records: PurchaseRecord[]}> {
+): Promise<PurchaseState> {
   assertPermission(context.access, 'owner');
   const [records = []] = await context.view.readGroups(GROUPS.purchases, [
     position,
@@ -52,7 +51,7 @@ export async function getPurchase(
       `No purchase with id=${position.id} at=${position.at}`,
     );
   }
-  return {...state, records};
+  return state;
 }
 
 function createPurchaseLine(
@@ -134,11 +133,11 @@ export async function payPurchase(
   position: Position,
   payment: BookAmount,
 ): Promise<void> {
-  const {purchase, records, owed} = await getPurchase(context, position);
+  const {purchase, owed} = await getPurchase(context, position);
   assertNotOverpaid(payment.amount, owed);
   await commitRecords(context, [
     {
-      ...createEventEnvelope(context, purchase, records),
+      ...createEventEnvelope(context, purchase),
       kind: 'supplierPayment',
       payment,
     },
@@ -151,17 +150,14 @@ export async function cancelPurchase(
   position: Position,
   reason: string,
 ): Promise<void> {
-  const {purchase, records, cancellation} = await getPurchase(
-    context,
-    position,
-  );
+  const {purchase, cancellation} = await getPurchase(context, position);
   if (cancellation) {
     throw new AppError(
       'alreadyCancelled',
       `Purchase id=${position.id} is cancelled`,
     );
   }
-  const header = createEventEnvelope(context, purchase, records);
+  const header = createEventEnvelope(context, purchase);
   await commitRecords(context, [
     {...header, kind: 'purchaseCancellation', reason},
     {...header, kind: 'stockCancellation'},

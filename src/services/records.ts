@@ -43,14 +43,18 @@ export function createEnvelope(
   };
 }
 
-/** The envelope and `target` of a record that follows `root` and the `records` of its group. */
+/**
+ * The envelope and `target` of a record that follows `root` and `predecessors`.
+ * Name only predecessors whose order changes a figure: one that a wrong clock
+ * dated in the future moves the new record to its day.
+ */
 export function createEventEnvelope(
   context: StoreContext,
   root: StoreRecord,
-  records: readonly Position[],
+  predecessors: readonly Position[] = [],
 ): Envelope & {target: Position} {
   return {
-    ...createEnvelope(context, {after: [root, ...records]}),
+    ...createEnvelope(context, {after: [root, ...predecessors]}),
     target: getPosition(root),
   };
 }

@@ -44,7 +44,11 @@ export async function returnGoods(
       : [];
   await commitRecords(context, [
     {
-      ...createEventEnvelope(context, state.root, state.records),
+      ...createEventEnvelope(
+        context,
+        state.root,
+        state.returns.map(({record}) => record),
+      ),
       kind: 'return',
       reason,
       lines,

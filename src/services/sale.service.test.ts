@@ -1,5 +1,6 @@
 import {createLocalPhone} from '../../test/support/local-shop';
 import {sellProducts} from '../../test/support/sell';
+import {saveCustomer} from './customer.service';
 import {createProduct, getStockLevel} from './product.service';
 
 async function createShop() {
@@ -83,3 +84,38 @@ test('a cashier without the grant cannot give a discount', async () => {
     sellProducts(cashier, lines, {discount: {type: 'amount', amount: 1}}),
   ).rejects.toMatchObject({code: 'permissionDenied'});
 });
+
+async function ingestSaleCopy(context, sale, sequence) {
+  await context.view.ingest({
+    records: [{...sale, id: context.createId(), sequence}],
+  });
+}
+
+test('a receipt number that the counter lost is not reused', async () => {
+  const {context, lines} = await createShop();
+  await ingestSaleCopy(context, await sellProducts(context, lines), 2);
+  expect((await sellProducts(context, lines)).sequence).toBe(3);
+});
+
+test("a pulled sale with this phone's code and the maximum sequence does not block selling", async () => {
+  const {context, lines} = await createShop();
+  const sale = await sellProducts(context, lines);
+  await ingestSaleCopy(context, sale, Number.MAX_SAFE_INTEGER);
+  expect((await sellProducts(context, lines)).sequence).toBe(2);
+});
+
+test.each([
+  [false, 10_000],
+  [true, undefined],
+])(
+  'with isHistoryPartial=%s a credit sale stores customerBalance=%s',
+  async (isHistoryPartial, expected) => {
+    const {context, lines} = await createShop();
+    const sale = await sellProducts(context, lines, {
+      customerId: await saveCustomer(context, {name: 'Pelanggan A'}),
+      tenders: [],
+      isHistoryPartial,
+    });
+    expect(sale.customerBalance).toBe(expected);
+  },
+);

@@ -45,6 +45,8 @@ export interface SaleInput {
   /** Empty means pay later. */
   tenders: readonly Tender[];
   dueDay?: Day;
+  /** Set while history loads: the customer's total debt is unknown, so the receipt omits it. */
+  isHistoryPartial?: boolean;
 }
 
 /** Returns a sale or opening debt as it stands now, with every record of it. */
@@ -112,10 +114,14 @@ function getNextSequence({
   storeId,
   deviceCode,
 }: StoreContext): number {
-  // A power cut can lose the counter's last write after its sale was pushed.
-  const lastStored =
-    view.getTable(TABLES.receiptRanges).get(deviceCode)?.at(-1)?.[1] ?? 0;
-  return Math.max(lastStored, receiptCounter.getLastSequence(storeId)) + 1;
+  const sequence = receiptCounter.getLastSequence(storeId) + 1;
+  // A power cut can lose the counter's last write after its sale was pushed. Only
+  // the adjoining range is skipped, since any member can write any sequence.
+  const usedRange = view
+    .getTable(TABLES.receiptRanges)
+    .get(deviceCode)
+    ?.find(([first, last]) => first <= sequence && sequence <= last);
+  return usedRange ? usedRange[1] + 1 : sequence;
 }
 
 function createSale(context: StoreContext, input: SaleInput): Sale {
@@ -181,7 +187,9 @@ function createSale(context: StoreContext, input: SaleInput): Sale {
     tendered,
     dueDay: owed > 0 ? input.dueDay : undefined,
     customerBalance:
-      (customer && getCustomerDebt(context, customer.id) + owed) || undefined,
+      customer && !input.isHistoryPartial
+        ? getCustomerDebt(context, customer.id) + owed || undefined
+        : undefined,
   };
 }
 

@@ -19,7 +19,11 @@ export async function voidSale(
   }
   await commitRecords(context, [
     {
-      ...createEventEnvelope(context, state.root, state.records),
+      ...createEventEnvelope(
+        context,
+        state.root,
+        state.returns.map(({record}) => record),
+      ),
       kind: 'void',
       reason,
       refunds: calculateVoidRefunds(state),

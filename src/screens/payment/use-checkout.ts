@@ -2,6 +2,7 @@ import {usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
 import {useStoreContext} from '../../context/store.context';
 import {useAppNavigation} from '../../hooks/use-app-navigation';
+import {useIsHistoryLoaded} from '../../hooks/use-session';
 import {
   checkOutCart,
   type CheckoutPayment,
@@ -14,6 +15,7 @@ export function useCheckout() {
   const context = useStoreContext();
   const navigation = useAppNavigation();
   const {removeCart} = useCartActions();
+  const isHistoryLoaded = useIsHistoryLoaded();
   const [isSaving, setIsSaving] = useState(false);
 
   // Going back during the write would let items join a cart that is about to be removed.
@@ -26,7 +28,10 @@ export function useCheckout() {
   return async (pricedCart: PricedCart, payment: CheckoutPayment) => {
     setIsSaving(true);
     try {
-      const sale = await checkOutCart(context, pricedCart, payment);
+      const sale = await checkOutCart(context, pricedCart, {
+        ...payment,
+        isHistoryPartial: !isHistoryLoaded,
+      });
       removeCart(sale.id);
       navigation.replace('Receipt', {sale, isNewSale: true});
     } finally {
