@@ -8,7 +8,6 @@ import {
   ListRow,
   QueryList,
   Screen,
-  Avatar,
 } from '../../components';
 import {useFormat} from '../../context/format.context';
 import {useConfirm} from '../../context/notice.context';
@@ -35,7 +34,6 @@ function HandoverRow({
   const amount = content?.amount ?? null;
   return (
     <ListRow
-      leading={<Avatar name={submitterName} />}
       title={content?.title ?? t('handovers.unreadable')}
       subtitle={`${submitterName}\n${formatDateTime(content?.at ?? submittedAt)}`}
       trailing={

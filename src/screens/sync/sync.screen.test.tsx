@@ -10,6 +10,7 @@ import {createStockedProduct} from '../../../test/support/products';
 import {sellProducts} from '../../../test/support/sell';
 import {FORMAT_VERSION} from '../../models/common.model';
 import {getStockLevel} from '../../services/product.service';
+import {readHandoverLog} from '../../sync/handover-log';
 
 let shop;
 let cashier;
@@ -129,6 +130,14 @@ describe('two sales of a deactivated cashier', () => {
     await renderApp(cashier);
 
     expect(await screen.findAllByText('Waiting')).toHaveLength(2);
+  });
+
+  test('leave the handover log once the account is deleted', async () => {
+    const {userId, email} = cashier.runtime.getSnapshot().activeAccount;
+    await cashier.runtime.requestCode(email, 'en');
+    await cashier.runtime.deleteAccount(await shop.server.getSignInCode(email));
+
+    expect(await readHandoverLog(cashier.devices.storage, userId)).toEqual([]);
   });
 
   test('stay listed for the cashier while offline', async () => {

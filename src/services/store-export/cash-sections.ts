@@ -3,6 +3,7 @@ import {BOOK_ROWS} from '../../storage/lists';
 import {GROUPS} from '../../storage/record-groups';
 import {TABLES} from '../../storage/tables';
 import {getBookBalance, getOpeningBalance} from '../cash-book.service';
+import {listShifts, type ShiftSummary} from '../shifts/shift-summary.service';
 import type {StoreContext} from '../store-context';
 import type {ExportFormat} from './export-format';
 import {
@@ -10,7 +11,9 @@ import {
   createListsReader,
   createTableReader,
   defineSection,
+  forEachPage,
   type ExportSection,
+  type SliceReader,
 } from './export-section';
 
 const BOOK_ROW_WEIGHT = 10;
@@ -38,19 +41,39 @@ function toEntryItem(
   return entry && {record: entry, cancellation};
 }
 
-function toShiftItem(
-  records: RecordOf<
-    'shiftOpen' | 'shiftCash' | 'shiftClose' | 'shiftBooking'
-  >[],
-) {
-  const opening = records.find(record => record.kind === 'shiftOpen');
-  return (
-    opening && {
-      record: opening,
-      closing: records.find(record => record.kind === 'shiftClose'),
-      movements: records.filter(record => record.kind === 'shiftCash'),
-    }
-  );
+function createShiftSection(
+  context: StoreContext,
+  format: ExportFormat,
+): ExportSection {
+  const {toMoney} = format;
+  const readShifts: SliceReader<ShiftSummary> = onSlice =>
+    forEachPage(
+      request => listShifts(context, {}, request),
+      ({rows, nextCursor}) => onSlice(rows, nextCursor ? 0 : 1),
+    );
+  return defineSection(readShifts, defineFile => [
+    defineFile('shifts', shift => [
+      {...shift, record: shift.opening},
+    ]).withColumns({
+      id: ({opening}) => opening.id,
+      ...format.attributionColumns,
+      openingFloat: ({opening}) => toMoney(opening.openingFloat),
+      closedDate: ({closing}) => closing && format.toDate(closing.closedAt),
+      closedTime: ({closing}) => closing && format.toTime(closing.closedAt),
+      expectedCash: ({totals}) => toMoney(totals?.expected),
+      countedCash: ({closing}) => toMoney(closing?.counted),
+      difference: ({totals}) => toMoney(totals?.difference),
+      note: ({closing}) => closing?.note,
+    }),
+    defineFile('shiftCash', ({movements}) =>
+      movements.map(record => ({record})),
+    ).withColumns({
+      shiftId: ({record}) => record.target.id,
+      ...format.attributionColumns,
+      amount: ({record}) => toMoney(record.amount),
+      note: ({record}) => record.note,
+    }),
+  ]);
 }
 
 export function createCashSections(
@@ -103,30 +126,6 @@ export function createCashSections(
         }),
       ],
     ),
-    defineSection(
-      createGroupReader(context, GROUPS.shifts, toShiftItem),
-      defineFile => [
-        defineFile('shifts', shift => [shift]).withColumns({
-          id: ({record}) => record.id,
-          ...format.attributionColumns,
-          openingFloat: ({record}) => toMoney(record.openingFloat),
-          closedDate: ({closing}) => closing?.day,
-          closedTime: ({closing}) => closing && format.toTime(closing.at),
-          expectedCash: ({closing}) => toMoney(closing?.expected),
-          countedCash: ({closing}) => toMoney(closing?.counted),
-          difference: ({closing}) =>
-            closing && toMoney(closing.counted - closing.expected),
-          note: ({closing}) => closing?.note,
-        }),
-        defineFile('shiftCash', ({movements}) =>
-          movements.map(record => ({record})),
-        ).withColumns({
-          shiftId: ({record}) => record.target.id,
-          ...format.attributionColumns,
-          amount: ({record}) => toMoney(record.amount),
-          note: ({record}) => record.note,
-        }),
-      ],
-    ),
+    createShiftSection(context, format),
   ];
 }

@@ -1,7 +1,7 @@
 import type {accountMessages} from '../../locales/id/account';
 import type {Position} from '../../models/common.model';
 import type {ListDefinition, TableDefinition} from '../../storage/definitions';
-import type {Page} from '../../storage/read-page';
+import type {Page, PageRequest} from '../../storage/read-page';
 import type {GroupDefinition} from '../../storage/record-groups';
 import {splitIntoChunks} from '../../utils/collections';
 import type {SpreadsheetCell} from '../spreadsheet/spreadsheet.service';
@@ -26,7 +26,7 @@ type FileDefiner<Item> = <Row>(
 ) => {withColumns(columns: Columns<Row>): ExportFile<Item>};
 
 /** Reads a source in slices. `progress` is the share of the source read so far. */
-type SliceReader<Item> = (
+export type SliceReader<Item> = (
   onSlice: (items: Item[], progress: number) => Promise<void>,
 ) => Promise<void>;
 
@@ -102,20 +102,13 @@ export function createTableReader<Value>(
   };
 }
 
-async function forEachPage<Row extends Position>(
-  {view}: StoreContext,
-  list: ListDefinition<Row>,
-  listKeys: string[] | undefined,
+export async function forEachPage<Row>(
+  readPage: (request: PageRequest) => Promise<Page<Row>>,
   onPage: (page: Page<Row>) => Promise<void>,
 ): Promise<void> {
   let cursor: Position | null = null;
   do {
-    const page: Page<Row> = await view.readPage(list, {
-      listKeys,
-      cursor,
-      order: 'oldestFirst',
-      limit: SLICE_SIZE,
-    });
+    const page: Page<Row> = await readPage({cursor, limit: SLICE_SIZE});
     await onPage(page);
     cursor = page.nextCursor;
   } while (cursor);
@@ -130,7 +123,9 @@ export function createGroupReader<GroupRecord, Item>(
   return onSlice => {
     const endTime = context.clock.now();
     let startTime: number | undefined;
-    return forEachPage(context, group, undefined, ({rows, nextCursor}) => {
+    const readPage = (request: PageRequest) =>
+      context.view.readPage(group, {...request, order: 'oldestFirst'});
+    return forEachPage(readPage, ({rows, nextCursor}) => {
       // A list does not know its length, so progress is measured in record time.
       startTime ??= rows[0]?.at ?? 0;
       const isBeforeEnd = nextCursor !== null && nextCursor.at < endTime;
@@ -150,7 +145,13 @@ export function createListsReader<Row extends Position>(
 ): SliceReader<Row & {listKey: string}> {
   return async onSlice => {
     for (const [index, listKey] of listKeys.entries()) {
-      await forEachPage(context, list, [listKey], ({rows}) =>
+      const readPage = (request: PageRequest) =>
+        context.view.readPage(list, {
+          ...request,
+          listKeys: [listKey],
+          order: 'oldestFirst',
+        });
+      await forEachPage(readPage, ({rows}) =>
         onSlice(
           rows.map(row => ({...row, listKey})),
           index / listKeys.length,

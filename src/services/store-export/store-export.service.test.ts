@@ -10,8 +10,9 @@ import {sumBy} from '../../utils/collections';
 import {cancelCashEntry, recordCashEntry} from '../cash-entry.service';
 import {saveCustomer} from '../customer.service';
 import {recordPurchase} from '../purchase.service';
-import {commitRecords, createEnvelope, createEventEnvelope} from '../records';
 import {returnGoods} from '../return.service';
+import {updateSettings} from '../settings.service';
+import {closeShift, openShift} from '../shifts/shift.service';
 import {recordStockCount} from '../stock.service';
 import {saveSupplier} from '../supplier.service';
 import {voidSale} from '../void.service';
@@ -161,23 +162,11 @@ test('a cancelled expense is listed with its reason', async () => {
 });
 
 test('a closed shift has its difference', async () => {
-  const subjectId = context.userId;
-  const opening = {
-    ...createEnvelope(context),
-    kind: 'shiftOpen',
-    subjectId,
-    openingFloat: 100_000,
-  };
-  const closing = {
-    ...createEventEnvelope(context, opening, []),
-    kind: 'shiftClose',
-    subjectId,
+  await updateSettings(context, {shiftsEnabled: true});
+  const shift = await openShift(context, {openingFloat: 100_000});
+  await closeShift(context, shift, {
     denominations: [{value: 50_000, count: 1}],
-    counted: 50_000,
-    expected: 100_000,
-    note: '',
-  };
-  await commitRecords(context, [opening, closing]);
+  });
 
   expect((await exportFiles())['shifts.csv']).toMatchObject([
     {'Opening float': '100000', 'Counted cash': '50000', Difference: '-50000'},

@@ -116,10 +116,12 @@ export function DeviceSection() {
   const {t} = useTranslation('sync');
   const {storeId} = useStoreContext();
   const {isOnline} = useSyncStatus();
-  const {data, error} = useServerQuery('listDevices', {storeId});
+  const {data, error, isLoading} = useServerQuery('listDevices', {storeId});
   const query = useStoreQuery({
     key: ['deviceStatuses', data],
     topics: TOPICS,
+    // Without the phones' reports, missing receipts could pass for complete ones.
+    isEnabled: !isLoading,
     keepsPreviousData: true,
     read: context => listDeviceStatuses(context, data?.devices),
   });
