@@ -110,9 +110,9 @@ export class Fold {
     if (records.length > 0) {
       definition.project(records, postings);
     }
-    if (partition === this.shared) {
-      records.forEach(record => projectActivity(record, postings));
-    }
+    records.forEach(record =>
+      projectActivity(record, definition.scope, postings),
+    );
   }
 
   /** Writes the posted rows and replays the stock ledgers among them. */

@@ -11,7 +11,7 @@ import {returnGoods} from '../../src/services/return.service';
 import {completeSale} from '../../src/services/sale.service';
 import {getToday} from '../../src/services/store-context';
 import {voidSale} from '../../src/services/void.service';
-import {createLocalPhone} from '../support/local-shop';
+import {createLocalPhone, readOutboxRecords} from '../support/local-shop';
 import {CARTON_OF_40, createStockedProduct} from '../support/products';
 import {sellProducts} from '../support/sell';
 import {readReport} from './read-report';
@@ -20,7 +20,7 @@ async function createShop({settings, product} = {}) {
   const {openStore, clock} = await createLocalPhone();
   const context = await openStore({settings});
   const productId = await createStockedProduct(context, product);
-  return {context, clock, productId};
+  return {context, clock, productId, openStore};
 }
 
 function returnOneUnit(context, sale, damaged = false) {
@@ -251,5 +251,22 @@ test("the statement puts stock losses below profit, and leaves the owner's own m
     ['Profit', 2500],
     ['Stock losses', -1000],
     ['Profit after stock losses', 1500],
+  ]);
+});
+
+test('an employee who has recorded nothing but an expense is named', async () => {
+  const {context, openStore} = await createShop();
+  const cashier = await openStore({role: 'cashier', grants: ['cashEntries']});
+  const bookkeeper = {...cashier, userId: 'bookkeeper', userName: 'Admin'};
+  await recordCashEntry(bookkeeper, {
+    type: 'expense',
+    category: 'Listrik',
+    cashBookId: 'cash',
+    amount: 2000,
+  });
+  await context.view.ingest({records: await readOutboxRecords(bookkeeper)});
+
+  expect((await readReport(context, 'expenses')).rows).toMatchObject([
+    {employee: 'Admin'},
   ]);
 });

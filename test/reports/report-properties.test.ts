@@ -3,6 +3,10 @@ import {resolveDayRange} from '../../src/domain/date-selection';
 import {addDays, listDays} from '../../src/domain/day';
 import {DASHBOARD_PERIODS} from '../../src/domain/period-comparison';
 import {getBookBalance} from '../../src/services/cash-book.service';
+import {
+  listCashEntries,
+  sumCashEntries,
+} from '../../src/services/cash-entry-list.service';
 import {readDashboard} from '../../src/services/dashboard.service';
 import {REPORTS} from '../../src/services/reports/report-catalogue';
 import {getToday} from '../../src/services/store-context';
@@ -315,6 +319,29 @@ describe.each(SEEDS)('random history %i', seed => {
       expect(Math.abs(line.amount)).toBe(Math.abs(figures.total));
     }),
   );
+
+  test('the pages of the entry list add up to its totals', () =>
+    fc.assert(
+      fc.asyncProperty(createQueryArbitrary(), async query => {
+        const sums = {income: 0, expense: 0};
+        let cursor = null;
+        do {
+          const page = await listCashEntries(history.owner, query, {
+            cursor,
+            limit: 2,
+          });
+          for (const {type, amount} of page.rows.filter(
+            row => row.type in sums && !row.isCancelled,
+          )) {
+            sums[type] += amount;
+          }
+          cursor = page.nextCursor;
+        } while (cursor);
+
+        expect(sums).toEqual(await sumCashEntries(history.owner, query));
+      }),
+      {seed, numRuns: QUERY_COUNT},
+    ));
 
   test('profit and loss equals the replay', () =>
     assertReport('profitAndLoss', ({rows, notes}, facts) => {

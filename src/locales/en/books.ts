@@ -32,7 +32,7 @@ export const booksMessages: typeof indonesian = {
     emptyHint: 'Sales, purchases and entries on these dates appear here.',
   },
   transfer: {
-    title: 'Transfer between books',
+    hint: 'From one cash book to another',
     source: 'From',
     target: 'To',
   },

@@ -31,7 +31,7 @@ export const booksMessages = {
       'Penjualan, pembelian, dan catatan pada tanggal ini muncul di sini.',
   },
   transfer: {
-    title: 'Pindah antar buku kas',
+    hint: 'Dari satu buku ke buku lain',
     source: 'Dari',
     target: 'Ke',
   },

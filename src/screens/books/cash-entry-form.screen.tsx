@@ -18,19 +18,7 @@ import {recordCashEntry} from '../../services/cash-entry.service';
 import {CashBookField, DayAndNoteFields} from './components/entry-fields';
 import {cashEntryFormSchema, useEntryDefaults} from './entry-forms';
 import {MOVEMENT_STYLES} from './movement-styles';
-import {useUsedCategories} from './use-used-categories';
-
-/** Returns the known spelling of `category`, so that "rent" and "Rent" are one line in reports. */
-function matchCategory(
-  category: string,
-  knownCategories: readonly string[],
-): string {
-  return (
-    knownCategories.find(
-      known => known.toLowerCase() === category.toLowerCase(),
-    ) ?? category
-  );
-}
+import {matchCategory, useCategories} from './use-categories';
 
 export function CashEntryFormScreen({
   route,
@@ -47,12 +35,7 @@ export function CashEntryFormScreen({
   });
   const {control, setValue} = form;
   const [type, photos] = useWatch({control, name: ['type', 'photos']});
-  const commonCategories = Object.values(
-    t(`categories.${type}`, {returnObjects: true}),
-  );
-  const categories = [
-    ...new Set([...useUsedCategories()[type], ...commonCategories]),
-  ];
+  const categories = useCategories(type);
   const setPhotos = (nextPhotos: string[]) =>
     setValue('photos', nextPhotos, {shouldDirty: true});
 

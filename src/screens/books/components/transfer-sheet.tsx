@@ -29,7 +29,8 @@ export function TransferSheet({cashBookId, onClose}: TransferSheetProps) {
   return (
     <FormSheet
       icon={MOVEMENT_STYLES.transfer.icon}
-      title={t('transfer.title')}
+      title={t('types.transfer')}
+      subtitle={t('transfer.hint')}
       form={form}
       onSubmit={transfer.mutateAsync}
       onClose={onClose}>

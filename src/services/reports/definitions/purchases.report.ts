@@ -62,6 +62,10 @@ export const purchasesReport = defineReport({
         {id: 'note', type: 'text', placement: 'file'},
       ],
       async readRows(request) {
+        // Most employees never buy, and finding that out would scan every purchase.
+        if (employeeId && totals.purchaseCount === 0) {
+          return {rows: [], nextCursor: null};
+        }
         const {rows, nextCursor} = await view.readPage(GROUPS.purchases, {
           ...request,
           range,
