@@ -1,4 +1,7 @@
-import {createLocalPhone} from '../../test/support/local-shop';
+import {
+  createLocalPhone,
+  readOutboxRecords,
+} from '../../test/support/local-shop';
 import {createStockedProduct} from '../../test/support/products';
 import {searchProducts} from './catalogue.service';
 import {copyProducts} from './product-copy.service';
@@ -7,6 +10,7 @@ import {
   getAverageCost,
   getProduct,
   getStockLevel,
+  updateProduct,
 } from './product.service';
 
 let phone;
@@ -26,6 +30,24 @@ test('a copy has the cost and no stock', async () => {
   expect([getAverageCost(target, id), getStockLevel(target, id)]).toEqual([
     1000, 0,
   ]);
+});
+
+test('a second copy from an offline phone keeps the price edited in the target', async () => {
+  const productId = await createStockedProduct(source);
+  const offlinePhone = await createLocalPhone({
+    deviceCode: 'B',
+    clock: phone.clock,
+  });
+  const offlineSource = await offlinePhone.openStore();
+  const offlineTarget = await offlinePhone.openStore({storeId: 'store2'});
+  await offlineSource.view.ingest({records: await readOutboxRecords(source)});
+  await copyProducts(source, target, [productId]);
+  await updateProduct(target, productId, {sellPrice: 99_000});
+
+  await copyProducts(offlineSource, offlineTarget, [productId]);
+  await target.view.ingest({records: await readOutboxRecords(offlineTarget)});
+
+  expect(getProduct(target, productId).sellPrice).toBe(99_000);
 });
 
 test('a product whose SKU the target has is not copied', async () => {

@@ -18,6 +18,8 @@ import type {StoreContext} from './store-context';
 
 /** Keeps each unit of a large copy well inside one Firestore batch. */
 const MAX_PRODUCTS_PER_UNIT = 200;
+/** Below every edit's `rev`, so that a repeated copy from an offline phone undoes none. */
+const COPY_REV = 1;
 
 /** The keys by which a product is recognised in another store, strongest first. */
 function listMatchKeys({id, sku, barcode, originId}: Product): string[] {
@@ -114,7 +116,7 @@ export class ProductCopier {
           'product',
           {...DEFAULT_PRODUCT, id: originId},
           {...fields, originId, photoId},
-        ),
+        ).map(patch => ({...patch, rev: COPY_REV})),
       );
       const unitCost = getAverageCost(source, id);
       if (unitCost !== null) {
