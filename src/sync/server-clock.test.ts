@@ -67,6 +67,64 @@ test('after a reset to 1970 the time runs on from the last contact', () => {
   expect(clock.now()).toBe(SERVER_TIME + HOUR_MS);
 });
 
+describe('when the app starts after a reset to 1970', () => {
+  function startAfterReset() {
+    const {moveDeviceTime, restartClock} = createPhone(0);
+    moveDeviceTime(-SERVER_TIME);
+    return {clock: restartClock(), moveDeviceTime};
+  }
+
+  test('setting the clock ends the correction', () => {
+    const {clock, moveDeviceTime} = startAfterReset();
+    moveDeviceTime(SERVER_TIME + 5 * HOUR_MS);
+
+    expect(clock.now()).toBe(SERVER_TIME + 5 * HOUR_MS);
+  });
+
+  test('setting the date and then the time of day ends the correction', () => {
+    const {clock, moveDeviceTime} = startAfterReset();
+    moveDeviceTime(SERVER_TIME - 8 * HOUR_MS);
+    clock.now();
+    moveDeviceTime(13 * HOUR_MS);
+
+    expect(clock.now()).toBe(SERVER_TIME + 5 * HOUR_MS);
+  });
+});
+
+test('an inexact fix of a clock that is a year behind ends the correction', () => {
+  const {clock, moveDeviceTime} = createPhone(-YEAR_MS);
+  moveDeviceTime(YEAR_MS + HOUR_MS);
+
+  expect(clock.now()).toBe(SERVER_TIME + HOUR_MS);
+});
+
+test('record times return when a clock that was set forward is set back', () => {
+  const {clock, passTime, moveDeviceTime} = createPhone(0);
+  moveDeviceTime(YEAR_MS);
+  clock.createRecordTime();
+  passTime(HOUR_MS);
+  moveDeviceTime(-YEAR_MS);
+
+  expect(clock.createRecordTime()).toBe(SERVER_TIME + HOUR_MS);
+});
+
+test('a clock that was set forward before the app started can be set back', () => {
+  const {passTime, moveDeviceTime, restartClock} = createPhone(0);
+  passTime(HOUR_MS);
+  moveDeviceTime(YEAR_MS);
+  const clock = restartClock();
+  moveDeviceTime(-YEAR_MS);
+
+  expect(clock.now()).toBe(SERVER_TIME + HOUR_MS);
+});
+
+test('sleep keeps the correction of a slow clock', () => {
+  const {clock, moveDeviceTime} = createPhone(-HOUR_MS);
+  moveDeviceTime(8 * HOUR_MS);
+
+  expect(clock.now()).toBe(SERVER_TIME + 8 * HOUR_MS);
+});
+
 test('sleep counts as elapsed time', () => {
   const {clock, moveDeviceTime} = createPhone(0);
   moveDeviceTime(8 * HOUR_MS);

@@ -4,6 +4,8 @@ import type {System} from './system';
 const JUMP_TOLERANCE_MS = 60_000;
 const MIN_CORRECTED_SKEW_MS = 2000;
 const MAX_PLAUSIBLE_OFFLINE_MS = 30 * 24 * 3_600_000;
+/** A backward jump undoes a forward jump that it matches within this fraction. */
+const UNDO_TOLERANCE = 0.1;
 
 export interface ClockState {
   /** Device time minus server time. */
@@ -22,6 +24,10 @@ export class ServerClock {
   private lastSample: ClockSample;
   private contactSample: ClockSample | null = null;
   private lastRecordTime = 0;
+  /** Set after a clock reset: the skew then gives only a lower bound of the time. */
+  private isSkewAssumed: boolean;
+  /** Since the last contact: the longest interval that only the device time shows. */
+  private maxForwardJumpMs: number;
 
   constructor(
     private readonly system: System,
@@ -30,6 +36,9 @@ export class ServerClock {
   ) {
     this.lastSample = this.takeSample();
     this.state = {...state, skewMs: this.estimateSkewAfterRestart()};
+    this.isSkewAssumed = this.state.skewMs !== state.skewMs;
+    const startTime = this.lastSample.deviceTime - this.state.skewMs;
+    this.maxForwardJumpMs = startTime - (state.lastContactAt ?? startTime);
   }
 
   getState(): ClockState {
@@ -48,15 +57,8 @@ export class ServerClock {
     const sample = this.takeSample();
     const jumpMs = calculateJumpMs(this.lastSample, sample);
     this.lastSample = sample;
-    // A forward jump is also what sleep looks like, so it counts as a change of
-    // the clock only when it cancels the known skew.
-    const isSetBack = jumpMs < -JUMP_TOLERANCE_MS;
-    const isCorrected =
-      jumpMs > JUMP_TOLERANCE_MS &&
-      Math.abs(this.state.skewMs + jumpMs) < JUMP_TOLERANCE_MS;
-    if (isSetBack || isCorrected) {
-      this.state = {...this.state, skewMs: this.state.skewMs + jumpMs};
-      this.onSkewChange(this.state);
+    if (Math.abs(jumpMs) > JUMP_TOLERANCE_MS) {
+      this.handleJump(jumpMs);
     }
     return Math.max(
       sample.deviceTime - this.state.skewMs,
@@ -96,10 +98,45 @@ export class ServerClock {
     };
     this.lastSample = sample;
     this.contactSample = sample;
+    this.isSkewAssumed = false;
+    this.maxForwardJumpMs = 0;
     if (this.lastRecordTime > this.now() + JUMP_TOLERANCE_MS) {
       // The last record was timed by a wrong clock; later ones must not follow it.
       this.lastRecordTime = serverTime;
     }
+  }
+
+  /** `jumpMs` is a change of the clock, or if positive possibly sleep. */
+  private handleJump(jumpMs: number): void {
+    const {skewMs} = this.state;
+    const shiftedSkewMs = skewMs + jumpMs;
+    const cancelsSkew = Math.abs(shiftedSkewMs) < JUMP_TOLERANCE_MS;
+    const undoesForwardJump =
+      Math.abs(this.maxForwardJumpMs + jumpMs) <
+      this.maxForwardJumpMs * UNDO_TOLERANCE;
+    const correctsSlowClock =
+      skewMs < 0 &&
+      (jumpMs > MAX_PLAUSIBLE_OFFLINE_MS ||
+        (this.isSkewAssumed && shiftedSkewMs > 0));
+
+    if (cancelsSkew) {
+      this.setSkew(shiftedSkewMs);
+    } else if (undoesForwardJump) {
+      this.maxForwardJumpMs = 0;
+      this.lastRecordTime = 0;
+    } else if (correctsSlowClock) {
+      this.isSkewAssumed = true;
+      this.setSkew(Math.min(0, shiftedSkewMs));
+    } else if (jumpMs < 0) {
+      this.setSkew(shiftedSkewMs);
+    } else {
+      this.maxForwardJumpMs = Math.max(this.maxForwardJumpMs, jumpMs);
+    }
+  }
+
+  private setSkew(skewMs: number): void {
+    this.state = {...this.state, skewMs};
+    this.onSkewChange(this.state);
   }
 
   /** The clock may have been set while the app was not running. */
