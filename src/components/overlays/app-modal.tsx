@@ -1,31 +1,33 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {useEffect, useId, type PropsWithChildren} from 'react';
-import {Modal, View} from 'react-native';
+import {useEffect, useId, useLayoutEffect} from 'react';
+import {Keyboard, Platform, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useNotice, useNoticeState} from '../../context/notice.context';
 import {ThemeRoot} from '../../context/theme.context';
 import {KeyboardSafeView} from '../layout/keyboard-safe-view';
+import {ModalWindow} from './modal-window';
 import {NoticeHost} from './notice-host';
-
-interface AppModalProps extends PropsWithChildren {
-  /** Read by screen readers. */
-  label: string;
-  /** Called for Android's back action and VoiceOver's escape gesture. */
-  onClose(): void;
-}
+import type {ModalProps} from './transparent-modal';
 
 /**
  * A dimmed full-window Modal with the theme, gestures, notices and keyboard
  * avoidance. It is open while mounted. To stack two, render one in the other.
  */
-export function AppModal({label, onClose, children}: AppModalProps) {
+export function AppModal({label, onClose, children}: ModalProps) {
   const modalId = useId();
   const {bottom} = useSafeAreaInsets();
   const {registerModal, resolveConfirmation} = useNotice();
   const {confirmation} = useNoticeState();
 
   useEffect(() => registerModal(modalId), [registerModal, modalId]);
+
+  useLayoutEffect(() => {
+    // On a phone, a field under the modal would keep the focus and its keyboard.
+    if (Platform.OS !== 'web') {
+      Keyboard.dismiss();
+    }
+  }, []);
 
   function closeTopLayer() {
     if (confirmation) {
@@ -36,13 +38,7 @@ export function AppModal({label, onClose, children}: AppModalProps) {
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={closeTopLayer}>
+    <ModalWindow label={label} onClose={closeTopLayer}>
       <GestureHandlerRootView>
         <ThemeRoot>
           <NoticeHost modalId={modalId}>
@@ -59,6 +55,6 @@ export function AppModal({label, onClose, children}: AppModalProps) {
           </NoticeHost>
         </ThemeRoot>
       </GestureHandlerRootView>
-    </Modal>
+    </ModalWindow>
   );
 }

@@ -1,17 +1,18 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import {useState} from 'react';
 import {
-  Modal,
   Pressable,
   StyleSheet,
   Text,
   TouchableOpacity,
   View,
 } from 'react-native';
+import {FullWindowOverlay} from 'react-native-screens';
 import {COLORS, FONTS} from '../../../utils/theme';
 import type {DatePickerDialogProps} from '../../date-picker';
 import {getDateLimits, toDay, toLocalDate} from './picker-dates';
 
+/** Not a Modal, because a stacked sheet has no view controller to present one. */
 export function DatePickerDialog(props: DatePickerDialogProps) {
   const [day, setDay] = useState(props.day);
   const colors = COLORS[props.colorScheme];
@@ -21,8 +22,12 @@ export function DatePickerDialog(props: DatePickerDialogProps) {
   ];
 
   return (
-    <Modal transparent animationType="fade" onRequestClose={props.onDismiss}>
-      <View style={[styles.scrim, {backgroundColor: colors.scrim}]}>
+    <FullWindowOverlay>
+      <View
+        collapsable={false}
+        onAccessibilityEscape={props.onDismiss}
+        onStartShouldSetResponder={() => true}
+        style={[styles.scrim, {backgroundColor: colors.scrim}]}>
         <Pressable
           accessible={false}
           onPress={props.onDismiss}
@@ -54,7 +59,7 @@ export function DatePickerDialog(props: DatePickerDialogProps) {
           </View>
         </View>
       </View>
-    </Modal>
+    </FullWindowOverlay>
   );
 }
 

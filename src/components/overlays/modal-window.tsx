@@ -1,0 +1,1 @@
+export {TransparentModal as ModalWindow} from './transparent-modal';
