@@ -14,7 +14,6 @@ import type {StoreContext} from './store-context';
 
 /** Keeps the draft, which is one stored value, under 500 kB. */
 export const MAX_COUNT_LINE_COUNT = 5000;
-const DRAFT_STATE_NAME = 'stockCountDraft';
 
 export interface CountLine extends ProductQuantity {
   countedAt: number;
@@ -23,14 +22,21 @@ export interface CountLine extends ProductQuantity {
 /** Scans can arrive faster than the draft is read and written. */
 const enqueueDraftChange = createSerialQueue();
 
+/** A draft holds no cost, so it is kept in the shared partition, which outlives a sign-out. */
+function getDraftStateName({userId}: StoreContext): string {
+  return `stockCountDraft/${userId}`;
+}
+
 /** Reads the person's unconfirmed count on this phone, last edited line first. */
 export async function readCountDraft(
   context: StoreContext,
 ): Promise<CountLine[]> {
   assertPermission(context.access, 'stockAdjustments');
   return (
-    (await context.view.readState<CountLine[]>('private', DRAFT_STATE_NAME)) ??
-    []
+    (await context.view.readState<CountLine[]>(
+      'shared',
+      getDraftStateName(context),
+    )) ?? []
   );
 }
 
@@ -40,7 +46,9 @@ async function writeCountDraft(
 ): Promise<void> {
   try {
     await context.view.ingest({
-      state: [{scope: 'private', name: DRAFT_STATE_NAME, value: lines}],
+      state: [
+        {scope: 'shared', name: getDraftStateName(context), value: lines},
+      ],
     });
   } catch (error) {
     throw new AppError(

@@ -1,5 +1,7 @@
 import {getGroupPosition, getTopic} from '../storage/record-groups';
-import type {Outbox, OutboxUnit} from '../sync/outbox';
+import {TABLES} from '../storage/tables';
+import type {OutboxReader} from '../sync/local-data';
+import type {OutboxUnit} from '../sync/outbox';
 import {createSerialQueue} from '../utils/serial-queue';
 import type {StoreContext} from './store-context';
 
@@ -17,9 +19,9 @@ class UnsentSaleCache {
   private readonly saleIdsByUnit = new Map<number, string[]>();
   private nextIndex = 0;
 
-  constructor(private readonly outbox: Outbox) {}
+  constructor(private readonly outbox: OutboxReader) {}
 
-  readSaleIds(): Promise<Set<string>> {
+  readSaleIds(): Promise<string[]> {
     return this.enqueueRefresh(async () => {
       await this.dropSentUnits();
       await this.readNewUnits();
@@ -29,7 +31,7 @@ class UnsentSaleCache {
         this.nextIndex = 0;
         await this.readNewUnits();
       }
-      return new Set([...this.saleIdsByUnit.values()].flat());
+      return [...this.saleIdsByUnit.values()].flat();
     });
   }
 
@@ -58,13 +60,26 @@ class UnsentSaleCache {
   }
 }
 
-const cachesByOutbox = new WeakMap<Outbox, UnsentSaleCache>();
+const cachesByOutbox = new WeakMap<OutboxReader, UnsentSaleCache>();
 
-/** The sales that this person made or changed and that the server does not have yet. */
-export function readUnsentSaleIds({
-  outbox,
-}: StoreContext): Promise<ReadonlySet<string>> {
+function getCache(outbox: OutboxReader): UnsentSaleCache {
   const cache = cachesByOutbox.get(outbox) ?? new UnsentSaleCache(outbox);
   cachesByOutbox.set(outbox, cache);
-  return cache.readSaleIds();
+  return cache;
+}
+
+/** The sales that anyone made or changed on this phone and that the server does not have yet. */
+export async function readUnsentSaleIds(
+  context: StoreContext,
+): Promise<ReadonlySet<string>> {
+  const userIds = new Set([
+    context.userId,
+    ...context.view.getTable(TABLES.employees).keys(),
+  ]);
+  const saleIdLists = await Promise.all(
+    Array.from(userIds, async userId =>
+      getCache(await context.openOutboxReader(userId)).readSaleIds(),
+    ),
+  );
+  return new Set(saleIdLists.flat());
 }

@@ -2,7 +2,7 @@ import type {KeyValueStorage} from '../devices/key-value-storage';
 import type {Access} from '../models/access.model';
 import {StoreDatabase} from '../storage/store-database';
 import {StoreView} from '../storage/store-view';
-import {getOrInsert, groupBy} from '../utils/collections';
+import {getOrInsert, groupBy, sumBy} from '../utils/collections';
 import {createSerialQueue} from '../utils/serial-queue';
 import {ingestAsFormerMember, isSharedRecord} from './former-member';
 import {Outbox, type OutboxEntry, type OutboxUnit} from './outbox';
@@ -13,11 +13,17 @@ const FOLD_DELAY_MS = 150;
 const REPLAY_UNIT_COUNT = 500;
 const OUTBOX_REPLAYED = 'outboxReplayed';
 
+export type OutboxReader = Pick<Outbox, 'countUnsent' | 'readUnits'>;
+
 /** What one person reads and writes one store through. */
 export interface LocalStore {
   view: StoreView;
   outbox: Outbox;
   receiptCounter: ReceiptCounter;
+  /** Opens the outbox of any person on this phone, signed in or not. */
+  openOutboxReader(userId: string): Promise<OutboxReader>;
+  /** Counts the unsent units of everyone who has been signed in since start-up. */
+  countPhoneUnsent(): number;
 }
 
 export interface StoreMembership {
@@ -46,6 +52,7 @@ export class LocalData {
   private readonly databases = new Map<string, Promise<StoreDatabase>>();
   private readonly outboxPromises = new Map<string, Promise<Outbox>>();
   private readonly outboxes: Outbox[] = [];
+  private readonly signedOutOutboxes = new Map<string, Promise<OutboxReader>>();
   /** Keeps replays, retractions and wipes from interleaving. */
   private readonly runExclusively = createSerialQueue();
   private foldTimer: ReturnType<typeof setTimeout> | undefined;
@@ -112,7 +119,13 @@ export class LocalData {
     await this.runExclusively(() => this.replayOutbox(outbox, storeId, view));
     // With a full disk the store still opens; the next read reports the failure.
     await this.foldAll().catch(this.reportError);
-    return {view, outbox, receiptCounter: this.receiptCounter};
+    return {
+      view,
+      outbox,
+      receiptCounter: this.receiptCounter,
+      openOutboxReader: readerUserId => this.openOutboxReader(readerUserId),
+      countPhoneUnsent: () => sumBy(this.outboxes, each => each.countUnsent()),
+    };
   }
 
   /** Wipes a person's private partition. Their outbox stays, and so do their shared records. */
@@ -157,6 +170,15 @@ export class LocalData {
     if (this.foldTimer !== undefined) {
       clearTimeout(this.foldTimer);
     }
+  }
+
+  private openOutboxReader(userId: string): Promise<OutboxReader> {
+    return (
+      this.outboxPromises.get(userId) ??
+      openOnce(this.signedOutOutboxes, userId, () =>
+        Outbox.open(this.storage, userId, async () => {}),
+      )
+    );
   }
 
   private changeEntries(

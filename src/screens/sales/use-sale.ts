@@ -1,4 +1,7 @@
+import {useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useRuntime} from '../../context/runtime.context';
+import {useStoreContext} from '../../context/store.context';
 import {formatReceiptNumber} from '../../domain/receipt-number';
 import type {SaleFilter} from '../../domain/sale-filter';
 import type {SaleRoot} from '../../domain/sale-state';
@@ -6,7 +9,6 @@ import {
   useStoreInfiniteQuery,
   useStoreQuery,
 } from '../../hooks/use-store-query';
-import {useSyncStatus} from '../../hooks/use-sync-status';
 import type {Position} from '../../models/common.model';
 import {listSales} from '../../services/sale-list.service';
 import {getSale} from '../../services/sale.service';
@@ -31,9 +33,12 @@ export function useSaleList(filter: SaleFilter) {
 
 /** Undefined until the outbox has been read. */
 export function useUnsentSaleIds(): ReadonlySet<string> | undefined {
-  const {pendingCount} = useSyncStatus();
+  const unsentCount = useSyncExternalStore(
+    useRuntime().subscribe,
+    useStoreContext().countPhoneUnsent,
+  );
   return useStoreQuery({
-    key: ['unsentSaleIds', pendingCount],
+    key: ['unsentSaleIds', unsentCount],
     topics: ['sales'],
     keepsPreviousData: true,
     read: readUnsentSaleIds,
