@@ -5,6 +5,7 @@ import {
   type PropsWithChildren,
 } from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
+import {I18nextProvider} from 'react-i18next';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -30,7 +31,12 @@ function PreferencesProvider({children}: PropsWithChildren) {
   useLayoutEffect(() => {
     i18n.changeLanguage(language);
   }, [language]);
-  return <ThemeProvider mode={themeMode}>{children}</ThemeProvider>;
+  // Metro evaluates an import at its first use, which must precede any `useTranslation`.
+  return (
+    <I18nextProvider i18n={i18n}>
+      <ThemeProvider mode={themeMode}>{children}</ThemeProvider>
+    </I18nextProvider>
+  );
 }
 
 /** Everything that a screen needs before anyone has signed in. */

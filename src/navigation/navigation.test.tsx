@@ -3,11 +3,15 @@ import {
   createTestShop,
   queryDrawerText,
   renderApp,
+  renderScreen,
   takeConsoleErrors,
 } from '../../test/native/render-app';
 import {renderTestScreen} from '../../test/native/render-test-screen';
+import {createScanner, createTillShop} from '../../test/native/till';
+import {BARCODES} from '../../test/support/till-products';
 import {i18n} from '../locales';
 import {GRANTS} from '../models/access.model';
+import * as cartHooks from '../screens/till/use-cart';
 import {createProduct} from '../services/product.service';
 import {listStackRoutes} from './permitted-routes';
 import {ROUTES} from './routes';
@@ -74,6 +78,27 @@ test('a wrong clock shows a banner', async () => {
   await renderApp(owner);
 
   expect(screen.getByText(/clock is ahead/)).toBeVisible();
+});
+
+test('the cart is intact after the till crashes', async () => {
+  const {owner} = await createTillShop();
+  await renderScreen(owner, 'Cashier');
+  const scanCode = createScanner();
+  await scanCode(BARCODES.tea);
+  const usePricedCart = jest
+    .spyOn(cartHooks, 'usePricedCart')
+    .mockImplementation(() => {
+      throw new Error('Render failed');
+    });
+  await scanCode(BARCODES.coffee);
+  usePricedCart.mockRestore();
+  expect(takeConsoleErrors()).toHaveLength(1);
+
+  fireEvent.press(screen.getByText('Try again'));
+
+  expect(
+    await screen.findByText(i18n.t('till:cart.summary', {count: 2})),
+  ).toBeVisible();
 });
 
 test('a crashed screen is reported and offers a way back', async () => {

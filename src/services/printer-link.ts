@@ -68,7 +68,7 @@ export class PrinterLink {
 
   runJob<Result>(address: string, job: PrinterJob<Result>): Promise<Result> {
     return this.enqueue(async () => {
-      clearTimeout(this.idleTimer);
+      this.clearIdleTimer();
       try {
         const {connection, status} = await this.acquireConnection(address);
         const result = await job(connection, status);
@@ -87,6 +87,17 @@ export class PrinterLink {
   /** Disconnects after the queued jobs have finished. */
   disconnect(): Promise<void> {
     return this.enqueue(() => this.closeConnection());
+  }
+
+  disconnectIfIdle(): void {
+    if (this.idleTimer !== undefined) {
+      this.disconnect();
+    }
+  }
+
+  private clearIdleTimer(): void {
+    clearTimeout(this.idleTimer);
+    this.idleTimer = undefined;
   }
 
   private async acquireConnection(address: string) {
@@ -109,7 +120,7 @@ export class PrinterLink {
   }
 
   private async closeConnection(): Promise<void> {
-    clearTimeout(this.idleTimer);
+    this.clearIdleTimer();
     const connection = this.current?.connection;
     this.current = null;
     if (connection) {

@@ -195,6 +195,14 @@ describe('the connection', () => {
     await jest.advanceTimersByTimeAsync(IDLE_DISCONNECT_MS);
     expect(printer.isConnected()).toBe(false);
   });
+
+  test('disconnects without a timer when the app enters the background', async () => {
+    const {controls, printer, print} = await setUpPrinter();
+    await print();
+    controls.connectivity.setForeground(false);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(printer.isConnected()).toBe(false);
+  });
 });
 
 test.each([

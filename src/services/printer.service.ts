@@ -16,7 +16,10 @@ import type {PrinterSettings} from '../models/printer-settings.model';
 import {PrinterLink, queryStatus, sendBytes} from './printer-link';
 import {getPrinterSettings} from './printer-settings.service';
 
-type PrinterDevices = Pick<Devices, 'printer' | 'storage' | 'crashReporter'>;
+type PrinterDevices = Pick<
+  Devices,
+  'printer' | 'storage' | 'crashReporter' | 'connectivity'
+>;
 
 export type BluetoothFailure =
   'bluetooth-off' | 'bluetooth-denied' | 'bluetooth-unavailable';
@@ -61,9 +64,20 @@ class PrinterFaultError extends Error {
 
 const linksByTransport = new WeakMap<PrinterTransport, PrinterLink>();
 
-function getLink(transport: PrinterTransport): PrinterLink {
-  const link = linksByTransport.get(transport) ?? new PrinterLink(transport);
-  linksByTransport.set(transport, link);
+function createLink({printer, connectivity}: PrinterDevices): PrinterLink {
+  const link = new PrinterLink(printer);
+  // Timers stop in the background, so the idle timer would not free the printer.
+  connectivity.subscribeToForeground(isForeground => {
+    if (!isForeground) {
+      link.disconnectIfIdle();
+    }
+  });
+  return link;
+}
+
+function getLink(devices: PrinterDevices): PrinterLink {
+  const link = linksByTransport.get(devices.printer) ?? createLink(devices);
+  linksByTransport.set(devices.printer, link);
   return link;
 }
 
@@ -94,7 +108,7 @@ async function runPrintJob(
     if (bluetoothState !== 'ready') {
       return createFailure(BLUETOOTH_FAILURES[bluetoothState]);
     }
-    await getLink(devices.printer).runJob(
+    await getLink(devices).runJob(
       settings.printer.address,
       (connection, initialStatus) => {
         assertNoFault(initialStatus);
@@ -195,5 +209,5 @@ export async function findPrinters(
 }
 
 export function disconnectPrinter(devices: PrinterDevices): Promise<void> {
-  return getLink(devices.printer).disconnect();
+  return getLink(devices).disconnect();
 }
