@@ -56,7 +56,7 @@ describe("another person's unsent sale", () => {
   beforeEach(async () => {
     phone.setOnline(false);
     [sale] = await shop.sellUnits(phone);
-    await phone.runtime.switchAccount(evening.userId);
+    await phone.switchAccount(evening.userId);
   });
 
   test('is listed until it is sent', async () => {
