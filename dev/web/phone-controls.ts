@@ -5,6 +5,8 @@ import type {BrowserControls} from '../stand-ins/browser/browser-devices';
 export interface PhoneControls extends BrowserControls {
   /** Shows the app in `language` without saving the choice. */
   previewLanguage(language: Language): Promise<void>;
+  /** Every stored key and value, as one text. */
+  dumpStorage(): Promise<string>;
   /** Pairs the stand-in printer without going through Settings. */
   pairPrinter(settings?: Partial<PrinterSettings>): Promise<PrinterSettings>;
 }

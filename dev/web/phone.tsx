@@ -24,6 +24,10 @@ window.phoneControls = {
       printer: STAND_IN_PRINTER,
       ...printerSettings,
     }),
+  async dumpStorage() {
+    const keys = await devices.storage.getAllKeys();
+    return JSON.stringify(await devices.storage.getMany(keys));
+  },
   async previewLanguage(language) {
     await i18n.changeLanguage(language);
   },

@@ -69,7 +69,7 @@ export function calculateGoodsFigures(
 /** The money that `record`, one of the records of `state`, moved. Cash includes its rounding. */
 export function calculateMoneyFigures(
   record: SaleRecord,
-  {payments, refunds}: SaleState,
+  {payments}: SaleState,
 ): SparseFigures {
   const figures: SparseFigures = {};
   const isOfRecord = ({id}: MoneyMovement) => getRecordId(id) === record.id;
@@ -77,7 +77,8 @@ export function calculateMoneyFigures(
   for (const {methodType, amount} of payments.filter(isOfRecord)) {
     addFigure(figures, methodType === 'cash' ? cashFigure : methodType, amount);
   }
-  for (const {methodType, amount} of refunds.filter(isOfRecord)) {
+  const refunds = 'refunds' in record ? record.refunds : [];
+  for (const {methodType, amount} of refunds) {
     const name = methodType === 'cash' ? 'cashRefunds' : methodType;
     addFigure(figures, name, -amount);
   }

@@ -100,6 +100,16 @@ export function getDrawerResult(difference: Money): DrawerResult {
   return difference < 0 ? 'short' : 'over';
 }
 
+/** Returns the blind count if a recount has replaced it with another amount. */
+export function findReplacedCount({
+  closing,
+  firstClosing,
+}: ShiftState): Money | undefined {
+  return firstClosing?.counted === closing?.counted
+    ? undefined
+    : firstClosing?.counted;
+}
+
 export function canRecount(state: ShiftState, now: number): boolean {
   return (
     state.closing !== null &&

@@ -29,6 +29,16 @@ import {resolveEffectiveAt} from '../../src/services/records';
 import {returnGoods} from '../../src/services/return.service';
 import {completeSale, getSale} from '../../src/services/sale.service';
 import {updateSettings} from '../../src/services/settings.service';
+import {listShifts} from '../../src/services/shifts/shift-summary.service';
+import {
+  bookShiftAmount,
+  cancelShiftBooking,
+  closeShift,
+  findOpenShift,
+  openShift,
+  recordCashMovement,
+  saveClosingNote,
+} from '../../src/services/shifts/shift.service';
 import {adjustStock, recordStockCount} from '../../src/services/stock.service';
 import {transferStock} from '../../src/services/stock-transfer.service';
 import {getToday} from '../../src/services/store-context';
@@ -56,6 +66,11 @@ const EXPECTED_REFUSALS = [
   'bundleHasNoStock',
   'stockNotTracked',
   'notFound',
+  'shiftsDisabled',
+  'shiftAlreadyOpen',
+  'shiftClosed',
+  'shiftOpen',
+  'nothingToBook',
 ];
 
 function createActions(context, random, otherStore) {
@@ -174,6 +189,28 @@ function createActions(context, random, otherStore) {
       lines,
       reason: 'Random',
       refundMethodId: pickMethodId(),
+    });
+  }
+
+  const pickShift = async () =>
+    pickItem((await listShifts(context, {}, {limit: 4})).rows);
+  // Mostly the person's own, but an owner also acts on the shifts of other phones.
+  const pickOpening = async () =>
+    (nextBoolean(0.8) && findOpenShift(context)) || (await pickShift()).opening;
+
+  async function enableAndOpenShift() {
+    if (context.access.role === 'owner') {
+      await updateSettings(context, {shiftsEnabled: true});
+    }
+    return openShift(context, {openingFloat: createAmount()});
+  }
+
+  async function bookSomeShiftAmount() {
+    const {opening, movements} = await pickShift();
+    return bookShiftAmount(context, opening, {
+      sourceId: pickItem([opening, ...movements]).id,
+      cashBookId: 'cash',
+      category: pickItem(['Drawer', 'Power']),
     });
   }
 
@@ -351,6 +388,41 @@ function createActions(context, random, otherStore) {
       1,
       async () =>
         cancelCashEntry(context, await pickGroup(GROUPS.cashEntries), 'Random'),
+    ],
+    openShift: [3, enableAndOpenShift],
+    recordCashMovement: [
+      1,
+      async () =>
+        recordCashMovement(context, await pickOpening(), {
+          direction: pickItem(['in', 'out']),
+          amount: createAmount(),
+          note: 'Random',
+        }),
+    ],
+    closeShift: [
+      2,
+      async () =>
+        closeShift(context, await pickOpening(), {
+          denominations: [{value: 10_000, count: nextInt(0, 9)}],
+          otherAmount: createAmount(),
+        }),
+    ],
+    saveClosingNote: [
+      1,
+      async () =>
+        saveClosingNote(context, (await pickShift()).opening, 'Random'),
+    ],
+    bookShiftAmount: [2, bookSomeShiftAmount],
+    cancelShiftBooking: [
+      1,
+      async () => {
+        const {opening, bookings} = await pickShift();
+        return cancelShiftBooking(
+          context,
+          opening,
+          pickItem(bookings).sourceId,
+        );
+      },
     ],
     setOpeningBalance: [
       1,

@@ -82,7 +82,7 @@ test('the random histories hold every kind of record that trade makes', async ()
   );
   expect(
     Object.keys(RECORD_SCHEMAS).filter(
-      kind => !kinds.has(kind) && !/shift|photo|attachment/.test(kind),
+      kind => !kinds.has(kind) && !/photo|attachment/.test(kind),
     ),
   ).toEqual([]);
 });

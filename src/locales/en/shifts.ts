@@ -8,7 +8,7 @@ export const shiftsMessages: typeof indonesian = {
   },
   lock: {
     title: 'Who is at the till?',
-    subtitle: 'Tap your name, then enter your PIN. No internet needed.',
+    subtitle: 'Tap your name, then enter your PIN.\nNo internet needed.',
     unsent: '{{unsentCount}} not sent',
     addCashier: 'Add a cashier',
     ownerSignIn: 'Owner? Sign in by email',
@@ -61,7 +61,7 @@ export const shiftsMessages: typeof indonesian = {
   },
   open: {
     title: 'Open shift',
-    subtitle: 'Count the cash that is in the drawer now.',
+    subtitle: 'Count the cash in the drawer.',
     hint: 'Enter 0 if the drawer is empty.',
     lastFloat: 'Same as last time: {{amount}}',
     submit: 'Start shift',
@@ -113,6 +113,7 @@ export const shiftsMessages: typeof indonesian = {
     balanced: 'Balanced',
     short: 'Short',
     over: 'Over',
+    recounted: 'Recounted',
   },
   result: {
     balanced: 'The drawer is right',
@@ -140,7 +141,7 @@ export const shiftsMessages: typeof indonesian = {
     outdated: 'Booked as {{amount}}',
     titles: {
       income: 'Book as income',
-      expense: 'Book as an expense',
+      expense: 'Book as expense',
     },
     movementHint:
       'This changes profit. Do not book cash that only changed hands, or that is already recorded as a purchase.',

@@ -6,7 +6,7 @@ export const shiftsMessages = {
   },
   lock: {
     title: 'Siapa yang jaga kasir?',
-    subtitle: 'Pilih nama Anda, lalu masukkan PIN. Tidak perlu internet.',
+    subtitle: 'Pilih nama Anda, lalu masukkan PIN.\nTidak perlu internet.',
     unsent: '{{unsentCount}} belum terkirim',
     addCashier: 'Tambah kasir',
     ownerSignIn: 'Pemilik? Masuk dengan email',
@@ -58,7 +58,7 @@ export const shiftsMessages = {
   },
   open: {
     title: 'Buka shift',
-    subtitle: 'Hitung uang yang ada di laci sekarang.',
+    subtitle: 'Hitung uang di laci sekarang.',
     hint: 'Isi 0 kalau laci kosong.',
     lastFloat: 'Seperti sebelumnya: {{amount}}',
     submit: 'Mulai shift',
@@ -111,6 +111,7 @@ export const shiftsMessages = {
     balanced: 'Pas',
     short: 'Kurang',
     over: 'Lebih',
+    recounted: 'Dihitung ulang',
   },
   result: {
     balanced: 'Uang di laci pas',
@@ -137,8 +138,8 @@ export const shiftsMessages = {
     booked: 'Dibukukan',
     outdated: 'Dibukukan {{amount}}',
     titles: {
-      income: 'Bukukan pemasukan',
-      expense: 'Bukukan pengeluaran',
+      income: 'Catat pemasukan',
+      expense: 'Catat pengeluaran',
     },
     movementHint:
       'Ini mengubah laba. Jangan bukukan uang yang hanya pindah tangan, atau yang sudah dicatat sebagai pembelian.',

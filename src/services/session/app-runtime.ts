@@ -7,7 +7,7 @@ import {PinLock} from './pin-lock';
 import * as commands from './session-commands';
 import {openSessionResources} from './session-resources';
 import type {AppRuntime, RuntimeOptions} from './session.types';
-import {SignIn} from './sign-in';
+import {NO_SIGN_IN_WAIT, SignIn} from './sign-in';
 import {createSnapshot, STARTING_SNAPSHOT} from './snapshot';
 import {removeCredentials} from './stored-data';
 import {startSyncTriggers} from './sync-triggers';
@@ -95,7 +95,13 @@ export function createAppRuntime(options: RuntimeOptions): AppRuntime {
       running?.phone.accounts.get(userId)?.outbox.countUnsent() ?? 0,
     signOut: (userId = snapshot.activeAccount?.userId ?? '') =>
       getPhone().signOut(userId),
-    deleteAccount: code => commands.deleteAccount(getPhone(), code),
+    async deleteAccount(code) {
+      const {phone, signIn} = getRunning();
+      await commands.deleteAccount(phone, code);
+      // The code is used up, so the next sign-in must request a new one.
+      signIn.retryAt = NO_SIGN_IN_WAIT;
+      notifyChange();
+    },
 
     setPin: (pin, currentPin) => getRunning().pinLock.setPin(pin, currentPin),
     verifyPin: (userId, pin) => getRunning().pinLock.verifyPin(userId, pin),

@@ -1,6 +1,10 @@
 import type {TFunction} from 'i18next';
 import type {PrintDocument} from '../../domain/print-document';
-import {getDrawerResult, sumCashCount} from '../../domain/shift-state';
+import {
+  findReplacedCount,
+  getDrawerResult,
+  sumCashCount,
+} from '../../domain/shift-state';
 import {i18n} from '../../locales';
 import type {Language} from '../../models/common.model';
 import {
@@ -57,8 +61,9 @@ function addCashFlow(
 function addResult(
   builder: DocumentBuilder,
   t: Translate,
-  {closing, firstClosing, totals}: ShiftSummary,
+  summary: ShiftSummary,
 ): void {
+  const {closing, totals} = summary;
   if (!totals) {
     return;
   }
@@ -71,8 +76,9 @@ function addResult(
     if (closing.expected !== expected) {
       builder.addAmount(t('fields.expectedAtClose'), closing.expected);
     }
-    if (firstClosing && firstClosing.counted !== closing.counted) {
-      builder.addAmount(t('fields.firstCount'), firstClosing.counted);
+    const replacedCount = findReplacedCount(summary);
+    if (replacedCount !== undefined) {
+      builder.addAmount(t('fields.firstCount'), replacedCount);
     }
     builder.addText(closing.note && `${t('fields.note')}: ${closing.note}`);
   }

@@ -1,5 +1,9 @@
 import {getPosition} from '../../domain/position';
-import {findBooking, getDrawerResult} from '../../domain/shift-state';
+import {
+  findBooking,
+  findReplacedCount,
+  getDrawerResult,
+} from '../../domain/shift-state';
 import {i18n} from '../../locales';
 import type {shiftsMessages} from '../../locales/id/shifts';
 import type {Language} from '../../models/common.model';
@@ -30,8 +34,8 @@ interface Field extends Pick<ReportColumn, 'type' | 'placement'> {
 const CONCESSION_FIELDS: Field[] = [
   {id: 'discount', type: 'money', isFigure: true},
   {id: 'priceChange', type: 'money', isFigure: true},
-  {id: 'priceChangeCount', type: 'count'},
   {id: 'returned', type: 'money', isFigure: true},
+  {id: 'priceChangeCount', type: 'count'},
   {id: 'returnCount', type: 'count'},
 ];
 
@@ -108,6 +112,7 @@ function createShiftRow(summary: ShiftSummary, messages: Messages): ReportRow {
   const {opening, closing, firstClosing, movements, totals} = summary;
   const difference = totals?.difference ?? null;
   const status = difference === null ? 'open' : getDrawerResult(difference);
+  const isRecounted = findReplacedCount(summary) !== undefined;
   const movedAmounts = movements.map(movement => movement.amount);
   return {
     id: opening.id,
@@ -118,7 +123,9 @@ function createShiftRow(summary: ShiftSummary, messages: Messages): ReportRow {
       openedAt: opening.at,
       closedAt: closing?.closedAt,
       device: opening.deviceCode,
-      status: messages.status[status],
+      status: isRecounted
+        ? `${messages.status[status]} · ${messages.status.recounted}`
+        : messages.status[status],
       difference,
       expected: totals?.expected,
       counted: closing?.counted,

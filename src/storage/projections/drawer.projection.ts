@@ -20,24 +20,42 @@ function hasFigures(figures: SparseFigures): boolean {
   return Object.keys(figures).length > 0;
 }
 
+function isCorrection({kind}: SaleRecord): boolean {
+  return kind === 'paymentCorrection' || kind === 'void';
+}
+
+function calculateCorrectedFigures(
+  record: SaleRecord,
+  state: SaleState,
+): SparseFigures {
+  // When several phones void one sale, only the earliest void counts.
+  if (record.kind === 'void' && record.id !== state.voidRecord?.id) {
+    return {};
+  }
+  return {
+    ...(state.voidRecord ? {} : calculateGoodsFigures(record, state)),
+    ...calculateMoneyFigures(record, state),
+  };
+}
+
 /** Posts each record of a sale as it was made, and apart from that what a correction or void changed. */
 export function postSaleDrawerRows(
   postings: Postings,
   records: readonly SaleRecord[],
   state: SaleState,
 ): void {
-  const isCorrected = state.payments.some(payment => payment.correction);
-  const uncorrectedState = isCorrected
-    ? deriveSaleState(records.filter(({kind}) => kind !== 'paymentCorrection'))
+  const uncorrectedState = records.some(isCorrection)
+    ? deriveSaleState(records.filter(record => !isCorrection(record)))
     : null;
+  const originalState = uncorrectedState ?? state;
 
   for (const record of records) {
     const {at, id, employeeId} = record;
     const drawerKey = getDrawerKey(record);
-    const goods = calculateGoodsFigures(record, state);
+    const goods = calculateGoodsFigures(record, originalState);
     const original = {
       ...goods,
-      ...calculateMoneyFigures(record, uncorrectedState ?? state),
+      ...calculateMoneyFigures(record, originalState),
     };
     if (hasFigures(original)) {
       postings.addRow(DRAWER_ROWS, {at, id, figures: original}, drawerKey);
@@ -45,12 +63,9 @@ export function postSaleDrawerRows(
     if (!state.voidRecord && CONCESSION_FIGURES.some(name => goods[name])) {
       postings.addTotals(TOTALS.concessions, record, employeeId, goods);
     }
-    if (isCorrected || state.voidRecord) {
-      const current = {
-        ...(state.voidRecord ? {} : goods),
-        ...calculateMoneyFigures(record, state),
-      };
-      const figures = subtractFigures(current, original);
+    if (uncorrectedState) {
+      const corrected = calculateCorrectedFigures(record, state);
+      const figures = subtractFigures(corrected, original);
       if (hasFigures(figures)) {
         postings.addRow(DRAWER_CORRECTIONS, {at, id, drawerKey, figures});
       }
@@ -67,9 +82,13 @@ interface BookMovement {
 /** Posts money that `record`, which is not part of a sale, moved in a cash book. */
 export function postBookDrawerRow(
   postings: Postings,
-  record: Envelope,
+  record: Envelope & {effectiveAt?: number},
   {cashBookId, figures, isCancelled}: BookMovement,
 ): void {
+  // A back-dated record has no time of day, so it belongs to no shift.
+  if (record.effectiveAt !== undefined) {
+    return;
+  }
   const position = getPosition(record);
   const drawerKey = getDrawerKey(record, cashBookId);
   postings.addRow(DRAWER_ROWS, {...position, figures}, drawerKey);

@@ -13,7 +13,11 @@ import {WASH_CLASSES} from '../../../components/base/tone';
 import {useFormat} from '../../../context/format.context';
 import {useStoreContext} from '../../../context/store.context';
 import {getPosition} from '../../../domain/position';
-import {canRecount, getDrawerResult} from '../../../domain/shift-state';
+import {
+  canRecount,
+  findReplacedCount,
+  getDrawerResult,
+} from '../../../domain/shift-state';
 import {useAppNavigation} from '../../../hooks/use-app-navigation';
 import {useDisclosure} from '../../../hooks/use-disclosure';
 import type {ShiftSummary} from '../../../services/shifts/shift-summary.service';
@@ -23,7 +27,7 @@ import {ClosingNoteSheet} from './closing-note-sheet';
 
 /** Whether the drawer of a closed shift is right. It renders nothing for an open one. */
 export function ResultCard({summary}: {summary: ShiftSummary}) {
-  const {opening, closing, firstClosing, totals} = summary;
+  const {opening, closing, totals} = summary;
   const {t} = useTranslation('shifts');
   const {formatMoney} = useFormat();
   const {clock} = useStoreContext();
@@ -36,6 +40,7 @@ export function ResultCard({summary}: {summary: ShiftSummary}) {
   const {expected, difference} = totals;
   const result = getDrawerResult(difference);
   const {tone, icon} = RESULT_STYLES[result];
+  const replacedCount = findReplacedCount(summary);
   const needsNote = difference !== 0 && !closing.note;
   return (
     <Card radius="large" padding="small" className="gap-2">
@@ -59,11 +64,8 @@ export function ResultCard({summary}: {summary: ShiftSummary}) {
       <View className="px-1">
         <SummaryRow label={t('fields.expected')} amount={expected} />
         <SummaryRow label={t('fields.counted')} amount={closing.counted} />
-        {firstClosing && firstClosing.counted !== closing.counted && (
-          <SummaryRow
-            label={t('fields.firstCount')}
-            amount={firstClosing.counted}
-          />
+        {replacedCount !== undefined && (
+          <SummaryRow label={t('fields.firstCount')} amount={replacedCount} />
         )}
         {!!closing.note && (
           <SummaryRow label={t('fields.note')} value={closing.note} />

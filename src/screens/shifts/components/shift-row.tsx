@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {Amount, Avatar, Badge, ListRow} from '../../../components';
 import {useFormat} from '../../../context/format.context';
 import {getPosition} from '../../../domain/position';
-import {getDrawerResult} from '../../../domain/shift-state';
+import {findReplacedCount, getDrawerResult} from '../../../domain/shift-state';
 import {useAppNavigation} from '../../../hooks/use-app-navigation';
 import type {Money} from '../../../models/common.model';
 import type {ShiftSummary} from '../../../services/shifts/shift-summary.service';
@@ -25,6 +25,7 @@ function ShiftStatus({difference}: {difference: Money | null}) {
 
 export function ShiftRow({summary}: {summary: ShiftSummary}) {
   const {opening, closing, totals} = summary;
+  const {t} = useTranslation('shifts');
   const {formatDate, formatTime, formatDateTime} = useFormat();
   const navigation = useAppNavigation();
   const formatEnd = (at: number) =>
@@ -40,7 +41,10 @@ export function ShiftRow({summary}: {summary: ShiftSummary}) {
       trailing={<ShiftStatus difference={totals?.difference ?? null} />}
       onPress={() =>
         navigation.navigate('ShiftDetail', {shift: getPosition(opening)})
-      }
-    />
+      }>
+      {findReplacedCount(summary) !== undefined && (
+        <Badge tone="caution" label={t('status.recounted')} />
+      )}
+    </ListRow>
   );
 }
