@@ -2,7 +2,6 @@ import {
   getCustomerDebt,
   saveCustomer,
 } from '../../src/services/customer.service';
-import {saveQrisCode} from '../../src/services/qris.service';
 import {updateSettings} from '../../src/services/settings.service';
 import {TABLES} from '../../src/storage/tables';
 import {createTillProducts, QRIS_PAYLOAD} from '../support/till-products';
@@ -110,11 +109,28 @@ test('a part payment over the credit limit warns, and records the rest with a du
   expect(getCustomerDebt(shop.owner.context, customerId)).toBe(6000);
 });
 
-test("QRIS shows the shop's code with the merchant and the amount", async ({
+test('the QRIS code that the owner scanned is shown with the merchant and the amount', async ({
   shop,
 }) => {
-  await saveQrisCode(shop.owner.context, QRIS_PAYLOAD);
-  const {phone, till} = await openPayment(shop);
+  const phone = await shop.openOwnerPhone();
+  await phone.openDrawerItem('Settings');
+  await phone.tapButton(/^QRIS code/);
+  await phone.tapButton('Scan the shop’s QRIS');
+  await expect
+    .poll(() =>
+      phone.runControls(controls => controls.camera.getState().isScanning),
+    )
+    .toBe(true);
+  await phone.runControls(
+    (controls, code) => controls.camera.showCode(code),
+    QRIS_PAYLOAD,
+  );
+  await phone.expectText('TOKO CONTOH');
+  await phone.saveScreenshots('qris-settings');
+  await phone.restart();
+  const till = await Till.open(phone);
+  await till.addProduct('Teh Botol');
+  await phone.tapButton('Pay');
 
   await till.selectOption('QRIS');
 
