@@ -11,7 +11,7 @@ const MIN_FIGURE_WIDTH = 56;
 const TEXT_COLUMN_WIDTH = 120;
 const CELL_PADDING = 12;
 const DIGIT_WIDTH = 8.4;
-const CAPITAL_LETTER_WIDTH = 8.8;
+const CAPITAL_LETTER_WIDTH = 9.6;
 
 export function formatCell(
   format: StoreFormatter,

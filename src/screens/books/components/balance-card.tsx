@@ -3,6 +3,9 @@ import {View} from 'react-native';
 import {Amount, AppText, Card} from '../../../components';
 import type {Money} from '../../../models/common.model';
 
+/** From this amount, the figure needs smaller type to fit a 360-point screen. */
+const LONG_BALANCE = 1_000_000_000;
+
 interface BalanceCardProps extends PropsWithChildren {
   label: string;
   balance: Money;
@@ -24,7 +27,7 @@ export function BalanceCard({
         <Amount
           testID={testID}
           value={balance}
-          variant="display"
+          variant={Math.abs(balance) < LONG_BALANCE ? 'display' : 'headline'}
           tone={balance < 0 ? 'negative' : 'brand'}
         />
       </View>

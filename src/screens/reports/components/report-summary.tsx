@@ -20,6 +20,7 @@ function FigureCard({
   return (
     <View
       accessible
+      tabIndex={0}
       testID={`figure-${figure.id}`}
       className={joinClassNames(
         'min-w-24 justify-between rounded-card border border-hairline px-3.5 py-2.5',
