@@ -11,6 +11,7 @@ import {useDisclosure} from '../../../hooks/use-disclosure';
 import {usePermission} from '../../../hooks/use-permission';
 import {useStoreSelector} from '../../../hooks/use-store-selector';
 import {findByCode, listCategories} from '../../../services/catalogue.service';
+import {ShiftBanner} from '../../shifts/components/shift-banner';
 import {HeldCartsButton} from './held-carts-button';
 import {LineSheet} from './line-sheet';
 import {ProductGrid} from './product-grid';
@@ -63,6 +64,7 @@ export function Catalogue({onSubmitCode, onOpenCamera}: CatalogueProps) {
   return (
     <View className="flex-1">
       <View className="gap-1 px-4 pt-3">
+        <ShiftBanner />
         <SearchBar
           placeholder={t('search')}
           value={searchText}
