@@ -95,7 +95,7 @@ export const shiftsMessages: typeof indonesian = {
   count: {
     hint: 'Count all the cash in the drawer, including the opening float.',
     recountHint: 'The first count stays on the shift summary.',
-    banknotes: 'Notes',
+    banknotes: 'Banknotes',
     coins: 'Coins',
     pieces: 'Number of {{amount}}',
     otherAmount: 'Other cash',

@@ -16,6 +16,7 @@ import type {
   ShiftBooking,
   ShiftClose,
   ShiftOpen,
+  ShiftRecord,
 } from '../../models/shift.model';
 import {TABLES} from '../../storage/tables';
 import {AppError} from '../../utils/app-error';
@@ -64,12 +65,15 @@ export async function findLastOpeningFloat(
   return rows[0]?.opening.openingFloat ?? null;
 }
 
+/** The new record is timed after the shift's records of `predecessorKind`. */
 function createShiftEnvelope(
   context: StoreContext,
   {opening, records}: ShiftState,
+  predecessorKind?: ShiftRecord['kind'],
 ) {
+  const predecessors = records.filter(({kind}) => kind === predecessorKind);
   return {
-    ...createEventEnvelope(context, opening, records),
+    ...createEventEnvelope(context, opening, predecessors),
     subjectId: opening.subjectId,
   };
 }
@@ -151,7 +155,7 @@ export async function closeShift(
 ): Promise<void> {
   const state = await getOpenShiftState(context, shift);
   const {opening} = state;
-  const envelope = createShiftEnvelope(context, state);
+  const envelope = createShiftEnvelope(context, state, 'shiftCash');
   const closedAt = envelope.at;
   const original = await readOriginalFigures(context, opening, closedAt);
   const selectCorrections = await readCorrections(context, opening, closedAt);
@@ -184,7 +188,11 @@ async function amendClosing(
     throw new AppError('shiftOpen', `Shift id=${state.opening.id} is open`);
   }
   await commitRecords(context, [
-    {...state.closing, ...createShiftEnvelope(context, state), ...changes},
+    {
+      ...state.closing,
+      ...createShiftEnvelope(context, state, 'shiftClose'),
+      ...changes,
+    },
   ]);
 }
 
@@ -229,7 +237,7 @@ export async function bookShiftAmount(
   }
   await commitRecords(context, [
     {
-      ...createShiftEnvelope(context, summary),
+      ...createShiftEnvelope(context, summary, 'shiftBooking'),
       kind: 'shiftBooking',
       sourceId,
       cashBookId: getEntity(context, TABLES.cashBooks, cashBookId).id,
@@ -254,6 +262,10 @@ export async function cancelShiftBooking(
     );
   }
   await commitRecords(context, [
-    {...booking, ...createShiftEnvelope(context, state), amount: 0},
+    {
+      ...booking,
+      ...createShiftEnvelope(context, state, 'shiftBooking'),
+      amount: 0,
+    },
   ]);
 }

@@ -49,7 +49,7 @@ export function CurrentShift({opening}: {opening: ShiftOpen}) {
               {t('fields.openingFloat')}
             </AppText>
             <Amount
-              variant="display"
+              variant="headline"
               tone="brand"
               value={opening.openingFloat}
             />

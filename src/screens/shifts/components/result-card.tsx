@@ -48,7 +48,7 @@ export function ResultCard({summary}: {summary: ShiftSummary}) {
         accessible
         testID="shift-result"
         className={joinClassNames(
-          'items-center rounded-button px-4 py-3',
+          'items-center rounded-button px-1 py-3',
           WASH_CLASSES[tone],
         )}>
         <View className="flex-row items-center gap-1.5">
