@@ -13,7 +13,7 @@ import {
 import {
   calculateLineAmount,
   calculateLineGross,
-  calculateSaleTotals,
+  calculateSaleAmounts,
   resolveDiscount,
 } from './sale-totals';
 
@@ -181,7 +181,7 @@ export function calculateCartTotals(
     cart.discount,
     sumBy(lines, calculateLineAmount),
   );
-  const {subtotal, tax, total} = calculateSaleTotals({
+  const {subtotal, tax, total} = calculateSaleAmounts({
     lines,
     discount,
     taxRate,

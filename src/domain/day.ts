@@ -49,15 +49,44 @@ export function getMonthRange(day: Day): DayRange {
   return {from: `${getMonth(day)}-01`, to: toBusinessDay(lastDayStart, 0)};
 }
 
-/** Covers `range` with whole months (`YYYY-MM`) and the days at its edges. */
-export function splitIntoPeriods(range: DayRange): string[] {
+/** Returns `YYYY`. */
+export function getYear(day: Day): string {
+  return day.slice(0, 4);
+}
+
+/**
+ * Covers the days that `range` shares with `bounds` by whole years (`YYYY`), whole
+ * months (`YYYY-MM`) and single days. A period may reach past `range` only where
+ * it also reaches past `bounds`.
+ */
+export function splitIntoPeriods(
+  range: DayRange,
+  bounds: DayRange,
+  longestPeriod: 'year' | 'month',
+): string[] {
+  const firstDay = range.from > bounds.from ? range.from : bounds.from;
+  const lastDay = range.to < bounds.to ? range.to : bounds.to;
+  const isCovered = ({from, to}: DayRange) =>
+    (from >= firstDay || firstDay === bounds.from) &&
+    (to <= lastDay || lastDay === bounds.to);
+
   const periods: string[] = [];
-  for (let from = range.from; from <= range.to;) {
-    const month = getMonthRange(from);
-    const to = month.to < range.to ? month.to : range.to;
-    const isWholeMonth = from === month.from && to === month.to;
-    periods.push(...(isWholeMonth ? [getMonth(from)] : listDays({from, to})));
-    from = addDays(to, 1);
+  let day = firstDay;
+  while (day <= lastDay) {
+    const year = getYear(day);
+    const month = getMonthRange(day);
+    const yearRange = {from: `${year}-01-01`, to: `${year}-12-31`};
+    let periodEnd = day;
+    if (longestPeriod === 'year' && isCovered(yearRange)) {
+      periods.push(year);
+      periodEnd = yearRange.to;
+    } else if (isCovered(month)) {
+      periods.push(getMonth(day));
+      periodEnd = month.to;
+    } else {
+      periods.push(day);
+    }
+    day = addDays(periodEnd, 1);
   }
   return periods;
 }

@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import {FORMAT_VERSION} from '../models/common.model';
 import {LIMITS} from '../models/limits';
 import type {Purchase} from '../models/purchase.model';
@@ -21,7 +22,7 @@ import {getPosition} from './position';
 import {
   calculateChange,
   calculateLineAmount,
-  calculateSaleTotals,
+  calculateSaleAmounts,
 } from './sale-totals';
 
 export type RecordValidation =
@@ -34,6 +35,15 @@ const RECORD_KINDS = new Set<unknown>(Object.keys(RECORD_SCHEMAS));
 
 function isRecordKind(kind: unknown): kind is RecordKind {
   return RECORD_KINDS.has(kind);
+}
+
+let compiledSaleSchema: typeof RECORD_SCHEMAS.sale | undefined;
+
+/** Nearly every record is a sale, so only that schema repays its compilation. */
+function getSchema(kind: RecordKind) {
+  return kind === 'sale'
+    ? (compiledSaleSchema ??= z.compile(RECORD_SCHEMAS.sale))
+    : RECORD_SCHEMAS[kind];
 }
 
 function findSaleLineError(line: SaleLine): string | undefined {
@@ -73,7 +83,7 @@ function findSaleError(sale: Sale): string | undefined {
   if (sale.discount > sumBy(sale.lines, calculateLineAmount)) {
     return 'discount exceeds the sum of the lines';
   }
-  const {subtotal, tax, total} = calculateSaleTotals(sale);
+  const {subtotal, tax, total} = calculateSaleAmounts(sale);
   if (sale.subtotal !== subtotal || sale.tax !== tax || sale.total !== total) {
     return `lines give subtotal=${subtotal}, tax=${tax}, total=${total}`;
   }
@@ -177,7 +187,7 @@ export function validateRecord(
   if (!isRecordKind(kind)) {
     return {status: 'invalid', reason: 'kind is unknown'};
   }
-  const parsed = RECORD_SCHEMAS[kind].safeParse(value);
+  const parsed = getSchema(kind).safeParse(value);
   if (!parsed.success) {
     const [issue] = parsed.error.issues;
     return {

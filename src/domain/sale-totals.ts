@@ -31,7 +31,9 @@ export interface LineShare {
   tax: Money;
 }
 
-export interface SaleTotals extends Pick<Sale, 'subtotal' | 'tax' | 'total'> {
+export type SaleAmounts = Pick<Sale, 'subtotal' | 'tax' | 'total'>;
+
+export interface SaleTotals extends SaleAmounts {
   lineShares: LineShare[];
 }
 
@@ -60,38 +62,47 @@ export function calculateLineAmount(line: PricedLine): Money {
   return calculateLineGross(line) - line.discount;
 }
 
-/** Expects discounts that `resolveDiscount` has capped. Tax is rounded once. */
-export function calculateSaleTotals({
-  lines,
-  discount,
-  taxRate,
-  taxIncluded,
-}: SalePricing): SaleTotals {
+/** Shares the sale discount among the lines. */
+function discountLines({lines, discount}: SalePricing) {
   const amounts = lines.map(calculateLineAmount);
-  const discountShares = allocateProportionally(discount, amounts);
-  const netAmounts = amounts.map(
-    (amount, index) => amount - (discountShares[index] ?? 0),
-  );
+  const netAmounts =
+    discount === 0
+      ? amounts
+      : allocateProportionally(discount, amounts).map(
+          (share, index) => (amounts[index] as Money) - share,
+        );
   const taxableAmounts = netAmounts.map((amount, index) =>
     lines[index]?.taxExempt ? 0 : amount,
   );
-  const taxable = sumBy(taxableAmounts, amount => amount);
+  return {amounts, netAmounts, taxableAmounts};
+}
+
+/** Expects discounts that `resolveDiscount` has capped. Tax is rounded once. */
+export function calculateSaleAmounts(pricing: SalePricing): SaleAmounts {
+  const {discount, taxRate, taxIncluded} = pricing;
+  const {amounts, taxableAmounts} = discountLines(pricing);
+  const subtotal = sumBy(amounts, amount => amount);
   const tax = scaleRounded(
-    taxable,
+    sumBy(taxableAmounts, amount => amount),
     taxRate,
     HUNDRED_PERCENT + (taxIncluded ? taxRate : 0),
   );
+  return {subtotal, tax, total: subtotal - discount + (taxIncluded ? 0 : tax)};
+}
+
+/** Like `calculateSaleAmounts`, with each line's part of them. */
+export function calculateSaleTotals(pricing: SalePricing): SaleTotals {
+  const {subtotal, tax, total} = calculateSaleAmounts(pricing);
+  const {netAmounts, taxableAmounts} = discountLines(pricing);
   const taxShares = allocateProportionally(tax, taxableAmounts);
-  const subtotal = sumBy(amounts, amount => amount);
-  return {
-    subtotal,
-    tax,
-    total: subtotal - discount + (taxIncluded ? 0 : tax),
-    lineShares: netAmounts.map((amount, index) => {
-      const lineTax = taxShares[index] ?? 0;
-      return {revenue: taxIncluded ? amount - lineTax : amount, tax: lineTax};
-    }),
-  };
+  const lineShares = netAmounts.map((amount, index) => {
+    const lineTax = taxShares[index] ?? 0;
+    return {
+      revenue: pricing.taxIncluded ? amount - lineTax : amount,
+      tax: lineTax,
+    };
+  });
+  return {subtotal, tax, total, lineShares};
 }
 
 /** The sale discount and all line discounts. */

@@ -38,7 +38,10 @@ function createBarcodeIndex(products: Products): Map<string, BarcodeMatch[]> {
   const index = new Map<string, BarcodeMatch[]>();
   const addMatch = (barcode: string | null, match: BarcodeMatch) => {
     if (barcode) {
-      getOrInsert(index, normalizeBarcode(barcode), () => []).push(match);
+      const matches = getOrInsert(index, normalizeBarcode(barcode), () => []);
+      matches.push(match);
+      // A scan nearly always has the saved spelling, and then needs no normalizing.
+      index.set(barcode, matches);
     }
   };
   for (const product of listActiveProducts(products)) {
@@ -51,9 +54,12 @@ function createBarcodeIndex(products: Products): Map<string, BarcodeMatch[]> {
 }
 
 function collectCategories(products: Products): string[] {
-  const categories = new Set(
-    listActiveProducts(products).flatMap(product => product.category ?? []),
-  );
+  const categories = new Set<string>();
+  products.forEach(({category, archived}) => {
+    if (category !== null && !archived) {
+      categories.add(category);
+    }
+  });
   return createTextSearch(categories, category => category)('');
 }
 
@@ -83,11 +89,11 @@ export function findByBarcode(
   context: StoreContext,
   barcode: string,
 ): readonly BarcodeMatch[] {
-  return (
-    context.view
-      .deriveFromTable(TABLES.products, createBarcodeIndex)
-      .get(normalizeBarcode(barcode)) ?? []
+  const index = context.view.deriveFromTable(
+    TABLES.products,
+    createBarcodeIndex,
   );
+  return index.get(barcode) ?? index.get(normalizeBarcode(barcode)) ?? [];
 }
 
 export function listCategories(context: StoreContext): readonly string[] {

@@ -24,12 +24,11 @@ export async function readProfitTotals(
   query: TotalsQuery,
 ) {
   assertPermission(context.access, 'owner');
-  const {view} = context;
-  return {
-    sales: (await view.readTotals(TOTALS.dailySales, query)).sumRows(),
-    costs: (await view.readTotals(TOTALS.dailyCosts, query)).sumRows(),
-    entries: await view.readTotals(TOTALS.entries, query),
-  };
+  const [sales, costs, entries] = await context.view.readSummary(
+    [TOTALS.dailySales, TOTALS.dailyCosts, TOTALS.entries],
+    query,
+  );
+  return {sales: sales.sumRows(), costs: costs.sumRows(), entries};
 }
 
 export function calculateProfitAndLoss({

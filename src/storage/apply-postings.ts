@@ -1,10 +1,12 @@
 import {dequal} from 'dequal/lite';
-import {getMonth} from '../domain/day';
+import {getMonth, getYear} from '../domain/day';
 import type {Position} from '../models/common.model';
 import {getOrInsert, groupBy} from '../utils/collections';
 import type {ListDefinition, TableDefinition} from './definitions';
-import {ALL_EMPLOYEES, type Partition} from './partition';
-import type {Postings} from './postings';
+import {ALL_EMPLOYEES, getShardIndex, type Partition} from './partition';
+import type {Postings, TotalsChange} from './postings';
+import {TableShard} from './table-shard';
+import {TotalsTable} from './totals-table';
 import type {Transaction} from './transaction';
 
 export interface AppliedListChange {
@@ -58,48 +60,68 @@ export async function applyListChanges(
   return applied;
 }
 
+/** The rows of `deltas` that belong in the value under `key`. */
+interface ShardDeltas {
+  key: string;
+  columns: readonly string[];
+  deltas: TotalsTable<string>;
+  rowKeys: readonly string[];
+  rowIndexes: number[];
+}
+
+function listShardDeltas(
+  partition: Partition,
+  {totals, day, employeeId, deltas}: TotalsChange,
+): ShardDeltas[] {
+  const {columns} = totals;
+  const month = getMonth(day);
+  const year = getYear(day);
+  const rowKeys = deltas.listKeys();
+  const groupingsByShardCount = new Map<number, Map<number, number[]>>();
+  const shardDeltas: ShardDeltas[] = [];
+
+  function addPeriod(employee: string, period: string, targetKeys = rowKeys) {
+    const shards = partition.getTotalsShards(totals, employee, period);
+    const {shardCount} = shards;
+    getOrInsert(groupingsByShardCount, shardCount, () =>
+      groupBy(rowKeys.keys(), index =>
+        getShardIndex(rowKeys[index] as string, shardCount),
+      ),
+    ).forEach((rowIndexes, shardIndex) => {
+      const key = shards.getKeyAt(shardIndex);
+      shardDeltas.push({key, columns, deltas, rowKeys: targetKeys, rowIndexes});
+    });
+  }
+  addPeriod(employeeId, day);
+  addPeriod(employeeId, month);
+  addPeriod(ALL_EMPLOYEES, day);
+  addPeriod(ALL_EMPLOYEES, month);
+  addPeriod(ALL_EMPLOYEES, year, totals.isDaily ? [year] : rowKeys);
+  return shardDeltas;
+}
+
 export async function applyTotalsChanges(
   transaction: Transaction,
   partition: Partition,
   postings: Postings,
 ): Promise<void> {
-  const deltasByKey = new Map<string, [rowKey: string, amounts: number[]][]>();
-  for (const {
-    totals,
-    day,
-    employeeId,
-    rows,
-  } of postings.totalsChanges.values()) {
-    const deltas = Array.from(rows).filter(([, amounts]) =>
-      amounts.some(Boolean),
-    );
-    for (const period of [day, getMonth(day)]) {
-      for (const employee of [employeeId, ALL_EMPLOYEES]) {
-        const shards = partition.getTotalsShards(totals, employee, period);
-        deltas.forEach(delta =>
-          getOrInsert(deltasByKey, shards.getKey(delta[0]), () => []).push(
-            delta,
-          ),
-        );
-      }
-    }
-  }
-  await transaction.preload(Array.from(deltasByKey.keys()));
+  const changes = Array.from(postings.totalsChanges.values()).flatMap(change =>
+    listShardDeltas(partition, change),
+  );
+  const changesByKey = groupBy(changes, change => change.key);
+  await transaction.preload(Array.from(changesByKey.keys()));
 
-  for (const [key, deltas] of deltasByKey) {
-    const rows = await transaction.getMap<number[]>(key);
-    for (const [rowKey, amounts] of deltas) {
-      const stored = rows.get(rowKey);
-      const sums = amounts.map(
-        (amount, index) => amount + (stored?.[index] ?? 0),
-      );
-      if (sums.some(Boolean)) {
-        rows.set(rowKey, sums);
-      } else {
-        rows.delete(rowKey);
-      }
-    }
-    transaction.set(key, rows);
+  for (const [key, shardChanges] of changesByKey) {
+    const {columns} = shardChanges[0] as ShardDeltas;
+    const table = await transaction.get(key, text =>
+      TotalsTable.parse(columns, [text]),
+    );
+    shardChanges.forEach(({deltas, rowKeys, rowIndexes}) =>
+      rowIndexes.forEach(index =>
+        table.addTableRow(rowKeys[index] as string, deltas, index),
+      ),
+    );
+    transaction.set(key, table);
     await transaction.yieldIfBusy();
   }
 }
@@ -116,7 +138,8 @@ export async function applyTableChanges(
 
   const writes: TableWrite[] = [];
   for (const [key, changes] of changesByKey) {
-    const rows = await transaction.getMap<unknown>(key);
+    const shard = await transaction.get(key, text => new TableShard(text));
+    const {rows} = shard;
     for (const {table, rowKey, update} of changes) {
       const value = update(rows.get(rowKey));
       if (dequal(value, rows.get(rowKey))) {
@@ -127,7 +150,7 @@ export async function applyTableChanges(
       } else {
         rows.set(rowKey, value);
       }
-      transaction.set(key, rows);
+      transaction.set(key, shard);
       writes.push({partition, table, rowKey, value});
     }
     await transaction.yieldIfBusy();

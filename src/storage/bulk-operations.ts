@@ -12,11 +12,14 @@ export async function readValues(
   storage: KeyValueStorage,
   keys: readonly string[],
 ): Promise<Record<string, string | null>> {
-  const values: Record<string, string | null> = {};
-  for (const chunk of splitIntoChunks(keys, MAX_KEYS_PER_CALL)) {
-    Object.assign(values, await storage.getMany(chunk));
+  let values: Record<string, string | null> | undefined;
+  for (let start = 0; start < keys.length; start += MAX_KEYS_PER_CALL) {
+    const chunkValues = await storage.getMany(
+      keys.slice(start, start + MAX_KEYS_PER_CALL),
+    );
+    values = values ? Object.assign(values, chunkValues) : chunkValues;
   }
-  return values;
+  return values ?? {};
 }
 
 export async function readJson<Value>(
@@ -39,7 +42,7 @@ export async function removeByPrefix(
   }
 }
 
-export type StorageEntry = [key: string, json: string];
+export type StorageEntry = [key: string, text: string];
 
 async function applyRedoLog(
   storage: KeyValueStorage,
@@ -64,11 +67,11 @@ export async function writeAtomically(
   if (entries.length <= MAX_KEYS_PER_CALL) {
     return storage.setMany(Object.fromEntries(entries));
   }
-  // Neither keys nor JSON text hold a raw tab or newline.
+  // Neither keys nor texts hold a raw tab or newline.
   const chunks = splitIntoChunks(
     entries,
     REDO_CHUNK_LENGTH,
-    ([key, json]) => key.length + json.length,
+    ([key, text]) => key.length + text.length,
   ).map((chunk, index): StorageEntry => [
     `${logKey}/${index}`,
     chunk.map(entry => entry.join('\t')).join('\n'),

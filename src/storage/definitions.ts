@@ -1,5 +1,5 @@
 import type {Position} from '../models/common.model';
-import type {PageLayout} from './paged-list';
+import type {PageLayout} from './list-page';
 
 /**
  * `shared` holds what every member may read. `private` is one person's own
@@ -7,12 +7,14 @@ import type {PageLayout} from './paged-list';
  */
 export type Scope = 'shared' | 'private';
 
-export interface ListDefinition<Row extends Position> extends PageLayout<Row> {
+export interface ListDefinition<Row extends Position> extends PageLayout {
   name: string;
   /** A list in both scopes is merged when read. */
   scopes: readonly Scope[];
   /** Records are the truth; everything else can be rebuilt from them. */
   holdsRecords?: boolean;
+  /** Never set; it carries the row type. */
+  rowType?: Row;
 }
 
 /** A keyed table that is held in memory. Its size follows the catalogue, never the history. */
@@ -24,12 +26,14 @@ export interface TableDefinition<Value> {
   valueType?: Value;
 }
 
-/** Additive amounts per row key, kept per day and per month, for all employees and for each. */
+/** Additive amounts per row key. Days and months are kept for all employees and for each; years only for all. */
 export interface TotalsDefinition<Column extends string> {
   name: string;
   scopes: readonly Scope[];
   columns: readonly Column[];
-  /** Of a month's rows. */
+  /** The row keys are days. A year holds only their sum. */
+  isDaily?: boolean;
+  /** Of a month's or a year's rows. */
   shardCount: number;
   /** Of a day's rows; 1 when absent. */
   dayShardCount?: number;

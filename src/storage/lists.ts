@@ -13,16 +13,33 @@ function defineList<Row extends Position>(
   name: string,
   scopes: readonly Scope[],
   capacity = 80,
+  /** Fields that most rows have; their names are not stored. */
+  fields: readonly (keyof Row & string)[] = [],
 ): ListDefinition<Row> {
-  return {name, scopes, capacity};
+  return {name, scopes, capacity, format: {fields: ['at', 'id', ...fields]}};
 }
 
 /** Per product. */
-export const STOCK_LEDGER = defineList<LedgerEntry>('stockLedger', ['shared']);
+export const STOCK_LEDGER = defineList<LedgerEntry>(
+  'stockLedger',
+  ['shared'],
+  80,
+  ['type', 'employeeId', 'qty', 'qtyChange', 'balanceAfter'],
+);
 /** Per product. */
-export const COST_INPUTS = defineList<CostInput>('costInputs', ['private'], 20);
+export const COST_INPUTS = defineList<CostInput>(
+  'costInputs',
+  ['private'],
+  20,
+  ['type', 'unitCost'],
+);
 /** Per product. */
-export const VALUATIONS = defineList<Valuation>('valuations', ['private'], 40);
+export const VALUATIONS = defineList<Valuation>('valuations', ['private'], 40, [
+  'averageCost',
+  'unitCost',
+  'employeeId',
+  'costOfGoods',
+]);
 
 /** Per customer: their sales and opening debts. */
 export const CUSTOMER_SALES = defineList<SaleFacets>(
@@ -83,6 +100,7 @@ export const RECEIPT_INDEX = defineList<Position & {saleAt: number}>(
   'receiptIndex',
   ['shared'],
   200,
+  ['saleAt'],
 );
 
 export interface UnsettledSale extends Position, SaleBalance {
@@ -146,7 +164,21 @@ export interface BookRow
   source: RowSource;
 }
 /** Per cash book: every movement of money. */
-export const BOOK_ROWS = defineList<BookRow>('bookRows', ['shared', 'private']);
+export const BOOK_ROWS = defineList<BookRow>(
+  'bookRows',
+  ['shared', 'private'],
+  80,
+  [
+    'type',
+    'cashBookId',
+    'amount',
+    'employeeId',
+    'methodId',
+    'methodType',
+    'label',
+    'source',
+  ],
+);
 
 export type EntryType = 'income' | 'expense';
 

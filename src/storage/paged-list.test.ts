@@ -4,13 +4,14 @@ import {writeAtomically} from './bulk-operations';
 import {MAX_POSITION, MIN_POSITION, PagedList} from './paged-list';
 import {Transaction} from './transaction';
 
+const format = {fields: ['at', 'id']};
 const createRow = at => ({at, id: `row${at}`});
 const openList = (storage, capacity = 5) =>
-  new PagedList(new Transaction(storage), 'list', {capacity});
+  new PagedList(new Transaction(storage), 'list', {capacity, format});
 
 async function changeList(storage, change, capacity = 5) {
   const transaction = new Transaction(storage);
-  await change(new PagedList(transaction, 'list', {capacity}));
+  await change(new PagedList(transaction, 'list', {capacity, format}));
   await writeAtomically(storage, 'redo', await transaction.serializeChanges());
 }
 

@@ -1,54 +1,24 @@
 import {comparePositions} from '../domain/position';
 import type {Position} from '../models/common.model';
-import {splitIntoChunks, sumBy} from '../utils/collections';
+import {ListPage, type PageLayout} from './list-page';
 import type {Transaction} from './transaction';
 
 export const MIN_POSITION: Position = {at: 0, id: ''};
 export const MAX_POSITION: Position = {at: Number.MAX_SAFE_INTEGER, id: ''};
 
-export interface PageLayout<Row> {
-  /** A page splits when its rows weigh more than this. */
-  capacity: number;
-  /** By default each row weighs 1. */
-  getWeight?(row: Row): number;
-}
-
 export type SortOrder = 'newestFirst' | 'oldestFirst';
 
-interface StoredPage<Row> {
-  rows: Row[];
-  /** The upper bound of the page before this one. */
-  lowerBound: Position | null;
-}
-
-interface PageHandle<Row> {
+interface PageHandle<Row extends Position> {
   key: string;
-  page: StoredPage<Row>;
+  page: ListPage<Row>;
   /** Inclusive; null for the head page. */
   upperBound: Position | null;
 }
 
-const INDEX_LAYOUT = {capacity: 200};
-/** The share of its capacity that a page keeps when it splits. */
-const RETAINED_SHARE = 0.4;
-
-/** Returns the index of the first row that is not before `position`. */
-function findInsertionIndex(
-  rows: readonly Position[],
-  position: Position,
-): number {
-  let low = 0;
-  let high = rows.length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (comparePositions(rows[middle] as Position, position) < 0) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
-  }
-  return low;
-}
+const INDEX_LAYOUT: PageLayout = {
+  capacity: 200,
+  format: {fields: ['at', 'id']},
+};
 
 function getSuccessor({at, id}: Position): Position {
   return {at, id: `${id}\0`};
@@ -71,10 +41,12 @@ function coversPosition(
  * PagedList: together they form a B-tree.
  */
 export class PagedList<Row extends Position> {
+  private head: PageHandle<Row> | undefined;
+
   constructor(
     private readonly transaction: Transaction,
     readonly key: string,
-    private readonly layout: PageLayout<Row>,
+    private readonly layout: PageLayout,
   ) {}
 
   /** Visits rows from `start`, inclusive, until `visit` returns false. */
@@ -86,13 +58,14 @@ export class PagedList<Row extends Position> {
     const step = order === 'oldestFirst' ? 1 : -1;
     let handle: PageHandle<Row> | null = await this.findPage(start);
     while (handle) {
-      const {rows} = handle.page;
+      const {page} = handle;
+      const {rowCount} = page;
       let index =
         step === 1
-          ? findInsertionIndex(rows, start)
-          : findInsertionIndex(rows, getSuccessor(start)) - 1;
-      for (; index >= 0 && index < rows.length; index += step) {
-        if (!visit(rows[index] as Row)) {
+          ? page.findInsertionIndex(start)
+          : page.findInsertionIndex(getSuccessor(start)) - 1;
+      for (; index >= 0 && index < rowCount; index += step) {
+        if (!visit(page.getRow(index))) {
           return;
         }
       }
@@ -136,7 +109,7 @@ export class PagedList<Row extends Position> {
       positions,
       (_position, {key, page}, index, existingRow) => {
         if (existingRow) {
-          page.rows.splice(index, 1);
+          page.removeRow(index);
           removedRows.push(existingRow);
           this.transaction.set(key, page);
         }
@@ -151,7 +124,7 @@ export class PagedList<Row extends Position> {
     await this.visitSlots(
       [...rows].sort(comparePositions),
       (row, handle, index, existingRow) => {
-        handle.page.rows.splice(index, existingRow ? 1 : 0, row);
+        handle.page.putRow(index, row, existingRow ? 'replace' : 'insert');
         changedPages.add(handle);
       },
     );
@@ -167,7 +140,7 @@ export class PagedList<Row extends Position> {
       handlesByKey.set(handle.key, handle),
     );
     for (const {page, upperBound} of handlesByKey.values()) {
-      if (upperBound && page.rows.length === 0) {
+      if (upperBound && page.rowCount === 0) {
         const next = await this.findPage(getSuccessor(upperBound));
         next.page.lowerBound = page.lowerBound;
         this.transaction.set(next.key, next.page);
@@ -186,13 +159,14 @@ export class PagedList<Row extends Position> {
       existingRow: Row | undefined,
     ) => void,
   ): Promise<void> {
-    let handle: PageHandle<Row> | undefined;
+    let handle = this.head;
     for (const item of items) {
       if (!handle || !coversPosition(handle, item)) {
         handle = await this.findPage(item);
       }
-      const index = findInsertionIndex(handle.page.rows, item);
-      const row = handle.page.rows[index];
+      const {page} = handle;
+      const index = page.findInsertionIndex(item);
+      const row = index < page.rowCount ? page.getRow(index) : undefined;
       visit(
         item,
         handle,
@@ -202,37 +176,19 @@ export class PagedList<Row extends Position> {
     }
   }
 
-  /** A page over capacity keeps its newest rows; the others move to new pages. */
   private async savePage({key, page}: PageHandle<Row>): Promise<void> {
-    const {capacity, getWeight = () => 1} = this.layout;
     this.transaction.set(key, page);
-    if (sumBy(page.rows, getWeight) <= capacity) {
-      return;
+    const newPages = page.split();
+    if (newPages.length > 0) {
+      newPages.forEach(newPage =>
+        this.transaction.set(this.getPageKey(newPage.upperBound), newPage.page),
+      );
+      await this.getIndex().put(newPages.map(({upperBound}) => upperBound));
     }
-    const [retainedRows = []] = splitIntoChunks(
-      [...page.rows].reverse(),
-      capacity * RETAINED_SHARE,
-      getWeight,
-    );
-    const movedRows = page.rows.splice(
-      0,
-      page.rows.length - retainedRows.length,
-    );
-    const newBounds: Position[] = [];
-    for (const rows of splitIntoChunks(movedRows, capacity, getWeight)) {
-      const {at, id} = rows[rows.length - 1] as Row;
-      this.transaction.set(this.getPageKey({at, id}), {
-        rows,
-        lowerBound: page.lowerBound,
-      });
-      page.lowerBound = {at, id};
-      newBounds.push({at, id});
-    }
-    await this.getIndex().put(newBounds);
   }
 
   private async findPage(position: Position): Promise<PageHandle<Row>> {
-    const head = await this.getPage(null);
+    const head = (this.head ??= await this.getPage(null));
     if (coversPosition(head, position)) {
       return head;
     }
@@ -255,9 +211,8 @@ export class PagedList<Row extends Position> {
 
   private async getPage(upperBound: Position | null): Promise<PageHandle<Row>> {
     const key = upperBound ? this.getPageKey(upperBound) : this.key;
-    const page = await this.transaction.get<StoredPage<Row>>(
-      key,
-      stored => stored ?? {rows: [], lowerBound: null},
+    const page = await this.transaction.get(key, text =>
+      ListPage.parse<Row>(text, this.layout),
     );
     return {key, page, upperBound};
   }

@@ -11,7 +11,7 @@ import type {Transaction} from './transaction';
 export const ALL_EMPLOYEES = '*';
 
 /** Part of the stored format. Ids end in their random digits. */
-function getShardIndex(rowKey: string, shardCount: number): number {
+export function getShardIndex(rowKey: string, shardCount: number): number {
   let hash = 0;
   for (
     let index = Math.max(0, rowKey.length - 4);
@@ -27,18 +27,23 @@ function getShardIndex(rowKey: string, shardCount: number): number {
 export class Shards {
   constructor(
     private readonly prefix: string,
-    private readonly shardCount: number,
+    readonly shardCount: number,
   ) {}
 
   getKey(rowKey: string): string {
-    return `${this.prefix}/${getShardIndex(rowKey, this.shardCount)}`;
+    return this.getKeyAt(getShardIndex(rowKey, this.shardCount));
+  }
+
+  getKeyAt(shardIndex: number): string {
+    return `${this.prefix}/${shardIndex}`;
   }
 
   listKeys(): string[] {
-    return Array.from(
-      {length: this.shardCount},
-      (_, index) => `${this.prefix}/${index}`,
-    );
+    const keys: string[] = [];
+    for (let index = 0; index < this.shardCount; index++) {
+      keys.push(this.getKeyAt(index));
+    }
+    return keys;
   }
 }
 
@@ -66,16 +71,16 @@ export class Partition {
     return new Shards(this.derivedPrefix + table.name, table.shardCount);
   }
 
-  /** `period` is `YYYY-MM` or `YYYY-MM-DD`. */
+  /** `period` is `YYYY`, `YYYY-MM` or `YYYY-MM-DD`. */
   getTotalsShards(
     totals: TotalsDefinition<string>,
     employeeId: string,
     period: string,
   ): Shards {
-    const isMonth = period.length === 'YYYY-MM'.length;
+    const isDay = period.length === 'YYYY-MM-DD'.length;
     return new Shards(
       `${this.derivedPrefix}${totals.name}/${employeeId}/${period}`,
-      isMonth ? totals.shardCount : (totals.dayShardCount ?? 1),
+      isDay ? (totals.dayShardCount ?? 1) : totals.shardCount,
     );
   }
 

@@ -1,5 +1,5 @@
 import {dequal} from 'dequal/lite';
-import {toBusinessDay} from '../domain/day';
+import {DAY_MS, getDayStart, toBusinessDay} from '../domain/day';
 import type {Day, Position} from '../models/common.model';
 import {getOrInsert} from '../utils/collections';
 import type {
@@ -8,6 +8,7 @@ import type {
   TableDefinition,
   TotalsDefinition,
 } from './definitions';
+import {TotalsTable} from './totals-table';
 
 export interface ListChange<Row extends Position> {
   removed: Map<string, Row>;
@@ -18,7 +19,7 @@ export interface TotalsChange {
   totals: TotalsDefinition<string>;
   day: Day;
   employeeId: string;
-  rows: Map<string, number[]>;
+  deltas: TotalsTable<string>;
 }
 
 export interface TableChange {
@@ -41,7 +42,7 @@ export class Postings {
   readonly totalsChanges = new Map<string, TotalsChange>();
   readonly tableChanges: TableChange[] = [];
   private sign: 1 | -1 = 1;
-  private lastDay = {at: NaN, day: ''};
+  private lastDay = {startAt: -Infinity, day: ''};
 
   constructor(private readonly utcOffsetMinutes: number) {}
 
@@ -53,8 +54,9 @@ export class Postings {
   }
 
   getDay(at: number): Day {
-    if (this.lastDay.at !== at) {
-      this.lastDay = {at, day: toBusinessDay(at, this.utcOffsetMinutes)};
+    if (at < this.lastDay.startAt || at >= this.lastDay.startAt + DAY_MS) {
+      const day = toBusinessDay(at, this.utcOffsetMinutes);
+      this.lastDay = {startAt: getDayStart(day, this.utcOffsetMinutes), day};
     }
     return this.lastDay.day;
   }
@@ -76,7 +78,7 @@ export class Postings {
     const positionKey = `${row.at}/${row.id}`;
     if (this.sign === -1) {
       removed.set(positionKey, row);
-    } else if (dequal(removed.get(positionKey), row)) {
+    } else if (removed.size > 0 && dequal(removed.get(positionKey), row)) {
       // A payment on an old sale must not replay the ledgers of its products.
       removed.delete(positionKey);
     } else {
@@ -91,15 +93,17 @@ export class Postings {
     amounts: Partial<Amounts<NoInfer<Column>>>,
   ): void {
     const day = this.getDay(at);
-    const {rows} = getOrInsert(
+    const {deltas} = getOrInsert(
       this.totalsChanges,
       `${totals.name}/${day}/${employeeId}`,
-      () => ({totals, day, employeeId, rows: new Map<string, number[]>()}),
+      () => ({
+        totals,
+        day,
+        employeeId,
+        deltas: new TotalsTable<string>(totals.columns),
+      }),
     );
-    const row = getOrInsert(rows, rowKey, () => []);
-    totals.columns.forEach((column, index) => {
-      row[index] = (row[index] ?? 0) + this.sign * (amounts[column] ?? 0);
-    });
+    deltas.addRow(rowKey, amounts, this.sign);
   }
 
   /** For totals that are keyed by day. */

@@ -1,9 +1,10 @@
-import {getMonthRange, splitIntoPeriods} from '../domain/day';
+import {splitIntoPeriods} from '../domain/day';
 import type {DayRange} from '../models/common.model';
 import {readValues} from './bulk-operations';
-import type {Amounts, TotalsDefinition} from './definitions';
+import type {TotalsDefinition} from './definitions';
 import {ALL_EMPLOYEES} from './partition';
 import type {StoreEngine} from './store-engine';
+import {TotalsTable} from './totals-table';
 
 export interface TotalsQuery {
   /** All days when absent. */
@@ -13,92 +14,61 @@ export interface TotalsQuery {
 }
 
 /** Totals over a range. A row whose amounts are all 0 may be absent. */
-export class TotalsResult<Column extends string> {
-  constructor(
-    private readonly columns: readonly Column[],
-    private readonly rows: ReadonlyMap<string, readonly number[]>,
-  ) {}
+export type TotalsResult<Column extends string> = Pick<
+  TotalsTable<Column>,
+  'listKeys' | 'listAmounts' | 'hasRow' | 'getRow' | 'sumRows'
+>;
 
-  listKeys(): string[] {
-    return Array.from(this.rows.keys());
-  }
-
-  /** Returns one column, in the order of `listKeys`. */
-  listAmounts(column: Column): number[] {
-    const index = this.columns.indexOf(column);
-    return Array.from(this.rows.values()).map(amounts => amounts[index] ?? 0);
-  }
-
-  hasRow(rowKey: string): boolean {
-    return this.rows.has(rowKey);
-  }
-
-  getRow(rowKey: string): Amounts<Column> {
-    return this.nameColumns(this.rows.get(rowKey) ?? []);
-  }
-
-  sumRows(): Amounts<Column> {
-    const sums = this.columns.map(() => 0);
-    this.rows.forEach(amounts => addAmounts(sums, amounts));
-    return this.nameColumns(sums);
-  }
-
-  private nameColumns(amounts: readonly number[]): Amounts<Column> {
-    const named = {} as Amounts<Column>;
-    this.columns.forEach((column, index) => {
-      named[column] = amounts[index] ?? 0;
-    });
-    return named;
-  }
+export interface TotalsRequest extends TotalsQuery {
+  definitions: readonly TotalsDefinition<string>[];
+  /** Whether daily totals must have a row per day, rather than a row per whole year. */
+  needsDays: boolean;
 }
 
-function addAmounts(sums: number[], amounts: readonly number[]): void {
-  for (let index = 0; index < amounts.length; index++) {
-    (sums[index] as number) += amounts[index] as number;
-  }
-}
-
-/** Where a range reaches past the posted days, its edge month can be read whole. */
-function listPeriods(range: DayRange, posted: DayRange): string[] {
-  return splitIntoPeriods({
-    from:
-      range.from <= posted.from ? getMonthRange(posted.from).from : range.from,
-    to: range.to >= posted.to ? getMonthRange(posted.to).to : range.to,
-  });
-}
-
-export async function readTotals<Column extends string>(
+/** Returns a table for each of `definitions`, from one storage call. */
+export async function readTotals(
   engine: StoreEngine,
   userId: string,
-  totals: TotalsDefinition<Column>,
-  query: TotalsQuery,
-): Promise<TotalsResult<Column>> {
+  {definitions, needsDays, range, employeeId = ALL_EMPLOYEES}: TotalsRequest,
+): Promise<TotalsTable<string>[]> {
   const {postedDays} = engine.metadata;
   const periods = postedDays
-    ? listPeriods(query.range ?? postedDays, postedDays)
+    ? splitIntoPeriods(
+        range ?? postedDays,
+        postedDays,
+        employeeId === ALL_EMPLOYEES && !needsDays ? 'year' : 'month',
+      )
     : [];
-  const keys = totals.scopes.flatMap(scope =>
-    periods.flatMap(period =>
-      engine
-        .getPartition(scope, userId)
-        .getTotalsShards(totals, query.employeeId ?? ALL_EMPLOYEES, period)
-        .listKeys(),
-    ),
-  );
-  const texts = await readValues(engine.storage, keys);
-
-  const rows = new Map<string, number[]>();
-  for (const key of keys) {
-    const entries: [string, number[]][] = JSON.parse(texts[key] ?? '[]');
-    // Indexed access: destructuring runs the iterator protocol, which is slow without a JIT.
-    entries.forEach(entry => {
-      const sums = rows.get(entry[0]);
-      if (sums) {
-        addAmounts(sums, entry[1]);
-      } else {
-        rows.set(entry[0], entry[1]);
-      }
+  const allKeys: string[] = [];
+  const reads = definitions.map(totals => {
+    const keysByPeriod: string[][] = [];
+    totals.scopes.forEach(scope => {
+      const partition = engine.getPartition(scope, userId);
+      periods.forEach(period => {
+        const keys = partition
+          .getTotalsShards(totals, employeeId, period)
+          .listKeys();
+        keysByPeriod.push(keys);
+        allKeys.push(...keys);
+      });
     });
-  }
-  return new TotalsResult(totals.columns, rows);
+    // Periods share no day, so daily totals are joined like shards.
+    return {
+      columns: totals.columns,
+      keyGroups: totals.isDaily ? [keysByPeriod.flat()] : keysByPeriod,
+    };
+  });
+  const texts = await readValues(engine.storage, allKeys);
+
+  return reads.map(({columns, keyGroups}) => {
+    const tables = keyGroups.map(keys =>
+      TotalsTable.parse(
+        columns,
+        keys.map(key => texts[key]),
+      ),
+    );
+    const sum = tables.pop() ?? new TotalsTable(columns);
+    tables.forEach(table => sum.addTable(table));
+    return sum;
+  });
 }

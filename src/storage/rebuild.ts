@@ -1,8 +1,9 @@
 import type {Position} from '../models/common.model';
 import type {StoreRecord} from '../models/record.model';
+import {sumBy} from '../utils/collections';
 import {MIN_POSITION} from './paged-list';
 import type {Partition} from './partition';
-import {GROUPS, type GroupDefinition} from './record-groups';
+import {getRecordWeight, GROUPS, type GroupDefinition} from './record-groups';
 import type {StoreEngine} from './store-engine';
 import {DERIVED_VERSION} from './store-metadata';
 
@@ -27,7 +28,7 @@ async function repostGroups(
             next = group;
             return false;
           }
-          weight += definition.getWeight?.(group) ?? 1;
+          weight += sumBy(group.records, getRecordWeight);
           fold.postGroup(partition, definition, group.records);
           return true;
         });

@@ -17,6 +17,7 @@ import {projectPurchase} from './projections/purchase.projection';
 import {projectSale} from './projections/sale.projection';
 import {projectShift} from './projections/shift.projection';
 import {projectCosts, projectMovement} from './projections/stock.projection';
+import {getRecordFormat} from './record-formats';
 import {TABLES} from './tables';
 
 /** A record with those that name it, or all patches of one entity, in time order. */
@@ -56,8 +57,11 @@ function defineGroup<const Kind extends RecordKind>(
     kinds,
     project,
     holdsRecords: true,
-    capacity: 480,
-    getWeight: group => sumBy(group.records as StoreRecord[], getRecordWeight),
+    capacity: 50,
+    format: {
+      fields: ['at', 'id', 'records'],
+      nested: {records: {...getRecordFormat(name), isList: true}},
+    },
   };
 }
 

@@ -171,7 +171,7 @@ export class StoreDatabase {
           }
         }
         for (const {scope, name, value} of state) {
-          fold.transaction.set(
+          fold.transaction.setJson(
             engine.getPartition(scope, userId).getStateKey(name),
             value,
           );

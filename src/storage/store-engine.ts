@@ -141,7 +141,7 @@ export class StoreEngine {
       postedDays: days.reduce(extendRange, this.metadata.postedDays),
     };
     if (!dequal(metadata, this.metadata)) {
-      fold.transaction.set(this.metadataKey, metadata);
+      fold.transaction.setJson(this.metadataKey, metadata);
     }
 
     const entries = await fold.transaction.serializeChanges();

@@ -131,13 +131,22 @@ export class StoreView {
     });
   }
 
-  readTotals<Column extends string>(
+  async readTotals<Column extends string>(
     totals: TotalsDefinition<Column>,
     query: TotalsQuery = {},
   ): Promise<TotalsResult<Column>> {
-    return this.read(() =>
-      readTotals(this.database.engine, this.userId, totals, query),
-    );
+    const tables = await this.readTables([totals], query, !!totals.isDaily);
+    return tables[0] as TotalsResult<Column>;
+  }
+
+  /** Reads several totals in one storage call. Of daily totals, only `sumRows` is meaningful. */
+  readSummary<const Columns extends readonly string[]>(
+    definitions: {[Index in keyof Columns]: TotalsDefinition<Columns[Index]>},
+    query: TotalsQuery = {},
+  ) {
+    return this.readTables(definitions, query, false) as Promise<{
+      [Index in keyof Columns]: TotalsResult<Columns[Index]>;
+    }>;
   }
 
   readState<Value>(scope: Scope, name: string): Promise<Value | undefined> {
@@ -156,6 +165,21 @@ export class StoreView {
 
   subscribe(listener: (changedTopics: ReadonlySet<Topic>) => void): () => void {
     return this.database.changes.subscribe(listener);
+  }
+
+  private readTables(
+    definitions: readonly TotalsDefinition<string>[],
+    {range, employeeId}: TotalsQuery,
+    needsDays: boolean,
+  ): Promise<readonly TotalsResult<string>[]> {
+    return this.read(() =>
+      readTotals(this.database.engine, this.userId, {
+        definitions,
+        needsDays,
+        range,
+        employeeId,
+      }),
+    );
   }
 
   private async read<Result>(task: () => Promise<Result>): Promise<Result> {

@@ -1,9 +1,9 @@
 import type {KeyValueStorage} from '../devices/key-value-storage';
-import {getOrInsert} from '../utils/collections';
 import type {TableWrite} from './apply-postings';
 import {readValues} from './bulk-operations';
 import type {Scope, TableDefinition} from './definitions';
 import type {Partition} from './partition';
+import {parseShardRows} from './table-shard';
 import {TABLES} from './tables';
 
 interface CachedTable {
@@ -15,6 +15,11 @@ interface CachedTable {
 /** One partition's tables in memory. They change only after storage has. */
 export class TableCache {
   private readonly tables = new Map<TableDefinition<unknown>, CachedTable>();
+  /** The shards of tables that have not been used yet. */
+  private readonly unparsedTexts = new Map<
+    TableDefinition<unknown>,
+    (string | null | undefined)[]
+  >();
 
   async load(
     storage: KeyValueStorage,
@@ -32,15 +37,17 @@ export class TableCache {
       tables.flatMap(({keys}) => keys),
     );
     for (const {table, keys} of tables) {
-      const entries = keys.flatMap((key): [string, unknown][] =>
-        JSON.parse(texts[key] ?? '[]'),
+      this.tables.delete(table);
+      this.unparsedTexts.set(
+        table,
+        keys.map(key => texts[key]),
       );
-      this.tables.set(table, {rows: new Map(entries), derived: new Map()});
     }
   }
 
   clear(): void {
     this.tables.clear();
+    this.unparsedTexts.clear();
   }
 
   getRows<Value>(table: TableDefinition<Value>): ReadonlyMap<string, Value> {
@@ -51,9 +58,13 @@ export class TableCache {
     table: TableDefinition<Value>,
     compute: (rows: ReadonlyMap<string, Value>) => Result,
   ): Result {
-    return getOrInsert(this.getTable(table).derived, compute, () =>
-      compute(this.getRows(table)),
-    ) as Result;
+    const {rows, derived} = this.getTable(table);
+    let result = derived.get(compute);
+    if (result === undefined) {
+      result = compute(rows as Map<string, Value>);
+      derived.set(compute, result);
+    }
+    return result as Result;
   }
 
   applyWrite({table, rowKey, value}: TableWrite): void {
@@ -67,10 +78,16 @@ export class TableCache {
   }
 
   private getTable(table: TableDefinition<unknown>): CachedTable {
-    return getOrInsert(this.tables, table, createEmptyTable);
+    return this.tables.get(table) ?? this.parseTable(table);
   }
-}
 
-function createEmptyTable(): CachedTable {
-  return {rows: new Map(), derived: new Map()};
+  private parseTable(table: TableDefinition<unknown>): CachedTable {
+    const cached: CachedTable = {rows: new Map(), derived: new Map()};
+    this.unparsedTexts
+      .get(table)
+      ?.forEach(text => parseShardRows(text, cached.rows));
+    this.unparsedTexts.delete(table);
+    this.tables.set(table, cached);
+    return cached;
+  }
 }

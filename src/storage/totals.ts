@@ -10,7 +10,15 @@ function defineTotals<const Column extends string>(
   return {name, scopes, columns, shardCount};
 }
 
-const PRODUCT_SHARD_COUNT = 8;
+function defineDailyTotals<const Column extends string>(
+  name: string,
+  scope: Scope,
+  columns: readonly Column[],
+): TotalsDefinition<Column> {
+  return {...defineTotals(name, [scope], columns), isDaily: true};
+}
+
+const PRODUCT_SHARD_COUNT = 32;
 
 /** The row key of typed lines in `productSales`, and of purchases with no supplier. */
 export const NO_ID = '';
@@ -20,31 +28,27 @@ export const TOTALS = {
    * Keyed by day. `revenue`, `tax`, `itemQty` and `rounding` are net of returns,
    * and `received` of refunds. Voided sales count only in `voidCount` and `received`.
    */
-  dailySales: defineTotals(
-    'dailySales',
-    ['shared'],
-    [
-      'saleCount',
-      'revenue',
-      'tax',
-      'taxableRevenue',
-      'itemQty',
-      'lineCount',
-      'discount',
-      'rounding',
-      'received',
-      'returnedRevenue',
-      'returnedTax',
-      'writtenOff',
-      'voidCount',
-    ],
-  ),
+  dailySales: defineDailyTotals('dailySales', 'shared', [
+    'saleCount',
+    'revenue',
+    'tax',
+    'taxableRevenue',
+    'itemQty',
+    'lineCount',
+    'discount',
+    'rounding',
+    'received',
+    'returnedRevenue',
+    'returnedTax',
+    'writtenOff',
+    'voidCount',
+  ]),
   /** Keyed by day. Sale lines with no cost are `lineCount` less `costedLineCount`. */
-  dailyCosts: defineTotals(
-    'dailyCosts',
-    ['private'],
-    ['costOfGoods', 'costedLineCount', 'stockLoss'],
-  ),
+  dailyCosts: defineDailyTotals('dailyCosts', 'private', [
+    'costOfGoods',
+    'costedLineCount',
+    'stockLoss',
+  ]),
   /** Keyed by product; net of returns, in base units. */
   productSales: defineTotals(
     'productSales',
@@ -68,7 +72,7 @@ export const TOTALS = {
       PRODUCT_SHARD_COUNT,
     ),
     // An import or a full count can move every product on one day.
-    dayShardCount: PRODUCT_SHARD_COUNT,
+    dayShardCount: 8,
   },
   /**
    * Keyed by payment method. The columns from `saleCount` on are those of

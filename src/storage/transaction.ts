@@ -2,6 +2,11 @@ import type {KeyValueStorage} from '../devices/key-value-storage';
 import {createTimeSlicer} from '../utils/time-slicing';
 import {readValues, type StorageEntry} from './bulk-operations';
 
+export interface Serializable {
+  /** The text must hold no tab or newline. */
+  serialize(): string;
+}
+
 /**
  * The stored values that one operation has read. The caller mutates them in
  * place and marks them; dropping the transaction drops its changes.
@@ -12,59 +17,54 @@ export class Transaction {
   /** Characters read so far; a measure of the memory held. */
   loadedLength = 0;
   private readonly texts = new Map<string, string | null>();
-  private readonly values = new Map<string, unknown>();
-  private readonly changedKeys = new Set<string>();
+  private readonly values = new Map<string, Serializable>();
+  private readonly changedValues = new Map<string, Serializable>();
 
   constructor(private readonly storage: KeyValueStorage) {}
 
   /** Reads `keys` in as few storage calls as possible. */
   async preload(keys: readonly string[]): Promise<void> {
     const missingKeys = keys.filter(key => !this.texts.has(key));
-    const texts = await readValues(this.storage, missingKeys);
-    for (const key of missingKeys) {
-      this.texts.set(key, texts[key] ?? null);
-      this.loadedLength += texts[key]?.length ?? 0;
+    if (missingKeys.length > 0) {
+      const texts = await readValues(this.storage, missingKeys);
+      missingKeys.forEach(key => {
+        const text = texts[key] ?? null;
+        this.texts.set(key, text);
+        this.loadedLength += text?.length ?? 0;
+      });
     }
   }
 
-  /** `decode` runs once, on the parsed JSON or on undefined if `key` is absent. */
-  async get<Stored, Value = Stored>(
+  /** `parse` runs once, on the stored text or on null if `key` is absent. */
+  async get<Value extends Serializable>(
     key: string,
-    decode: (stored: Stored | undefined) => Value,
+    parse: (text: string | null) => Value,
   ): Promise<Value> {
-    if (!this.texts.has(key)) {
-      await this.preload([key]);
-    }
-    if (!this.values.has(key)) {
-      const text = this.texts.get(key);
-      this.values.set(key, decode(text ? JSON.parse(text) : undefined));
+    let value = this.values.get(key);
+    if (!value) {
+      if (!this.texts.has(key)) {
+        await this.preload([key]);
+      }
+      value = parse(this.texts.get(key) ?? null);
+      this.values.set(key, value);
       this.texts.set(key, null);
     }
-    return this.values.get(key) as Value;
+    return value as Value;
   }
 
-  /** A map is stored as its array of entries. */
-  getMap<Value>(key: string): Promise<Map<string, Value>> {
-    return this.get<[string, Value][], Map<string, Value>>(
-      key,
-      entries => new Map(entries),
-    );
-  }
-
-  set(key: string, value: unknown): void {
-    this.texts.set(key, null);
+  set(key: string, value: Serializable): void {
     this.values.set(key, value);
-    this.changedKeys.add(key);
+    this.changedValues.set(key, value);
+  }
+
+  setJson(key: string, value: unknown): void {
+    this.set(key, {serialize: () => JSON.stringify(value)});
   }
 
   async serializeChanges(): Promise<StorageEntry[]> {
     const entries: StorageEntry[] = [];
-    for (const key of this.changedKeys) {
-      const value = this.values.get(key);
-      entries.push([
-        key,
-        JSON.stringify(value instanceof Map ? Array.from(value) : value),
-      ]);
+    for (const [key, value] of this.changedValues) {
+      entries.push([key, value.serialize()]);
       await this.yieldIfBusy();
     }
     return entries;

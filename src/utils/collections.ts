@@ -3,8 +3,8 @@ export function sumBy<Item>(
   getValue: (item: Item) => number,
 ): number {
   let sum = 0;
-  for (const item of items) {
-    sum += getValue(item);
+  for (let index = 0; index < items.length; index++) {
+    sum += getValue(items[index] as Item);
   }
   return sum;
 }
