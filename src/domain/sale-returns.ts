@@ -49,13 +49,18 @@ export function valueReturn(
     const calculatePart = (whole: Money) =>
       scaleRounded(whole, after, saleLine.qty) -
       scaleRounded(whole, before, saleLine.qty);
+    const tax = calculatePart(share.tax);
+    // Rounding the two apart could refund 5,001 for an item priced at 5,000.
+    const revenue = sale.taxIncluded
+      ? calculatePart(share.revenue + share.tax) - tax
+      : calculatePart(share.revenue);
     const line = {
       ...requested,
       qty: after - before,
       saleLine,
       returnedBefore: before,
-      revenue: calculatePart(share.revenue),
-      tax: calculatePart(share.tax),
+      revenue,
+      tax,
     };
     lines.push(line);
     value += line.revenue + line.tax;

@@ -145,10 +145,12 @@ export function createPlainSales(records, stock, addFact) {
     const untilQty = Math.min(line.qty, line.returned + qty);
     const measure = getRunningTotal =>
       getRunningTotal(untilQty) - getRunningTotal(line.returned);
-    const revenue = measure(returned =>
-      scale(line.revenue, returned, line.qty),
-    );
-    const tax = measure(returned => scale(line.tax, returned, line.qty));
+    const measureShare = whole =>
+      measure(returned => scale(whole, returned, line.qty));
+    const tax = measureShare(line.tax);
+    const revenue = sale.record.taxIncluded
+      ? measureShare(line.revenue + line.tax) - tax
+      : measureShare(line.revenue);
     const cost = measure(returned =>
       scale(toBaseQty(line, returned), line.unitCost, 1000),
     );
