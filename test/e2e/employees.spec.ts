@@ -107,6 +107,7 @@ test('the owner accepts the offline sale of a deactivated cashier', async ({
   expect(getStockLevel(shop.owner.context, productId)).toBe(9000);
   await owner.getSyncCapsule().click();
   await owner.expectText('Receipt 1 received');
+  await expect(owner.page.getByTestId('device-B')).toContainText('Dewi');
   await owner.saveScreenshots('sync-phones');
   await cashier.tapButton('Check again');
   await cashier.expectText(/^Accepted$/);

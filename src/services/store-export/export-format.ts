@@ -1,3 +1,4 @@
+import type {ParseKeys} from 'i18next';
 import {toBusinessDay, toTimeOfDay} from '../../domain/day';
 import {i18n} from '../../locales';
 import type {
@@ -8,6 +9,7 @@ import type {
   Quantity,
 } from '../../models/common.model';
 import {TABLES} from '../../storage/tables';
+import {getOrInsert} from '../../utils/collections';
 import {getEntityName} from '../record-summary.service';
 import {getSettings} from '../settings.service';
 import {toMoneyCell, toQuantityCell} from '../spreadsheet/number-cells';
@@ -32,18 +34,28 @@ interface ProductRow {
   productId: string;
 }
 
+const NAMESPACES = [
+  'account',
+  'settings',
+  'sync',
+  'sales',
+  'stock',
+  'purchases',
+] as const;
+
+/** Most rows hold a translated type or status, and an i18next look-up is slow. */
+function createCachedTranslator(language: Language) {
+  const t = i18n.getFixedT(language, NAMESPACES);
+  const textsByKey = new Map<string, string>();
+  return (key: ParseKeys<typeof NAMESPACES>) =>
+    getOrInsert(textsByKey, key, () => t(key));
+}
+
 export type ExportFormat = ReturnType<typeof createExportFormat>;
 
 /** The cell conversions and the columns that several files share. */
 export function createExportFormat(context: StoreContext, language: Language) {
-  const t = i18n.getFixedT(language, [
-    'account',
-    'settings',
-    'sync',
-    'sales',
-    'stock',
-    'purchases',
-  ]);
+  const t = createCachedTranslator(language);
   const {currency} = getSettings(context);
   const employees = context.view.getTable(TABLES.employees);
   const toDate = (at: number) => toBusinessDay(at, context.utcOffsetMinutes);

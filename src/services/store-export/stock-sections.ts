@@ -13,7 +13,7 @@ import {
   type ExportSection,
 } from './export-section';
 
-const STOCK_CARD_WEIGHT = 30;
+const STOCK_CARD_WEIGHT = 45;
 
 function listMovementRows(
   records: RecordOf<'stockMovement' | 'stockCancellation'>[],
