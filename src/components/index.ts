@@ -2,12 +2,13 @@ export type {Action, IconAction} from './base/action';
 export {AppText, type TextVariant} from './base/app-text';
 export {Icon, IconTile, type IconName} from './base/icon';
 export {Spinner} from './base/spinner';
-export type {TextTone, Tone} from './base/tone';
+export {getSignTone, WASH_CLASSES, type TextTone, type Tone} from './base/tone';
 export {Touchable} from './base/touchable';
 export {PhotoPicker} from './camera/photo-picker';
 export {PhotoSheet} from './camera/photo-sheet';
 export {PhotoThumbnail, PhotoViewer} from './camera/photo-viewer';
 export {ScannerSheet} from './camera/scanner-sheet';
+export {ActionTile} from './controls/action-tile';
 export {Button, IconButton} from './controls/button';
 export {Chip, ChipRow, ChipScroller} from './controls/chip';
 export {DateRangePicker} from './controls/date-range-picker';
@@ -23,6 +24,7 @@ export {Amount} from './display/amount';
 export {Avatar} from './display/avatar';
 export {Badge, type BadgeProps} from './display/badge';
 export {Card, Divider} from './display/card';
+export {FigureRow} from './display/figure-row';
 export {ListRow, PlainRow} from './display/list-row';
 export {Logo} from './display/logo';
 export {Section, SectionLabel} from './display/section-label';
@@ -33,11 +35,23 @@ export {Banner, ErrorBanner} from './feedback/banner';
 export {EmptyState, ErrorState, NoResultsState} from './feedback/empty-state';
 export {ProgressBar} from './feedback/progress-bar';
 export {Skeleton} from './feedback/skeleton';
-export * from './forms/fields';
+export {
+  DateField,
+  MoneyField,
+  PercentField,
+  PhoneField,
+  QuantityField,
+  SegmentedField,
+  SelectField,
+  SwitchField,
+  TextField,
+} from './forms/fields';
 export {FormScreen} from './forms/form-screen';
 export {FormSheet} from './forms/form-sheet';
+export {ReasonSheet} from './forms/reason-sheet';
 export {DateInput} from './inputs/date-input';
 export {FieldError, FieldFrame} from './inputs/field-frame';
+export {HardwareScannerInput} from './inputs/hardware-scanner-input';
 export {Input} from './inputs/input';
 export {
   MoneyInput,

@@ -38,3 +38,10 @@ export const FILL_TEXT_TONES: Record<Tone, TextTone> = {
   negative: 'onFill',
   caution: 'onCaution',
 };
+
+export function getSignTone(value: number): Tone {
+  if (value === 0) {
+    return 'neutral';
+  }
+  return value > 0 ? 'positive' : 'negative';
+}

@@ -1,19 +1,12 @@
 import {useFormat} from '../../context/format.context';
 import type {Money} from '../../models/common.model';
 import {AppText, type AppTextProps} from '../base/app-text';
-import type {Tone} from '../base/tone';
+import {getSignTone} from '../base/tone';
 
 export interface AmountProps extends Omit<AppTextProps, 'children'> {
   value: Money;
   /** Shows a positive value in green with a plus, and a negative one in red. */
   isSigned?: boolean;
-}
-
-function getSignTone(value: Money): Tone {
-  if (value === 0) {
-    return 'neutral';
-  }
-  return value > 0 ? 'positive' : 'negative';
 }
 
 /** Money in the store's currency. It shrinks to fit and never wraps. */

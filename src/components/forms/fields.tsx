@@ -26,12 +26,7 @@ import {
   type ValueInputProps,
 } from '../inputs/parsed-input';
 import {SelectInput, type SelectInputProps} from '../inputs/select-input';
-import {
-  Checkbox,
-  SwitchRow,
-  type SwitchRowProps,
-  type ToggleProps,
-} from '../inputs/toggle';
+import {SwitchRow, type SwitchRowProps} from '../inputs/toggle';
 import {TrimmedInput, type TrimmedInputProps} from '../inputs/trimmed-input';
 
 interface Binding<Values extends FieldValues, Output> {
@@ -195,20 +190,6 @@ export function SwitchField<Values extends FieldValues, Output>({
       <Card padding="none">
         <SwitchRow {...valueProps} {...rowProps} />
       </Card>
-      <FieldError message={error} />
-    </View>
-  );
-}
-
-export function CheckboxField<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...checkboxProps
-}: FieldProps<ToggleProps, Values, Output>) {
-  const {valueProps, error} = useField({control, name});
-  return (
-    <View>
-      <Checkbox {...valueProps} {...checkboxProps} />
       <FieldError message={error} />
     </View>
   );

@@ -9,6 +9,7 @@ import {
   IconTile,
   PhotoThumbnail,
   QueryScreen,
+  ReasonSheet,
   ScrollScreen,
   Section,
   SummaryRow,
@@ -26,7 +27,6 @@ import {
   getCashEntry,
   type CashEntryState,
 } from '../../services/cash-entry.service';
-import {ReasonSheet} from '../sales/components/reason-sheet';
 import {EntryAmount} from './components/cash-entry-row';
 import {MOVEMENT_STYLES} from './movement-styles';
 import {useBookName} from './use-book-name';

@@ -7,7 +7,7 @@ import {
 } from '../../models/cash-book.model';
 import {daySchema} from '../../models/common.model';
 import {LIMITS} from '../../models/limits';
-import {useCashBookOptions} from '../purchases/use-cash-book-options';
+import {useCashBookOptions} from './use-cash-book-options';
 
 const ENTRY_FIELDS = {cashBookId: true, amount: true, note: true} as const;
 

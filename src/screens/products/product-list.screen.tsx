@@ -6,6 +6,7 @@ import {
   ChipScroller,
   EmptyState,
   Fab,
+  HardwareScannerInput,
   IconButton,
   List,
   NoResultsState,
@@ -13,7 +14,6 @@ import {
   SearchBar,
   SectionLabel,
 } from '../../components';
-import {HardwareScannerInput} from '../../components/inputs/hardware-scanner-input';
 import {useAppNavigation} from '../../hooks/use-app-navigation';
 import {useDisclosure} from '../../hooks/use-disclosure';
 import {useIsWideLayout} from '../../hooks/use-layout';
@@ -24,7 +24,7 @@ import {
   type ProductListQuery,
 } from '../../services/product-list.service';
 import {CategoryChip} from './components/category-chip';
-import {ProductTile} from './components/product-tile';
+import {ProductCard} from './components/product-card';
 import {ScanButton} from './components/scan-button';
 import {useOtherStores} from './use-other-stores';
 import {useProductList} from './use-product-list';
@@ -166,7 +166,7 @@ export function ProductListScreen({
         columnCount={isWide ? 4 : 2}
         getKey={product => product.id}
         renderItem={product => (
-          <ProductTile
+          <ProductCard
             product={product}
             onPress={() =>
               navigation.navigate('StockCard', {productId: product.id})

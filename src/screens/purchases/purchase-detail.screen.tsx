@@ -1,11 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {
   Amount,
   Banner,
   Button,
-  Card,
-  Divider,
   List,
   ListRow,
   PlainRow,
@@ -13,10 +10,8 @@ import {
   Screen,
   SectionLabel,
   SettingsGroup,
-  SummaryRow,
 } from '../../components';
 import {useFormat} from '../../context/format.context';
-import {useStoreContext} from '../../context/store.context';
 import {multiplyPrice} from '../../domain/arithmetic';
 import type {PurchaseState} from '../../domain/purchase-state';
 import {useAppNavigation} from '../../hooks/use-app-navigation';
@@ -26,13 +21,11 @@ import type {PurchaseLine} from '../../models/purchase.model';
 import type {ScreenProps} from '../../navigation/types';
 import type {CostIncrease} from '../../services/purchase-effects.service';
 import {getPurchase} from '../../services/purchase.service';
-import {TABLES} from '../../storage/tables';
+import {CancelPurchaseSheet} from './components/cancel-purchase-sheet';
 import {MarginWarnings} from './components/margin-warning';
-import {PurchaseStatusBadge} from './components/purchase-row';
-import {
-  CancelPurchaseSheet,
-  PayPurchaseSheet,
-} from './components/purchase-sheets';
+import {PayPurchaseSheet} from './components/pay-purchase-sheet';
+import {PaymentList} from './components/payment-list';
+import {PurchaseSummary} from './components/purchase-summary';
 import type {PurchaseFormLine} from './purchase-form';
 
 function toFormLine({
@@ -49,95 +42,6 @@ function toFormLine({
     extraUnit:
       unitFactor === undefined ? null : {name: unit, factor: unitFactor},
   };
-}
-
-function PurchaseSummary({
-  state: {purchase, status, paid, owed},
-}: {
-  state: PurchaseState;
-}) {
-  const {t} = useTranslation(['purchases', 'stock', 'common']);
-  const {formatDay, formatDateTime} = useFormat();
-  const navigation = useAppNavigation();
-  const {view} = useStoreContext();
-  const supplier = view
-    .getTable(TABLES.suppliers)
-    .get(purchase.supplierId ?? '');
-  const overpaid = status === 'paid' ? paid - purchase.total : 0;
-  return (
-    <Card>
-      <View className="items-center gap-1">
-        <Amount value={purchase.total} variant="headline" />
-        <PurchaseStatusBadge status={status} />
-      </View>
-      <Divider className="mb-1 mt-4" />
-      <SummaryRow
-        label={t('supplier')}
-        value={purchase.supplierName ?? t('noSupplier')}
-        onPress={
-          supplier &&
-          (() => navigation.push('SupplierDetail', {supplierId: supplier.id}))
-        }
-      />
-      <SummaryRow
-        label={t('common:labels.date')}
-        value={
-          purchase.effectiveAt
-            ? formatDay(purchase.day)
-            : formatDateTime(purchase.at)
-        }
-      />
-      <SummaryRow
-        label={t('stock:movement.recordedBy')}
-        value={purchase.employeeName}
-      />
-      {purchase.note !== '' && (
-        <SummaryRow label={t('common:labels.note')} value={purchase.note} />
-      )}
-      {owed > 0 && (
-        <SummaryRow
-          isTotal
-          testID="purchase-owed"
-          label={t('detail.owed')}
-          amount={owed}
-          tone="negative"
-        />
-      )}
-      {overpaid > 0 && (
-        <SummaryRow
-          isTotal
-          label={t('detail.overpaid')}
-          amount={overpaid}
-          tone="caution"
-        />
-      )}
-    </Card>
-  );
-}
-
-function PaymentList({state}: {state: PurchaseState}) {
-  const {t} = useTranslation('purchases');
-  const {formatDate} = useFormat();
-  const cashBooks = useStoreContext().view.getTable(TABLES.cashBooks);
-  return (
-    <SettingsGroup title={t('detail.payments')}>
-      {state.payments.map(payment => (
-        <PlainRow
-          key={payment.id}
-          icon="wallet-outline"
-          tone={state.cancellation ? 'neutral' : 'positive'}
-          title={cashBooks.get(payment.cashBookId)?.name ?? t('form.payment')}
-          subtitle={`${formatDate(payment.at)} · ${payment.employeeName}`}
-          trailing={
-            <Amount
-              value={payment.amount}
-              className={state.cancellation ? 'line-through' : undefined}
-            />
-          }
-        />
-      ))}
-    </SettingsGroup>
-  );
 }
 
 function PurchaseDetail({

@@ -32,7 +32,7 @@ import {
   type PurchaseFormValues,
 } from './purchase-form';
 import {useBackDating} from './use-back-dating';
-import {useCashBookOptions} from './use-cash-book-options';
+import {useCashBookOptions} from '../books/use-cash-book-options';
 import {isPurchasable, usePurchaseLines} from './use-purchase-lines';
 
 function PaymentFields({form: {control, resetField}}: {form: PurchaseForm}) {

@@ -19,7 +19,7 @@ import {
 } from '../../services/purchase-list.service';
 import {getTotalSupplierDebt} from '../../services/supplier.service';
 import {HistoryGate} from '../startup/history-gate';
-import {DebtCard} from './components/debt-card';
+import {SupplierDebtCard} from '../suppliers/components/supplier-debt-card';
 import {PurchaseRow} from './components/purchase-row';
 
 export function PurchaseListScreen({navigation}: ScreenProps<'Purchases'>) {
@@ -69,7 +69,9 @@ export function PurchaseListScreen({navigation}: ScreenProps<'Purchases'>) {
           query={query}
           getKey={state => state.purchase.id}
           header={
-            debt > 0 && <DebtCard label={t('list.totalDebt')} debt={debt} />
+            debt > 0 && (
+              <SupplierDebtCard label={t('list.totalDebt')} debt={debt} />
+            )
           }
           renderItem={state => <PurchaseRow state={state} />}
           empty={

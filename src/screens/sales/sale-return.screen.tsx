@@ -25,10 +25,8 @@ import type {ReturnLine} from '../../models/sale-event.model';
 import type {Sale} from '../../models/sale.model';
 import type {ScreenProps} from '../../navigation/types';
 import {returnGoods} from '../../services/return.service';
-import {
-  ReturnLineCard,
-  ReturnQuantitySheet,
-} from './components/return-line-card';
+import {ReturnLineCard} from './components/return-line-card';
+import {ReturnQuantitySheet} from './components/return-quantity-sheet';
 import {ReturnSheet} from './components/return-sheet';
 import {useSale} from './use-sale';
 

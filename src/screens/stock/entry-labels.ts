@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import type {IconName, Tone} from '../../components';
+import type {IconName} from '../../components';
 import type {StockEntryType} from '../../domain/stock-entry';
-import type {Quantity} from '../../models/common.model';
 import type {AdjustmentReason} from '../../models/stock.model';
 
 export const ENTRY_ICONS: Record<StockEntryType, IconName> = {
@@ -15,13 +14,6 @@ export const ENTRY_ICONS: Record<StockEntryType, IconName> = {
   void: 'close-circle-outline',
   return: 'arrow-undo-outline',
 };
-
-export function getChangeTone(qtyChange: Quantity): Tone {
-  if (qtyChange === 0) {
-    return 'neutral';
-  }
-  return qtyChange > 0 ? 'positive' : 'negative';
-}
 
 interface LabelledEntry {
   type: StockEntryType;

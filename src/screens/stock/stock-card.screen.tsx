@@ -74,7 +74,7 @@ function ProductActions({
   const isOwner = usePermission('owner');
   const adjustSheet = useDisclosure();
 
-  async function restore() {
+  async function submitRestore() {
     await restoreProduct(context, product.id);
     showSuccess(t('products:archive.restored', {name: product.name}));
   }
@@ -96,7 +96,7 @@ function ProductActions({
         <Button
           label={t('common:actions.restore')}
           className="grow"
-          onPress={restore}
+          onPress={submitRestore}
         />
       )}
       {canAdjust && (

@@ -1,29 +1,23 @@
 import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {
-  AppText,
-  Badge,
   Banner,
   Button,
   ChipRow,
   EmptyState,
+  HardwareScannerInput,
   IconButton,
   List,
-  ListRow,
   NoResultsState,
-  ProgressBar,
   QueryScreen,
   ScannerSheet,
   Screen,
   SearchBar,
 } from '../../components';
-import {HardwareScannerInput} from '../../components/inputs/hardware-scanner-input';
 import {useFormat} from '../../context/format.context';
 import {useNotice} from '../../context/notice.context';
 import {useStoreContext} from '../../context/store.context';
 import {hasOwnStock} from '../../domain/product';
-import {useAppNavigation} from '../../hooks/use-app-navigation';
 import {useDisclosure} from '../../hooks/use-disclosure';
 import type {Product} from '../../models/product.model';
 import {
@@ -31,91 +25,15 @@ import {
   type CountLine,
 } from '../../services/stock-count.service';
 import {CategoryChip} from '../products/components/category-chip';
-import {ProductAvatar} from '../products/components/product-avatar';
 import {useProductList} from '../products/use-product-list';
 import {useProductScan} from '../products/use-product-scan';
 import {HistoryGate} from '../startup/history-gate';
+import {CountFooter} from './components/count-footer';
 import {CountLineSheet} from './components/count-line-sheet';
+import {CountRow} from './components/count-row';
 import {useCountDraft, useSetCachedDraft} from './use-count-draft';
 
 const FILTERS = ['all', 'uncounted', 'counted'] as const;
-
-function CountFooter({countedCount}: {countedCount: number}) {
-  const {t} = useTranslation('stock');
-  const navigation = useAppNavigation();
-  const {showInfo} = useNotice();
-  const productCount = Math.max(
-    countedCount,
-    useProductList({}, hasOwnStock).length,
-  );
-  const progressText = t('count.progress', {
-    counted: countedCount,
-    total: productCount,
-  });
-
-  function pauseCount() {
-    showInfo(t('count.paused'));
-    navigation.goBack();
-  }
-
-  return (
-    <>
-      <AppText variant="captionStrong" tone="muted">
-        {progressText}
-      </AppText>
-      <ProgressBar
-        progress={countedCount / productCount}
-        label={progressText}
-      />
-      <View className="flex-row gap-3 pt-1">
-        <Button
-          variant="outlined"
-          icon="pause"
-          label={t('count.pause')}
-          onPress={pauseCount}
-        />
-        <Button
-          label={t('count.review')}
-          className="flex-1"
-          onPress={() => navigation.navigate('StockCountReview')}
-        />
-      </View>
-    </>
-  );
-}
-
-function CountRow({
-  product,
-  line,
-  onPress,
-}: {
-  product: Product;
-  line: CountLine | undefined;
-  onPress(): void;
-}) {
-  const {t} = useTranslation('stock');
-  const {formatDateTime, formatQuantity} = useFormat();
-  return (
-    <ListRow
-      title={product.name}
-      subtitle={
-        line ? formatDateTime(line.countedAt) : (product.sku ?? undefined)
-      }
-      leading={<ProductAvatar product={product} />}
-      isSelected={line !== undefined}
-      trailing={
-        line ? (
-          <AppText variant="heading" tone="brand" isTabular>
-            {formatQuantity(line.qty, product.unit)}
-          </AppText>
-        ) : (
-          <Badge label={t('count.notCounted')} />
-        )
-      }
-      onPress={onPress}
-    />
-  );
-}
 
 function CountList({draft}: {draft: readonly CountLine[]}) {
   const {t} = useTranslation(['stock', 'products', 'common']);

@@ -25,7 +25,7 @@ import type {ScreenProps} from '../../navigation/types';
 import {readSupplierPurchases} from '../../services/purchase-list.service';
 import {openWhatsAppChat} from '../../services/share.service';
 import {getSupplier, getSupplierDebt} from '../../services/supplier.service';
-import {DebtCard} from '../purchases/components/debt-card';
+import {SupplierDebtCard} from './components/supplier-debt-card';
 import {PurchaseRow} from '../purchases/components/purchase-row';
 import {SupplierSheet} from './components/supplier-sheet';
 import {useSupplierArchiving} from './use-supplier-archiving';
@@ -121,7 +121,7 @@ function SupplierHistory({supplier}: {supplier: Supplier}) {
         header={
           <>
             <SupplierProfile supplier={supplier} />
-            <DebtCard label={t('suppliers.debt')} debt={debt} />
+            <SupplierDebtCard label={t('suppliers.debt')} debt={debt} />
             <SectionLabel title={t('suppliers.history')} className="pt-2" />
           </>
         }

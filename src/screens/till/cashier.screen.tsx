@@ -1,7 +1,6 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {View} from 'react-native';
-import {Screen} from '../../components';
-import {HardwareScannerInput} from '../../components/inputs/hardware-scanner-input';
+import {HardwareScannerInput, Screen} from '../../components';
 import {useIsWideLayout} from '../../hooks/use-layout';
 import type {ScreenProps} from '../../navigation/types';
 import {CameraScanSheet} from './components/camera-scan-sheet';

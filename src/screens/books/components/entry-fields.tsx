@@ -13,7 +13,7 @@ import {useStoreSelector} from '../../../hooks/use-store-selector';
 import {useToday} from '../../../hooks/use-today';
 import {getBookBalance} from '../../../services/cash-book.service';
 import {CASH_TOPICS} from '../../../storage/record-groups';
-import {useCashBookOptions} from '../../purchases/use-cash-book-options';
+import {useCashBookOptions} from '../use-cash-book-options';
 
 interface CashBookFieldProps<Values extends FieldValues> {
   control: Control<Values, unknown, Values>;

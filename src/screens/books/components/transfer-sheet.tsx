@@ -3,7 +3,7 @@ import {FormSheet, Grid, MoneyField} from '../../../components';
 import {useStoreMutation} from '../../../hooks/use-store-mutation';
 import {useZodForm} from '../../../hooks/use-zod-form';
 import {transferBetweenBooks} from '../../../services/cash-entry.service';
-import {useCashBookOptions} from '../../purchases/use-cash-book-options';
+import {useCashBookOptions} from '../use-cash-book-options';
 import {transferFormSchema, useEntryDefaults} from '../entry-forms';
 import {MOVEMENT_STYLES} from '../movement-styles';
 import {CashBookField, DayAndNoteFields} from './entry-fields';

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {ActionTile} from '../../../components';
 import {useNotice} from '../../../context/notice.context';
 import {useStoreContext} from '../../../context/store.context';
 import {usePermission} from '../../../hooks/use-permission';
@@ -8,7 +9,6 @@ import type {Money} from '../../../models/common.model';
 import type {Customer} from '../../../models/contact.model';
 import {archiveCustomer} from '../../../services/customer.service';
 import {writeOffCustomerDebts} from '../../../services/debt.service';
-import {ActionTile} from '../../receipts/components/action-tile';
 import {WriteOffSheet} from '../../sales/components/write-off-sheet';
 import {CustomerFormSheet} from './customer-form-sheet';
 import {OpeningDebtSheet} from './opening-debt-sheet';

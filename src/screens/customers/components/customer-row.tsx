@@ -3,6 +3,7 @@ import {
   Amount,
   AppText,
   Avatar,
+  FigureRow,
   IconTile,
   type BadgeProps,
 } from '../../../components';
@@ -10,7 +11,6 @@ import {useStoreContext} from '../../../context/store.context';
 import {formatPhoneNumber} from '../../../domain/phone-number';
 import type {Customer} from '../../../models/contact.model';
 import {getDebtStanding} from '../../../services/customer-list.service';
-import {FigureRow} from '../../sales/components/figure-row';
 
 interface CustomerRowProps {
   customer: Customer;

@@ -7,11 +7,11 @@ import {
   ChipRow,
   DateInput,
   ErrorBanner,
+  HardwareScannerInput,
   PickerBox,
   Sheet,
   SummaryRow,
 } from '../../../components';
-import {HardwareScannerInput} from '../../../components/inputs/hardware-scanner-input';
 import {useFormat} from '../../../context/format.context';
 import {addDays} from '../../../domain/day';
 import {useAsyncAction} from '../../../hooks/use-async-action';

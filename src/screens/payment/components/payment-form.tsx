@@ -1,8 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
-import {Banner, Button, ErrorBanner, Screen} from '../../../components';
-import {HardwareScannerInput} from '../../../components/inputs/hardware-scanner-input';
+import {
+  Banner,
+  Button,
+  ErrorBanner,
+  HardwareScannerInput,
+  Screen,
+} from '../../../components';
 import {useNotice} from '../../../context/notice.context';
 import {useAsyncAction} from '../../../hooks/use-async-action';
 import {useDisclosure} from '../../../hooks/use-disclosure';

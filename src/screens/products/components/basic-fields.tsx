@@ -14,7 +14,8 @@ import {
 } from '../../../components';
 import {usePhotoUri} from '../../../hooks/use-photo-uri';
 import type {ProductFormSectionProps} from '../product-form';
-import {MarginHint, useFormCost} from './margin-hint';
+import {useFormCost} from '../use-form-cost';
+import {MarginHint} from './margin-hint';
 
 export function PriceFields({form, productId}: ProductFormSectionProps) {
   const {t} = useTranslation('products');

@@ -11,9 +11,10 @@ import {
 } from '../../../components';
 import {LIMITS} from '../../../models/limits';
 import type {ProductFormSectionProps} from '../product-form';
+import {useFormCost} from '../use-form-cost';
 import {CodeField} from './code-field';
 import {LineCard} from './line-card';
-import {MarginHint, useFormCost} from './margin-hint';
+import {MarginHint} from './margin-hint';
 
 export function ExtraUnitEditor({form, productId}: ProductFormSectionProps) {
   const {t} = useTranslation('products');

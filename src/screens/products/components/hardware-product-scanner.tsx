@@ -1,4 +1,4 @@
-import {HardwareScannerInput} from '../../../components/inputs/hardware-scanner-input';
+import {HardwareScannerInput} from '../../../components';
 import {useProductScan} from '../use-product-scan';
 import type {ProductSelectionProps} from './product-picker-sheet';
 

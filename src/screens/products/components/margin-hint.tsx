@@ -1,14 +1,10 @@
-import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../../components';
 import {useFormat} from '../../../context/format.context';
-import {useStoreContext} from '../../../context/store.context';
 import {ONE_UNIT} from '../../../domain/arithmetic';
 import {calculateStockValue} from '../../../domain/average-cost';
 import {calculateMargin} from '../../../domain/margin';
 import type {Money, Quantity} from '../../../models/common.model';
-import {getBundleCost} from '../../../services/product.service';
-import type {ProductFormControl} from '../product-form';
 
 /** False for an empty or unreadable number field. */
 export function isFilledIn(value: number | null | undefined): value is number {
@@ -52,16 +48,4 @@ export function MarginHint({
       label={t('margin.profit', {amount, rate: formatPercent(rate ?? 0)})}
     />
   );
-}
-
-/** Returns the cost of one base unit as the form stands: typed, or a bundle's sum. */
-export function useFormCost(control: ProductFormControl): Money | null {
-  const context = useStoreContext();
-  const [cost, components] = useWatch({control, name: ['cost', 'components']});
-  return components.length > 0
-    ? getBundleCost(
-        context,
-        components.map(({productId, qty}) => ({productId, qty: qty || 0})),
-      )
-    : cost;
 }

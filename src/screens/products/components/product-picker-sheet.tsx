@@ -2,13 +2,13 @@ import {useState, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   EmptyState,
+  HardwareScannerInput,
   List,
   ListRow,
   NoResultsState,
   SearchBar,
   Sheet,
 } from '../../../components';
-import {HardwareScannerInput} from '../../../components/inputs/hardware-scanner-input';
 import type {BarcodeMatch} from '../../../services/catalogue.service';
 import {useProductList, type ProductPredicate} from '../use-product-list';
 import {useProductScan} from '../use-product-scan';

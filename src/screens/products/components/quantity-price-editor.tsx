@@ -11,8 +11,9 @@ import {
 } from '../../../components';
 import {LIMITS} from '../../../models/limits';
 import type {ProductFormSectionProps} from '../product-form';
+import {useFormCost} from '../use-form-cost';
 import {LineCard} from './line-card';
-import {MarginHint, useFormCost} from './margin-hint';
+import {MarginHint} from './margin-hint';
 
 export function QuantityPriceEditor({
   form: {control},

@@ -1,10 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Amount, AppText, Card, Icon, type Tone} from '../../../components';
+import {
+  Amount,
+  AppText,
+  Card,
+  Icon,
+  WASH_CLASSES,
+  type Tone,
+} from '../../../components';
 import {useAnnouncement} from '../../../hooks/use-announcement';
 import type {Money} from '../../../models/common.model';
 import type {TakenPayment} from '../../../services/receipts/statement.service';
-import {WASH_CLASSES} from '../../../components/base/tone';
 import {joinClassNames} from '../../../utils/class-names';
 
 interface CheckoutCardProps {

@@ -1,8 +1,13 @@
 import {useMemo, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, ScrollScreen, type Action} from '../../../components';
-import {HardwareScannerInput} from '../../../components/inputs/hardware-scanner-input';
+import {
+  ActionTile,
+  Button,
+  HardwareScannerInput,
+  ScrollScreen,
+  type Action,
+} from '../../../components';
 import {useDevices} from '../../../context/devices.context';
 import type {PrintDocument} from '../../../domain/print-document';
 import {useIsJustMounted} from '../../../hooks/use-is-just-mounted';
@@ -12,7 +17,6 @@ import {
   shareDocumentAsText,
 } from '../../../services/share.service';
 import {usePrinting, type Checkout} from '../use-printing';
-import {ActionTile} from './action-tile';
 import {DocumentPaper} from './document-paper';
 import {PrintStatus} from './print-status';
 

@@ -1,6 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {AppText, Banner, Sheet} from '../../../components';
-import {HardwareScannerInput} from '../../../components/inputs/hardware-scanner-input';
+import {
+  AppText,
+  Banner,
+  HardwareScannerInput,
+  Sheet,
+} from '../../../components';
 import {useFormat} from '../../../context/format.context';
 import {useNotice} from '../../../context/notice.context';
 import {useStoreContext} from '../../../context/store.context';

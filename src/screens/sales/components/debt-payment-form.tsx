@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {
-  AppText,
   Amount,
+  AppText,
   Button,
   Card,
   EmptyState,
+  HardwareScannerInput,
   ScrollScreen,
 } from '../../../components';
-import {HardwareScannerInput} from '../../../components/inputs/hardware-scanner-input';
 import {useAppNavigation} from '../../../hooks/use-app-navigation';
 import {useIsJustMounted} from '../../../hooks/use-is-just-mounted';
 import type {Money} from '../../../models/common.model';

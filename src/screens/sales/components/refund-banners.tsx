@@ -1,6 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {Banner, Card, Sheet, SummaryRow} from '../../../components';
-import {HardwareScannerInput} from '../../../components/inputs/hardware-scanner-input';
+import {
+  Banner,
+  Card,
+  HardwareScannerInput,
+  Sheet,
+  SummaryRow,
+} from '../../../components';
 import {useFormat} from '../../../context/format.context';
 import {useNotice} from '../../../context/notice.context';
 import {useStoreContext} from '../../../context/store.context';

@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {Card, SummaryRow} from '../../../components';
+import {Card, ReasonSheet, SummaryRow} from '../../../components';
 import type {previewReturn} from '../../../domain/sale-refunds';
 import type {SaleState} from '../../../domain/sale-state';
 import {MethodChoice, useMethodChoice} from './method-choice';
-import {ReasonSheet} from './reason-sheet';
 
 interface ReturnSheetProps {
   state: SaleState;

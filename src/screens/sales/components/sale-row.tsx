@@ -1,4 +1,4 @@
-import {Amount, IconTile, type IconName} from '../../../components';
+import {Amount, FigureRow, IconTile, type IconName} from '../../../components';
 import {useFormat} from '../../../context/format.context';
 import {getPosition} from '../../../domain/position';
 import type {SaleState} from '../../../domain/sale-state';
@@ -6,7 +6,6 @@ import {getDisplayStatus} from '../../../domain/sale-timeline';
 import {useAppNavigation} from '../../../hooks/use-app-navigation';
 import {METHOD_ICONS} from '../../payment/components/tender-panel';
 import {useSaleTitle} from '../use-sale';
-import {FigureRow} from './figure-row';
 import {STATUS_TONES, StatusBadge, useSaleFlags} from './sale-badges';
 
 function getSaleIcon({

@@ -1,12 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {Card, SummaryRow} from '../../../components';
+import {Card, ReasonSheet, SummaryRow} from '../../../components';
 import {useNotice} from '../../../context/notice.context';
 import {useStoreContext} from '../../../context/store.context';
 import {calculateVoidRefunds} from '../../../domain/sale-refunds';
 import type {SaleState} from '../../../domain/sale-state';
 import {voidSale} from '../../../services/void.service';
 import {useSaleTitle} from '../use-sale';
-import {ReasonSheet} from './reason-sheet';
 
 export function VoidSheet({
   state,

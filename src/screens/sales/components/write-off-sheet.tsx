@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
+import {ReasonSheet} from '../../../components';
 import {useFormat} from '../../../context/format.context';
 import {useNotice} from '../../../context/notice.context';
 import type {Money} from '../../../models/common.model';
-import {ReasonSheet} from './reason-sheet';
 
 interface WriteOffSheetProps {
   amount: Money;

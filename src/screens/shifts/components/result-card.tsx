@@ -8,8 +8,8 @@ import {
   Card,
   Icon,
   SummaryRow,
+  WASH_CLASSES,
 } from '../../../components';
-import {WASH_CLASSES} from '../../../components/base/tone';
 import {useFormat} from '../../../context/format.context';
 import {useStoreContext} from '../../../context/store.context';
 import {getPosition} from '../../../domain/position';

@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {AppText, ListRow} from '../../../components';
+import {AppText, getSignTone, ListRow} from '../../../components';
 import {useFormat} from '../../../context/format.context';
 import {useStoreContext} from '../../../context/store.context';
 import {getEntrySource, type LedgerEntry} from '../../../domain/stock-entry';
 import {useAppNavigation} from '../../../hooks/use-app-navigation';
 import {usePermission} from '../../../hooks/use-permission';
 import {TABLES} from '../../../storage/tables';
-import {ENTRY_ICONS, getChangeTone, useEntryLabel} from '../entry-labels';
+import {ENTRY_ICONS, useEntryLabel} from '../entry-labels';
 import {QtyChange} from './qty-change';
 
 /** Returns the handler that opens the entry's record, if the user may see it. */
@@ -49,7 +49,7 @@ export function LedgerRow({entry}: {entry: LedgerEntry}) {
   return (
     <ListRow
       icon={ENTRY_ICONS[entry.type]}
-      tone={getChangeTone(entry.qtyChange)}
+      tone={getSignTone(entry.qtyChange)}
       title={getEntryLabel(entry)}
       subtitle={`${formatDateTime(entry.recordedAt ?? entry.at)}\n${details}`.trim()}
       trailing={

@@ -19,7 +19,7 @@ import {getAvailableStock} from '../../../services/stock-level.service';
 import {COST_TOPICS, STOCK_TOPICS} from '../../../storage/record-groups';
 import {MarginHint} from '../../products/components/margin-hint';
 import {ProductAvatar} from '../../products/components/product-avatar';
-import {ProductKindBadge} from '../../products/components/product-tile';
+import {ProductKindBadge} from '../../products/components/product-card';
 import {STOCK_TONES} from '../../products/components/stock-badge';
 
 interface FigureProps {

@@ -1,13 +1,12 @@
-import {AppText} from '../../../components';
+import {AppText, getSignTone} from '../../../components';
 import {useFormat} from '../../../context/format.context';
 import type {Quantity} from '../../../models/common.model';
-import {getChangeTone} from '../entry-labels';
 
 /** A signed change of stock. */
 export function QtyChange({value, unit}: {value: Quantity; unit?: string}) {
   const text = useFormat().formatQuantity(value, unit);
   return (
-    <AppText variant="heading" tone={getChangeTone(value)} isTabular>
+    <AppText variant="heading" tone={getSignTone(value)} isTabular>
       {value > 0 ? `+${text}` : text}
     </AppText>
   );

@@ -1,8 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Amount, AppText, Button, ScannerSheet} from '../../../components';
-import {HardwareScannerInput} from '../../../components/inputs/hardware-scanner-input';
+import {
+  Amount,
+  AppText,
+  Button,
+  HardwareScannerInput,
+  ScannerSheet,
+} from '../../../components';
 import {useActiveCart, usePricedCart} from '../use-cart';
 import {useCartActions} from '../use-cart-actions';
 import {CartLineRow} from './cart-line-row';

@@ -1,7 +1,6 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Sheet} from '../../../components';
-import {HardwareScannerInput} from '../../../components/inputs/hardware-scanner-input';
+import {HardwareScannerInput, Sheet} from '../../../components';
 import {useActiveCart, usePricedCart} from '../use-cart';
 import type {CartScanner} from '../use-scan-to-cart';
 import {CartFooter} from './cart-footer';

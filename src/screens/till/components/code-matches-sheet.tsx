@@ -1,7 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Amount, ListRow, Sheet} from '../../../components';
-import {HardwareScannerInput} from '../../../components/inputs/hardware-scanner-input';
+import {
+  Amount,
+  HardwareScannerInput,
+  ListRow,
+  Sheet,
+} from '../../../components';
 import {createCartItem} from '../../../domain/cart';
 import type {BarcodeMatch} from '../../../services/catalogue.service';
 import {ProductAvatar} from '../../products/components/product-avatar';

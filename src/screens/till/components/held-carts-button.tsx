@@ -1,7 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Amount, Button, IconButton, ListRow, Sheet} from '../../../components';
-import {HardwareScannerInput} from '../../../components/inputs/hardware-scanner-input';
+import {
+  Amount,
+  Button,
+  HardwareScannerInput,
+  IconButton,
+  ListRow,
+  Sheet,
+} from '../../../components';
 import {useFormat} from '../../../context/format.context';
 import {useConfirm} from '../../../context/notice.context';
 import type {HeldCart} from '../../../domain/held-carts';

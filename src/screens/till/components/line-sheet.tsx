@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {
   Button,
   FormSheet,
+  HardwareScannerInput,
   MoneyField,
   QuantityField,
   SummaryRow,
   TextField,
 } from '../../../components';
-import {HardwareScannerInput} from '../../../components/inputs/hardware-scanner-input';
 import {useFormat} from '../../../context/format.context';
 import {useStoreContext} from '../../../context/store.context';
 import type {CartItem} from '../../../domain/cart';

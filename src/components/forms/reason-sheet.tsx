@@ -1,16 +1,14 @@
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
-import {
-  AppText,
-  FormSheet,
-  TextField,
-  type IconName,
-  type Tone,
-} from '../../../components';
-import {HardwareScannerInput} from '../../../components/inputs/hardware-scanner-input';
-import {useZodForm} from '../../../hooks/use-zod-form';
-import {noteSchema} from '../../../models/common.model';
+import {useZodForm} from '../../hooks/use-zod-form';
+import {noteSchema} from '../../models/common.model';
+import {AppText} from '../base/app-text';
+import type {IconName} from '../base/icon';
+import type {Tone} from '../base/tone';
+import {HardwareScannerInput} from '../inputs/hardware-scanner-input';
+import {TextField} from './fields';
+import {FormSheet} from './form-sheet';
 
 const reasonSchema = z.object({reason: noteSchema.min(1)});
 

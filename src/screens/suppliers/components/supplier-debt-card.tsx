@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import {Amount, AppText, Card, IconTile} from '../../../components';
 import type {Money} from '../../../models/common.model';
 
-export function DebtCard({label, debt}: {label: string; debt: Money}) {
+export function SupplierDebtCard({label, debt}: {label: string; debt: Money}) {
   const tone = debt > 0 ? 'negative' : 'positive';
   return (
     <Card className="flex-row items-center gap-3">

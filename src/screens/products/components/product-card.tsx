@@ -18,7 +18,7 @@ export function ProductKindBadge({product}: {product: Product}) {
   return product.trackStock ? null : <Badge label={t('badge.service')} />;
 }
 
-export function ProductTile({
+export function ProductCard({
   product,
   onPress,
 }: {

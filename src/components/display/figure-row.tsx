@@ -1,6 +1,8 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {AppText, Badge, Card, type BadgeProps} from '../../../components';
+import {AppText} from '../base/app-text';
+import {Badge, type BadgeProps} from './badge';
+import {Card} from './card';
 
 interface FigureRowProps {
   leading: ReactNode;

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
-import {Banner, FormSheet, MoneyField, TextField} from '../../../components';
+import {FormSheet, MoneyField} from '../../../components';
 import {useFormat} from '../../../context/format.context';
 import {useNotice} from '../../../context/notice.context';
 import {useStoreContext} from '../../../context/store.context';
@@ -8,17 +8,13 @@ import {getPosition} from '../../../domain/position';
 import type {PurchaseState} from '../../../domain/purchase-state';
 import {useIsJustMounted} from '../../../hooks/use-is-just-mounted';
 import {useZodForm} from '../../../hooks/use-zod-form';
-import {
-  idSchema,
-  noteSchema,
-  positiveMoneySchema,
-} from '../../../models/common.model';
+import {idSchema, positiveMoneySchema} from '../../../models/common.model';
 import type {BookAmount} from '../../../models/purchase.model';
-import {cancelPurchase, payPurchase} from '../../../services/purchase.service';
+import {payPurchase} from '../../../services/purchase.service';
 import {CashBookField} from '../../books/components/entry-fields';
-import {useCashBookOptions} from '../use-cash-book-options';
+import {useCashBookOptions} from '../../books/use-cash-book-options';
 
-interface PurchaseSheetProps {
+interface PayPurchaseSheetProps {
   state: PurchaseState;
   onClose(): void;
 }
@@ -26,7 +22,7 @@ interface PurchaseSheetProps {
 export function PayPurchaseSheet({
   state: {purchase, owed},
   onClose,
-}: PurchaseSheetProps) {
+}: PayPurchaseSheetProps) {
   const {t} = useTranslation(['purchases', 'common']);
   const {formatMoney} = useFormat();
   const {showSuccess} = useNotice();
@@ -73,51 +69,6 @@ export function PayPurchaseSheet({
         control={form.control}
         name="cashBookId"
         label={t('form.cashBook')}
-      />
-    </FormSheet>
-  );
-}
-
-const cancellationSchema = z.object({reason: noteSchema.min(1)});
-
-export function CancelPurchaseSheet({
-  state: {purchase, paid},
-  onClose,
-}: PurchaseSheetProps) {
-  const {t} = useTranslation(['purchases', 'common']);
-  const {formatMoney} = useFormat();
-  const {showSuccess} = useNotice();
-  const context = useStoreContext();
-  const form = useZodForm(cancellationSchema, {reason: ''});
-  const effects = [
-    t('cancel.effect'),
-    paid > 0 && t('cancel.cashEffect', {amount: formatMoney(paid)}),
-  ];
-
-  async function saveCancellation({
-    reason,
-  }: z.output<typeof cancellationSchema>) {
-    await cancelPurchase(context, getPosition(purchase), reason);
-    showSuccess(t('cancel.saved'));
-    onClose();
-  }
-
-  return (
-    <FormSheet
-      title={t('cancel.title')}
-      icon="close-circle-outline"
-      tone="negative"
-      form={form}
-      submitLabel={t('common:actions.confirm')}
-      submitTone="negative"
-      onSubmit={saveCancellation}
-      onClose={onClose}>
-      <Banner tone="caution" message={effects.filter(Boolean).join(' ')} />
-      <TextField
-        control={form.control}
-        name="reason"
-        label={t('common:labels.reason')}
-        suggestions={[t('cancel.mistyped'), t('cancel.duplicate')]}
       />
     </FormSheet>
   );

@@ -1,14 +1,12 @@
 import {View} from 'react-native';
-import {
-  AppText,
-  Icon,
-  Spinner,
-  Touchable,
-  type IconAction,
-} from '../../../components';
-import {WASH_CLASSES} from '../../../components/base/tone';
-import {useAsyncAction} from '../../../hooks/use-async-action';
-import {joinClassNames} from '../../../utils/class-names';
+import {useAsyncAction} from '../../hooks/use-async-action';
+import {joinClassNames} from '../../utils/class-names';
+import type {IconAction} from '../base/action';
+import {AppText} from '../base/app-text';
+import {Icon} from '../base/icon';
+import {Spinner} from '../base/spinner';
+import {WASH_CLASSES} from '../base/tone';
+import {Touchable} from '../base/touchable';
 
 interface ActionTileProps extends IconAction {
   accessibilityLabel?: string;
