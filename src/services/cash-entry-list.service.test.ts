@@ -9,6 +9,7 @@ import {
   recordCapitalEntry,
   recordCashEntry,
 } from './cash-entry.service';
+import {bookShiftAmount, closeShift, openShift} from './shifts/shift.service';
 
 function recordExpense(context, category, amount, day?) {
   return recordCashEntry(context, {
@@ -80,4 +81,23 @@ test('used categories are suggested for their own type, largest first', async ()
     income: [],
     expense: ['Sewa', 'Listrik'],
   });
+});
+
+test("a shift's booked shortage is listed among the entries, and links to its shift", async () => {
+  const context = await createLocalShop({settings: {shiftsEnabled: true}});
+  await recordExpense(context, 'Listrik', 100, '2027-01-02');
+  const shift = await openShift(context, {openingFloat: 3000});
+  await closeShift(context, shift, {denominations: [{value: 1000, count: 1}]});
+  await bookShiftAmount(context, shift, {
+    sourceId: shift.id,
+    cashBookId: 'cash',
+    category: 'Selisih',
+  });
+
+  const {rows} = await listCashEntries(context);
+
+  expect(rows).toMatchObject([
+    {type: 'expense', amount: 2000, source: {...shift, group: 'shifts'}},
+    {category: 'Listrik'},
+  ]);
 });

@@ -126,7 +126,7 @@ export function RevenuePlot({
         }
         onStartShouldSetResponder={() => true}
         onResponderMove={selectTouchedDay}
-        onResponderRelease={selectTouchedDay}
+        onResponderGrant={selectTouchedDay}
         onLayout={event => setWidth(event.nativeEvent.layout.width)}
         className="flex-1"
         style={{height: PLOT_HEIGHT + labelWidth}}>
