@@ -47,7 +47,9 @@ const mapValues = (entries, transform) =>
 
 export function computeExpectedFigures(records, role = 'owner') {
   const {facts, sales, products, entities} = replayRecords(records);
-  const listEntities = kind => Object.entries(entities[kind] ?? {});
+  // An edit can exist without the patch that created and named its entity.
+  const listEntities = kind =>
+    Object.entries(entities[kind] ?? {}).filter(([, {name}]) => name);
   const memberFigures = {
     products: mapValues(
       listEntities('product'),

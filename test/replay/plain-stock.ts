@@ -7,7 +7,7 @@ export function createPlainStock(firstCosts) {
     (products[id] ??= {stock: 0, cost: firstCosts[id] ?? null});
 
   /** `value` is quantity in thousandths times unit cost. */
-  function averageIn(product, qty, value) {
+  function updateAverageCost(product, qty, value) {
     product.cost =
       product.stock > 0
         ? divide(
@@ -27,14 +27,14 @@ export function createPlainStock(firstCosts) {
         return;
       }
       if (value !== null) {
-        averageIn(product, qty, value);
+        updateAverageCost(product, qty, value);
       }
       product.stock += qty;
     },
     restoreGoods(productId, qty, unitCost) {
       const product = getProduct(productId);
       if (unitCost !== null && product.stock > 0) {
-        averageIn(product, qty, BigInt(qty) * BigInt(unitCost));
+        updateAverageCost(product, qty, BigInt(qty) * BigInt(unitCost));
       }
       product.stock += qty;
     },
