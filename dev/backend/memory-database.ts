@@ -87,10 +87,6 @@ export function assertAllowed(isAllowed: unknown): asserts isAllowed {
   }
 }
 
-export function isActiveOwner(member: Member | undefined): boolean {
-  return member?.status === 'active' && member.role === 'owner';
-}
-
 export class MemoryDatabase {
   readonly stores = new Map<string, MemoryStore>();
   readonly userIdsByEmail = new Map<string, string>();

@@ -1,4 +1,8 @@
 import type {RecordKey} from '../../src/models/handover.model';
+import {
+  MAX_PACK_RECORD_COUNT,
+  MIN_PACK_RECORD_COUNT,
+} from '../../src/models/pack.model';
 import type {StoreRecord} from '../../src/models/record.model';
 import {
   createEmptyUsage,
@@ -7,9 +11,6 @@ import {
 } from './memory-database';
 import {openMemorySession, type ServerFaults} from './memory-session';
 import type {TestServer} from './test-server';
-
-/** Records in a pack that `buildPacks` writes. */
-const FUNCTION_PACK_SIZE = {min: 25, max: 500};
 
 export interface MemoryServer extends TestServer {
   /** Set a property to inject that fault. */
@@ -30,7 +31,7 @@ export interface MemoryServer extends TestServer {
 
 /** An in-memory stand-in for Firestore, its rules and the callables. It has no rate limits. */
 export function createMemoryServer({
-  packSize = FUNCTION_PACK_SIZE,
+  packSize = {min: MIN_PACK_RECORD_COUNT, max: MAX_PACK_RECORD_COUNT},
 } = {}): MemoryServer {
   let clockOffsetMs = 0;
   const getTime = () => Date.now() + clockOffsetMs;

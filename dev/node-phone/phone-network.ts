@@ -8,8 +8,6 @@ import {
 import {getOrInsert} from '../../src/utils/collections';
 import {createEmitter} from '../../src/utils/emitter';
 
-export type PhoneNetwork = ReturnType<typeof createPhoneNetwork>;
-
 interface PhoneNetworkOptions {
   isOnline(): boolean;
   hasListeners: boolean;

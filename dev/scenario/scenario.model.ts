@@ -28,7 +28,7 @@ const sale = z.string();
 const components = z.record(product, quantity).optional();
 const tender = {method: z.string(), amount: money};
 
-export const PHONE_NAMES = ['owner', 'owner2', 'cashier', 'cashier2'] as const;
+const PHONE_NAMES = ['owner', 'owner2', 'cashier', 'cashier2'] as const;
 export type PhoneName = (typeof PHONE_NAMES)[number];
 
 function defineStep<const Name extends string, Shape extends z.ZodRawShape>(

@@ -81,7 +81,7 @@ export function createCameraStandIn({
     getState,
     subscribe,
     setConditions: (changes: Partial<CameraConditions>) => setState(changes),
-    /** One sighting of `code`. Has no effect unless `isScanning`. */
+    /** One scan of `code`. Has no effect unless `isScanning`. */
     showCode(code: string) {
       [...codeListeners].forEach(listener => listener(code));
     },

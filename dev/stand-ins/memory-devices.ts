@@ -10,8 +10,6 @@ import {createPrinterStandIn} from './printer';
 import {createShareStandIn} from './share';
 import {createSystemLogStandIns} from './system-log';
 
-export type MemoryControls = ReturnType<typeof createMemoryDevices>['controls'];
-
 /** One phone's devices for Node: scripts, unit tests and native render tests. */
 export function createMemoryDevices(storage = createMemoryStorage()) {
   const printer = createPrinterStandIn();

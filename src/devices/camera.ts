@@ -6,7 +6,7 @@ export const MAX_PHOTO_BYTES = 200_000;
 export interface ScannerViewProps {
   /** Set to false while the view is covered, to release the camera. */
   isActive: boolean;
-  /** Called once per sighting: a code must leave the frame to fire again. */
+  /** Debounced: a code must leave the frame to fire again. */
   onCodeScanned(code: string): void;
   onError(error: Error): void;
 }

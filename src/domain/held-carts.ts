@@ -4,7 +4,7 @@ import type {Cart} from './cart';
 
 // All carts share one stored value, which these limits keep under 500 kB.
 export const MAX_HELD_CART_COUNT = 50;
-export const MAX_HELD_LINE_COUNT = 1500;
+const MAX_HELD_LINE_COUNT = 1500;
 
 export interface HeldCart {
   name: string;

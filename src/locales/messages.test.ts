@@ -1,3 +1,4 @@
+import {REFUSAL_CODES} from '../models/api.model';
 import {englishMessages} from './en';
 import {indonesianMessages} from './id';
 
@@ -35,10 +36,18 @@ test('every plural has both forms', () => {
   expect(getStems('_one')).toEqual(getStems('_other'));
 });
 
-test('no error code is defined in two areas', () => {
-  const codes = Object.values(indonesianMessages).flatMap(area =>
+function listErrorCodes() {
+  return Object.values(indonesianMessages).flatMap(area =>
     Object.keys(area.errors ?? {}),
   );
+}
+
+test.each(REFUSAL_CODES)('the refusal code %s has a message', code => {
+  expect(listErrorCodes()).toContain(code);
+});
+
+test('no error code is defined in two areas', () => {
+  const codes = listErrorCodes();
   expect(codes.filter((code, index) => codes.indexOf(code) !== index)).toEqual(
     [],
   );

@@ -46,7 +46,6 @@ export const REFUSAL_CODES = [
   'creatorProtected',
   'cannotChangeOwnAccess',
 ] as const;
-export type RefusalCode = (typeof REFUSAL_CODES)[number];
 
 /** The `details` of a callable's error. An error without them is not a refusal. */
 export const refusalSchema = z.object({

@@ -13,7 +13,7 @@ import {
 } from './common.model';
 import {LIMITS} from './limits';
 
-export const cashBookFieldsSchema = z.strictObject({
+const cashBookFieldsSchema = z.strictObject({
   name: nameSchema,
   archived: z.boolean(),
 });

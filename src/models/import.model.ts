@@ -15,7 +15,7 @@ export const IMPORT_LIMITS = {
 
 export const VARIANT_FIELDS = ['variant', 'variant2', 'variant3'] as const;
 export const MONEY_FIELDS = ['sellPrice', 'costPrice'] as const;
-export const QUANTITY_FIELDS = ['stockQty', 'minStock'] as const;
+const QUANTITY_FIELDS = ['stockQty', 'minStock'] as const;
 export const NUMBER_FIELDS = [...MONEY_FIELDS, ...QUANTITY_FIELDS] as const;
 export const IMPORT_FIELDS = [
   'name',

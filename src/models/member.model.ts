@@ -10,7 +10,7 @@ export const emailSchema = z
   .max(254)
   .pipe(z.email());
 export const utcOffsetSchema = z.int().min(-720).max(840);
-export const deviceCodeSchema = z.string().regex(/^[A-Z]{1,8}$/);
+const deviceCodeSchema = z.string().regex(/^[A-Z]{1,8}$/);
 
 export const accessSchema = z.object({
   role: z.enum(ROLES),

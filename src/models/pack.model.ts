@@ -8,9 +8,13 @@ import * as z from 'zod';
 
 /** No write commits this long after the `syncedAt` that it was given. */
 export const SETTLE_DELAY_MS = 5 * 60_000;
+export const MAX_PACK_RECORD_COUNT = 500;
+/** Fewer records than this stay in the tail. */
+export const MIN_PACK_RECORD_COUNT = 25;
+export const MAX_PACKS_PER_CALL = 6;
 
 /** A document's `syncedAt` and id, for `startAfter(new Timestamp(seconds, nanoseconds), id)`. */
-export const syncCursorSchema = z.object({
+const syncCursorSchema = z.object({
   seconds: z.int(),
   nanoseconds: z.int(),
   id: z.string(),

@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 
 /** Kept on the phone and never synced. */
 export const printerSettingsSchema = z.object({

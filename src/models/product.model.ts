@@ -32,7 +32,6 @@ const quantityPriceSchema = z.strictObject({
   minQty: positiveQuantitySchema,
   price: moneySchema,
 });
-export type QuantityPrice = z.infer<typeof quantityPriceSchema>;
 
 /** Stock and cost are not fields: they derive from movements and cost records. */
 export const productFieldsSchema = z.strictObject({

@@ -36,7 +36,6 @@ const soldComponentSchema = z.strictObject({
   qty: positiveQuantitySchema,
   tracked: z.boolean(),
 });
-export type SoldComponent = z.infer<typeof soldComponentSchema>;
 
 const saleLineSchema = z.strictObject({
   /** Null for a typed line. */

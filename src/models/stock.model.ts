@@ -11,7 +11,7 @@ import {
 } from './common.model';
 import {LIMITS} from './limits';
 
-export const MOVEMENT_TYPES = [
+const MOVEMENT_TYPES = [
   'opening',
   'adjust',
   'count',
@@ -40,7 +40,6 @@ const movementLineSchema = z.strictObject({
   /** On a count: when this product was counted, if before the record's time. */
   countedAt: timestampSchema.optional(),
 });
-export type MovementLine = z.infer<typeof movementLineSchema>;
 
 /** Quantities only, since every member reads it. Sales carry their own stock. */
 export const stockMovementSchema = defineRecord('stockMovement', {

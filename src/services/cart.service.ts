@@ -11,7 +11,7 @@ import type {Customer} from '../models/contact.model';
 import type {Sale} from '../models/sale.model';
 import {TABLES} from '../storage/tables';
 import {AppError} from '../utils/app-error';
-import {getCustomerDebt} from './customer.service';
+import {findCustomer, getCustomerDebt} from './customer.service';
 import type {Tender} from './payment-method.service';
 import {completeSale} from './sale.service';
 import {getSettings} from './settings.service';
@@ -38,17 +38,14 @@ export interface CreditStatus {
 
 /** Prices `cart` by the current catalogue and tax settings. Reads memory only. */
 export function priceCart(context: StoreContext, cart: Cart): PricedCart {
-  const {view} = context;
   return {
     ...calculateCartTotals(
       cart,
-      view.getTable(TABLES.products),
+      context.view.getTable(TABLES.products),
       getSettings(context),
     ),
     cart,
-    customer: cart.customerId
-      ? view.getTable(TABLES.customers).get(cart.customerId)
-      : undefined,
+    customer: findCustomer(context, cart.customerId),
   };
 }
 

@@ -38,16 +38,6 @@ function getEarliestDueDay(
   ).sort()[0];
 }
 
-/** Undefined for a sale with no customer, or whose customer has not arrived yet. */
-export function findCustomer(
-  {view}: StoreContext,
-  customerId: string | null | undefined,
-): Customer | undefined {
-  return customerId
-    ? view.getTable(TABLES.customers).get(customerId)
-    : undefined;
-}
-
 export function getDebtStanding(
   context: StoreContext,
   customer: Customer,

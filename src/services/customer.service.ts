@@ -57,3 +57,13 @@ export async function archiveCustomer(
   }
   await saveCustomer(context, {archived: true}, customerId);
 }
+
+/** Undefined for a sale with no customer, or whose customer has not arrived yet. */
+export function findCustomer(
+  {view}: StoreContext,
+  customerId: string | null | undefined,
+): Customer | undefined {
+  return customerId
+    ? view.getTable(TABLES.customers).get(customerId)
+    : undefined;
+}

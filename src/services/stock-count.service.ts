@@ -13,7 +13,7 @@ import {recordStockCount, type ProductQuantity} from './stock.service';
 import type {StoreContext} from './store-context';
 
 /** Keeps the draft, which is one stored value, under 500 kB. */
-export const MAX_COUNT_LINE_COUNT = 5000;
+const MAX_COUNT_LINE_COUNT = 5000;
 
 export interface CountLine extends ProductQuantity {
   countedAt: number;

@@ -11,8 +11,8 @@ import type {Product} from '../models/product.model';
 import {STOCK_LEDGER} from '../storage/lists';
 import type {Page, PageRequest} from '../storage/read-page';
 import {GROUPS} from '../storage/record-groups';
-import {TABLES} from '../storage/tables';
 import {AppError} from '../utils/app-error';
+import {findProduct} from './product.service';
 import {commitRecords, createEnvelope} from './records';
 import type {StoreContext} from './store-context';
 
@@ -134,7 +134,7 @@ export async function readStockMovement(
     })),
   );
   const lines = stockEntries.flatMap(({productId}, index) => {
-    const product = view.getTable(TABLES.products).get(productId);
+    const product = findProduct(context, productId);
     const entry = ledgerEntries[index];
     return product && entry ? {product, entry} : [];
   });

@@ -24,7 +24,12 @@ import {
   phoneSchema,
   positiveQuantitySchema,
 } from '../../src/models/common.model';
-import {enterText, pressButton, renderComponent} from './render-component';
+import {
+  enterText,
+  pressAndroidBack,
+  pressButton,
+  renderComponent,
+} from './render-component';
 
 const schema = z.object({
   name: nameSchema,
@@ -67,10 +72,6 @@ function renderSheet(onSubmit = jest.fn()) {
     <ExampleSheet onSubmit={onSubmit} onClose={onClose} />,
   );
   return {onSubmit, onClose, controls};
-}
-
-function pressAndroidBack() {
-  return act(async () => screen.UNSAFE_getByType(Modal).props.onRequestClose());
 }
 
 beforeEach(() => jest.useFakeTimers());

@@ -1,11 +1,15 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {useState} from 'react';
 import {Keyboard, Modal} from 'react-native';
 import {ActionSheet, Button, Dialog, Sheet} from '../../src/components';
 import {useConfirm} from '../../src/context/notice.context';
 import {i18n} from '../../src/locales';
 import {AppError} from '../../src/utils/app-error';
-import {pressButton, renderComponent} from './render-component';
+import {
+  pressAndroidBack,
+  pressButton,
+  renderComponent,
+} from './render-component';
 
 const onClose = jest.fn();
 
@@ -14,10 +18,6 @@ beforeEach(() => {
   jest.clearAllMocks();
 });
 afterEach(() => jest.useRealTimers());
-
-function pressAndroidBack() {
-  return act(async () => screen.UNSAFE_getByType(Modal).props.onRequestClose());
-}
 
 describe('Dialog', () => {
   function ConfirmingDialog() {

@@ -1,4 +1,5 @@
-import {fireEvent, render, screen, act} from '@testing-library/react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {Modal} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {createMemoryDevices} from '../../dev/stand-ins/memory-devices';
@@ -42,4 +43,8 @@ export function enterText(label, text) {
   return act(async () =>
     fireEvent.changeText(screen.getByLabelText(label), text),
   );
+}
+
+export function pressAndroidBack() {
+  return act(async () => screen.UNSAFE_getByType(Modal).props.onRequestClose());
 }

@@ -13,7 +13,7 @@ async function openCustomer(phone) {
 }
 
 test(
-  'check 10: chat opens WhatsApp on a number that is not a contact',
+  'chat opens WhatsApp on a number that is not a contact',
   {tag: '@acceptance'},
   async ({shop}) => {
     const phone = await shop.openCashierPhone();

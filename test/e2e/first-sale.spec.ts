@@ -3,7 +3,7 @@ import {expect, test} from './support/fixtures';
 import {Till} from './support/till';
 
 test(
-  'check 2: a sale gives change and deducts stock',
+  'a sale gives change and deducts stock',
   {tag: '@acceptance'},
   async ({shop}) => {
     const phone = await shop.openOwnerPhone();
@@ -39,7 +39,7 @@ test(
 );
 
 test(
-  'check 9: an offline sale is pending, then reaches a second phone',
+  'an offline sale is pending, then reaches a second phone',
   {tag: '@acceptance'},
   async ({shop}) => {
     await createTillProducts(shop.owner.context);

@@ -42,7 +42,7 @@ for (const [extension, createFile] of Object.entries({
   csv: createCsv,
 })) {
   test(
-    `check 6: import limit and bad rows (.${extension})`,
+    `import limit and bad rows (.${extension})`,
     {tag: '@acceptance'},
     async ({shop}) => {
       const phone = await openImport(shop);

@@ -5,11 +5,8 @@ import {
   requestSignInCode,
   signIn,
 } from '../emulator/client';
+import {createWrongCode} from '../support/sign-in-code';
 import {expect, test} from './support/fixtures';
-
-function getWrongCode(code: string): string {
-  return code === '000000' ? '111111' : '000000';
-}
 
 test('a new owner signs in and creates a store', async ({openPhone}) => {
   const phone = await openPhone();
@@ -28,7 +25,7 @@ test('a wrong code can be retried after 30 seconds', async ({openPhone}) => {
   await phone.page.clock.install();
   const code = await phone.requestCode(createEmail());
 
-  await phone.fillField('Sign-in code', getWrongCode(code));
+  await phone.fillField('Sign-in code', createWrongCode(code));
   await phone.expectText('Wrong code');
   await phone.fillField('Sign-in code', code);
   await expect(phone.getButton(/^Try again in \d+ s$/)).toBeDisabled();

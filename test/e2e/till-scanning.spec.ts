@@ -131,7 +131,7 @@ test('a cashier with the grant adds a product from an unknown code', async ({
   ]);
 });
 
-test('the camera adds one unit for each sighting, with feedback', async ({
+test('the camera adds one unit for each scan, with feedback', async ({
   shop,
 }) => {
   const phone = await shop.openOwnerPhone();

@@ -13,7 +13,7 @@ import {
   type TestUser,
 } from '../emulator/client';
 import {createSampleRecord} from '../emulator/sample-records';
-import {createCheckInRequest, getOutcome} from './helpers';
+import {createCheckInRequest, getOutcome} from './callable-fixture';
 
 const PUBLIC_CALLABLES = ['requestCode', 'verifyCode'];
 
@@ -26,7 +26,7 @@ const PRESENT_AND_FORMER_MEMBERS = [
 ];
 const SIGNED_IN = [
   ...PRESENT_AND_FORMER_MEMBERS,
-  'stranger',
+  'nonMember',
   'otherStoreOwner',
 ];
 
@@ -65,7 +65,7 @@ beforeAll(async () => {
   employeeId = (await addEmployee(owner, storeId)).userId;
   actors = {
     signedOut: {userId: owner.userId},
-    stranger: await signIn(),
+    nonMember: await signIn(),
     otherStoreOwner,
     owner,
     cashierWithGrants: await addEmployee(owner, storeId, {grants: GRANTS}),

@@ -14,7 +14,8 @@ import {
   type TestUser,
 } from '../emulator/client';
 import {createSampleRecord} from '../emulator/sample-records';
-import {createWrongCode, getMembership, getOutcome} from './helpers';
+import {createWrongCode} from '../support/sign-in-code';
+import {getMembership, getOutcome} from './callable-fixture';
 
 let owner: TestUser;
 let storeId: string;

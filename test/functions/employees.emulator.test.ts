@@ -11,7 +11,7 @@ import {
   type TestUser,
 } from '../emulator/client';
 import {getMailUrl} from '../emulator/config';
-import {getMembership, getOutcome, toCaller} from './helpers';
+import {getMembership, getOutcome, toCaller} from './callable-fixture';
 
 let owner: TestUser;
 let cashier: TestUser;

@@ -8,7 +8,7 @@ import {
   type TestUser,
 } from '../emulator/client';
 import {createSampleRecord} from '../emulator/sample-records';
-import {getOutcome} from './helpers';
+import {getOutcome} from './callable-fixture';
 
 let owner: TestUser;
 let cashier: TestUser;

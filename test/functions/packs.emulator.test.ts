@@ -17,7 +17,7 @@ import {
   type TestUser,
 } from '../emulator/client';
 import {createSampleRecord, SAMPLE_SALE_LINE} from '../emulator/sample-records';
-import {toCaller} from './helpers';
+import {toCaller} from './callable-fixture';
 
 const SETTLED_AT = Date.now() - 2 * SETTLE_DELAY_MS;
 const EMPTY_MANIFEST = {packCount: 0, recordCount: 0, cursor: null};

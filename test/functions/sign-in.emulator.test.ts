@@ -18,7 +18,8 @@ import {
   signIn,
 } from '../emulator/client';
 import {getMailUrl} from '../emulator/config';
-import {createWrongCode, getOutcome} from './helpers';
+import {createWrongCode} from '../support/sign-in-code';
+import {getOutcome} from './callable-fixture';
 
 jest.mock('firebase-functions/logger');
 

@@ -17,7 +17,7 @@ import {
   getMembership,
   getOutcome,
   toCaller,
-} from './helpers';
+} from './callable-fixture';
 
 let owner: TestUser;
 let storeId: string;

@@ -25,7 +25,7 @@ import {
 } from '../emulator/config';
 import {createSampleRecord} from '../emulator/sample-records';
 
-export const RULES_SOURCE = readFileSync(
+const RULES_SOURCE = readFileSync(
   join(__dirname, '../../firestore.rules'),
   'utf8',
 );
@@ -64,7 +64,7 @@ function createActor(
 const owner = createActor();
 export const ACTORS = {
   signedOut: createActor(null, owner.userId),
-  stranger: createActor(),
+  nonMember: createActor(),
   otherStoreOwner: createActor(),
   owner,
   cashierWithGrants: createActor(),

@@ -64,10 +64,10 @@ test('a lost store leaves the phone, photos included', async () => {
   expect(await cashier.devices.photoFiles.readPhoto(photoId)).toBeNull();
 });
 
-test("a stranger's sign-in removes the previous person's store", async () => {
+test("a non-member's sign-in removes the previous person's store", async () => {
   const {owner, productId} = await createTestShop();
   await owner.runtime.signOut();
-  await owner.signIn('stranger@example.com');
+  await owner.signIn('non-member@example.com');
 
   expect(dumpStorage(owner)).not.toContain(productId);
 });

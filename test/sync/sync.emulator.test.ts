@@ -42,16 +42,16 @@ async function waitUntil(isDone) {
 /** Returns the ids of the sales that the phone confirmed. */
 async function tradeWithFaults(shop, phone, seed) {
   const random = createSeededRandom(seed);
-  const failSometimes = probability => {
+  const injectRandomFailure = probability => {
     if (random.nextBoolean(probability)) {
       throw createConnectionError();
     }
   };
   phone.network.setInterceptor(async (send, requestName) => {
     const probability = requestName === 'createDocuments' ? 0.2 : 0.005;
-    failSometimes(probability);
+    injectRandomFailure(probability);
     const response = await send();
-    failSometimes(probability);
+    injectRandomFailure(probability);
     return response;
   });
   const {storage} = phone.controls;

@@ -4,7 +4,7 @@ import {createProduct, getStockLevel} from '../../src/services/product.service';
 import {sellProducts} from '../support/sell';
 import {installVirtualTime} from './virtual-time';
 
-export const OPENING_STOCK = 10_000_000;
+const OPENING_STOCK = 10_000_000;
 export const JPEG = Buffer.from([0xff, 0xd8, 0xff, 0xe0, 1, 2, 3]).toString(
   'base64',
 );

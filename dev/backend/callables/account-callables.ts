@@ -1,9 +1,9 @@
+import {isActiveOwner} from '../../../src/domain/member';
 import {AppError} from '../../../src/utils/app-error';
-import {
-  isActiveOwner,
-  type MemoryCallables,
-  type MemoryDatabase,
-  type MemoryStore,
+import type {
+  MemoryCallables,
+  MemoryDatabase,
+  MemoryStore,
 } from '../memory-database';
 import {getStoreName} from './store-callables';
 

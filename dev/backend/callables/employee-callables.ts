@@ -1,13 +1,12 @@
+import {getDefaultDisplayName, isActiveOwner} from '../../../src/domain/member';
 import type {Member} from '../../../src/models/member.model';
 import {AppError} from '../../../src/utils/app-error';
-import {
-  isActiveOwner,
-  type Caller,
-  type MemoryCallables,
-  type MemoryDatabase,
-  type MemoryStore,
+import type {
+  Caller,
+  MemoryCallables,
+  MemoryDatabase,
+  MemoryStore,
 } from '../memory-database';
-import {getMailboxName} from './store-callables';
 
 function listOwnedStores(
   database: MemoryDatabase,
@@ -82,7 +81,12 @@ export const EMPLOYEE_CALLABLES: MemoryCallables = {
   },
 
   inviteEmployee(database, request, caller) {
-    const {email, role, grants, displayName = getMailboxName(email)} = request;
+    const {
+      email,
+      role,
+      grants,
+      displayName = getDefaultDisplayName(email),
+    } = request;
     const stores = request.storeIds.map(
       storeId => database.requireMember(storeId, caller, 'owner').store,
     );

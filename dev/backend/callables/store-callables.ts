@@ -1,5 +1,6 @@
 import {createDeviceCode} from '../../../functions/src/stores/device-code';
 import {toBusinessDay} from '../../../src/domain/day';
+import {getDefaultDisplayName} from '../../../src/domain/member';
 import {mergePatches} from '../../../src/domain/patch';
 import {canReadCollection} from '../../../src/domain/permissions';
 import {createInitialRecords} from '../../../src/domain/store-defaults';
@@ -9,7 +10,10 @@ import {
   type CollectionName,
 } from '../../../src/models/collection.model';
 import {FORMAT_VERSION} from '../../../src/models/common.model';
-import {SETTLE_DELAY_MS} from '../../../src/models/pack.model';
+import {
+  MAX_PACKS_PER_CALL,
+  SETTLE_DELAY_MS,
+} from '../../../src/models/pack.model';
 import {DEFAULT_SETTINGS} from '../../../src/models/settings.model';
 import {getCursorTime} from '../../../src/sync/collection-cursor';
 import {MemoryCollection} from '../memory-collection';
@@ -20,17 +24,11 @@ import {
   type MemoryDatabase,
 } from '../memory-database';
 
-const MAX_PACKS_PER_CALL = 6;
-
 export function getStoreName(store: MemoryStore): string {
   const patches = store
     .listRecords(['settings'])
     .filter(record => record.kind === 'settings');
   return mergePatches(DEFAULT_SETTINGS, patches).name;
-}
-
-export function getMailboxName(email: string): string {
-  return email.slice(0, email.indexOf('@'));
 }
 
 export function canReadAllDocuments(
@@ -72,7 +70,7 @@ export const STORE_CALLABLES: MemoryCallables = {
     const displayName =
       request.displayName ??
       database.listMembers(userId)[0]?.displayName ??
-      getMailboxName(email);
+      getDefaultDisplayName(email);
     const at = database.getTime();
     const envelope = {
       version: FORMAT_VERSION,

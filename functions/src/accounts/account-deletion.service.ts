@@ -1,10 +1,10 @@
 import type {QuerySnapshot} from 'firebase-admin/firestore';
+import {isActiveOwner} from '../../../src/domain/member';
 import type {ApiRequest, ApiResponse} from '../../../src/models/api.model';
 import type {Member} from '../../../src/models/member.model';
 import type {Caller} from '../auth/caller';
 import {consumeCode} from '../auth/sign-in-code.repository';
 import {firestore} from '../firebase';
-import {isActiveOwner} from '../members/member-access';
 import {
   getMemberCollection,
   getMemberRef,

@@ -1,11 +1,12 @@
 import type {Transaction} from 'firebase-admin/firestore';
+import {isActiveOwner} from '../../../src/domain/member';
 import type {ApiRequest, ApiResponse} from '../../../src/models/api.model';
 import type {Employee, Member} from '../../../src/models/member.model';
 import {AppError} from '../../../src/utils/app-error';
 import type {Caller} from '../auth/caller';
 import {firestore} from '../firebase';
 import {getStore} from '../stores/store.repository';
-import {isActiveOwner, listOwnedStoreIds, requireOwner} from './member-access';
+import {listOwnedStoreIds, requireOwner} from './member-access';
 import {getMemberCollection, getMemberRef} from './member.repository';
 import {updateRoleClaim} from './role-claim';
 

@@ -1,4 +1,5 @@
 import {DAY_MS} from '../../../src/domain/day';
+import {getDefaultDisplayName} from '../../../src/domain/member';
 import type {ApiRequest, ApiResponse} from '../../../src/models/api.model';
 import {AppError} from '../../../src/utils/app-error';
 import {getOrCreateUserId} from '../accounts/account.repository';
@@ -13,7 +14,7 @@ import {
 } from '../settings';
 import {getStoreName} from '../stores/store.repository';
 import {requireOwner} from './member-access';
-import {getDefaultDisplayName, getMemberRef} from './member.repository';
+import {getMemberRef} from './member.repository';
 import {updateRoleClaim} from './role-claim';
 
 const OWNER_LIMIT: RateLimit = {

@@ -1,10 +1,7 @@
+import {isActiveOwner} from '../../../src/domain/member';
 import type {Member} from '../../../src/models/member.model';
 import {AppError} from '../../../src/utils/app-error';
 import {getMemberRef, listUserMembers} from './member.repository';
-
-export function isActiveOwner({status, role}: Member): boolean {
-  return status === 'active' && role === 'owner';
-}
 
 async function requireMemberMatching(
   storeId: string,

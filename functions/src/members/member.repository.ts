@@ -1,4 +1,3 @@
-import {LIMITS} from '../../../src/models/limits';
 import {memberSchema, type Member} from '../../../src/models/member.model';
 import {firestore, getCollection} from '../firebase';
 
@@ -19,8 +18,4 @@ export async function listUserMembers(userId: string): Promise<Member[]> {
   return docs
     .sort((a, b) => a.createTime.toMillis() - b.createTime.toMillis())
     .map(snapshot => memberSchema.parse(snapshot.data()));
-}
-
-export function getDefaultDisplayName(email: string): string {
-  return email.slice(0, Math.min(email.indexOf('@'), LIMITS.nameLength));
 }

@@ -14,6 +14,9 @@ import {
 import {
   encodePack,
   getPackPath,
+  MAX_PACK_RECORD_COUNT,
+  MAX_PACKS_PER_CALL,
+  MIN_PACK_RECORD_COUNT,
   SETTLE_DELAY_MS,
   type PackEntry,
   type PackManifest,
@@ -25,10 +28,6 @@ import {requireActiveMember} from '../members/member-access';
 import {getRecordCollection} from '../records';
 import {getEntryBytes, MAX_PACK_BYTES, toPackEntry} from './pack-entry';
 
-const MAX_PACK_RECORD_COUNT = 500;
-/** Fewer records than this stay in the tail. */
-const MIN_PACK_RECORD_COUNT = 25;
-const MAX_PACKS_PER_CALL = 6;
 /** Bounds memory, since each document can be 1 MiB. */
 const PAGE_SIZE = 125;
 

@@ -1,3 +1,4 @@
+import {getDefaultDisplayName} from '../../../src/domain/member';
 import {createInitialRecords} from '../../../src/domain/store-defaults';
 import {
   MAX_STORE_COUNT,
@@ -8,11 +9,7 @@ import type {Member} from '../../../src/models/member.model';
 import {AppError} from '../../../src/utils/app-error';
 import type {Caller} from '../auth/caller';
 import {firestore} from '../firebase';
-import {
-  getDefaultDisplayName,
-  getMemberRef,
-  listUserMembers,
-} from '../members/member.repository';
+import {getMemberRef, listUserMembers} from '../members/member.repository';
 import {updateRoleClaim} from '../members/role-claim';
 import {createEnvelope, getRecordRef, toRecordDocument} from '../records';
 import {storeCollection} from './store.repository';

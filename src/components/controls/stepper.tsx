@@ -31,7 +31,7 @@ export function Stepper({
   const {t} = useTranslation();
   const valueText = useFormat().formatQuantity(value);
 
-  function stepBy(change: Quantity) {
+  function changeValue(change: Quantity) {
     onChange(Math.min(max, Math.max(min, value + change)));
   }
 
@@ -42,7 +42,7 @@ export function Stepper({
         tone="brand"
         label={t('stepper.decrease', {label})}
         isDisabled={value <= min}
-        onPress={() => stepBy(-ONE_UNIT)}
+        onPress={() => changeValue(-ONE_UNIT)}
       />
       <Touchable
         aria-label={
@@ -59,7 +59,7 @@ export function Stepper({
         tone="brand"
         label={t('stepper.increase', {label})}
         isDisabled={value >= max}
-        onPress={() => stepBy(ONE_UNIT)}
+        onPress={() => changeValue(ONE_UNIT)}
       />
     </View>
   );

@@ -64,10 +64,10 @@ function chooseColumn(
   if (first === undefined) {
     return isRequiredField(field) ? 'undecided' : 'none';
   }
-  const hasRival = others.some(index =>
+  const hasTie = others.some(index =>
     table.rows.some(({cells}) => cells[index] !== cells[first]),
   );
-  return hasRival && FIELDS_ASKED_ON_TIE.includes(field) ? 'undecided' : first;
+  return hasTie && FIELDS_ASKED_ON_TIE.includes(field) ? 'undecided' : first;
 }
 
 export function suggestMapping(table: Table): ColumnMapping {

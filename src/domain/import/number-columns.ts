@@ -63,7 +63,7 @@ function findProvenMark(digits: string): string | undefined {
 }
 
 /** Positive when the column's cells show `mark` to be decimal, negative when they show it to group. */
-function weighEvidence(column: string[], mark: DecimalMark): number {
+function scoreDecimalMark(column: string[], mark: DecimalMark): number {
   const provenMarks = column.map(findProvenMark).filter(Boolean);
   return sumBy(provenMarks, provenMark => (provenMark === mark ? 1 : -1));
 }
@@ -81,8 +81,8 @@ function isDecimalInMoney(
     );
     return provenCells.length > listAmbiguous(column, mark).length;
   }
-  const evidence = weighEvidence(column, mark);
-  return evidence === 0 ? mark === decimalMark : evidence > 0;
+  const score = scoreDecimalMark(column, mark);
+  return score === 0 ? mark === decimalMark : score > 0;
 }
 
 function isDecimalInQuantity(
@@ -91,10 +91,10 @@ function isDecimalInQuantity(
   mark: DecimalMark,
 ): boolean {
   const column = listDigits(rows, field);
-  const evidence = weighEvidence(column, mark);
+  const score = scoreDecimalMark(column, mark);
   const ambiguousCells = listAmbiguous(column, mark);
-  if (evidence !== 0 || ambiguousCells.length === 0) {
-    return evidence > 0;
+  if (score !== 0 || ambiguousCells.length === 0) {
+    return score > 0;
   }
   const filledRows = rows.filter(({cells}) => /\d/.test(`${cells[field]}`));
   const hasFixedDecimals = ambiguousCells.length === filledRows.length;

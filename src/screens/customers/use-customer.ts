@@ -1,6 +1,6 @@
 import {useStoreSelector} from '../../hooks/use-store-selector';
 import type {Customer} from '../../models/contact.model';
-import {findCustomer} from '../../services/customer-list.service';
+import {findCustomer} from '../../services/customer.service';
 
 export function useCustomer(
   customerId: string | null | undefined,

@@ -1,7 +1,7 @@
 import type {SharedFile} from '../../devices/share';
 import type {SheetContent} from './write-workbook';
 
-export type {SheetContent, SpreadsheetCell} from './write-workbook';
+export type {SpreadsheetCell} from './write-workbook';
 
 const XLSX_MIME_TYPE =
   'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';

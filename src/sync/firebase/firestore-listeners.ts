@@ -40,7 +40,7 @@ export function createFirestoreListeners(
 ): FirestoreListeners {
   const subscriptions = new Set<Unsubscribe>();
 
-  function listen(
+  function startListener(
     createQuery: (firestore: Firestore) => Query,
     {onNext, onError}: Observer<QueryDocumentSnapshot[]>,
   ): Unsubscribe {
@@ -81,7 +81,7 @@ export function createFirestoreListeners(
           ),
           limit(maxCount),
         );
-      return listen(createQuery, {
+      return startListener(createQuery, {
         onError,
         onNext(documents) {
           const added = documents.filter(({id}) => !deliveredIds.has(id));
@@ -93,7 +93,7 @@ export function createFirestoreListeners(
 
     listenToMembers({onNext, onError}) {
       const isOwnDocument = where('userId', '==', getUserId());
-      return listen(
+      return startListener(
         firestore =>
           query(collectionGroup(firestore, 'members'), isOwnDocument),
         {

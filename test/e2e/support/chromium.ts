@@ -3,7 +3,7 @@ import which from 'which';
 
 const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-/** Launches the system's Chromium, which can then reach only this machine. */
+/** Launches the system's Chromium, which can then reach only 127.0.0.1. */
 export function getChromiumOptions(): LaunchOptions {
   const executablePath =
     process.env.CHROMIUM_PATH ??

@@ -41,7 +41,7 @@ export const test = baseTest.extend<Fixtures>({
     await use(async () => {
       const context = await browser.newContext();
       contexts.push(context);
-      // tsx wraps named functions in this helper, also in callbacks that run in the page.
+      // tsx wraps named functions in `__name`, also in callbacks that run in the page.
       await context.addInitScript('window.__name = target => target');
       const phone = new BrowserPhone(await context.newPage());
       consoleErrors.watchPage(phone.page);

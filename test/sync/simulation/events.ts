@@ -2,29 +2,34 @@ import {GRANTS} from '../../../src/models/access.model';
 import {sleep} from '../../../src/utils/timeout';
 import {performRandomAction} from '../../replay/random-actions';
 import {DAY_MS, HOUR_MS} from '../virtual-time';
-import {countEvent, getRecordKey, STORE_ID} from './world';
+import {countEvent, getRecordKey, STORE_ID} from './simulation-state';
 
 const CLOCK_SKEWS_MS = [0, 0, HOUR_MS, -HOUR_MS, 2 * DAY_MS, -400 * DAY_MS];
 
 /** Notes what the services save through the returned context. */
-function trackAppends(world, context) {
+function trackAppends(simulation, context) {
   async function append(entries) {
     const records = JSON.parse(
       JSON.stringify(entries.map(entry => entry.record)),
     );
     records.forEach(record =>
-      world.attemptedRecords.set(getRecordKey(record), record),
+      simulation.attemptedRecords.set(getRecordKey(record), record),
     );
     await context.outbox.append(entries);
-    records.forEach(record => world.confirmedKeys.add(getRecordKey(record)));
+    records.forEach(record =>
+      simulation.confirmedKeys.add(getRecordKey(record)),
+    );
   }
   return {...context, outbox: {append}};
 }
 
-export async function performAction(world, phone) {
+export async function performAction(simulation, phone) {
   const context = phone.runtime.getSnapshot().activeStore?.context;
   if (context) {
-    await performRandomAction(trackAppends(world, context), world.random);
+    await performRandomAction(
+      trackAppends(simulation, context),
+      simulation.random,
+    );
   }
 }
 
@@ -34,7 +39,7 @@ function signOut({runtime, signedOutEmails}) {
 }
 
 /** Makes `email` the active account, signing an owner out first. */
-export async function takeOverPhone(world, phone, email: string) {
+export async function takeOverPhone(simulation, phone, email: string) {
   const {runtime} = phone;
   const {accounts, activeAccount} = runtime.getSnapshot();
   if (activeAccount?.email === email) {
@@ -48,8 +53,11 @@ export async function takeOverPhone(world, phone, email: string) {
   if (account?.hasPin) {
     await phone.switchAccount(account.userId);
   } else {
-    await world.admin.callFunction('requestCode', {email, language: 'en'});
-    await runtime.verifyCode(email, await world.server.getSignInCode(email));
+    await simulation.admin.callFunction('requestCode', {email, language: 'en'});
+    await runtime.verifyCode(
+      email,
+      await simulation.server.getSignInCode(email),
+    );
   }
 }
 
@@ -61,8 +69,8 @@ export function setCashierActive({admin}, userId: string, active: boolean) {
   });
 }
 
-export async function reviewHandovers(world) {
-  const {admin, random} = world;
+export async function reviewHandovers(simulation) {
+  const {admin, random} = simulation;
   const {handovers} = await admin.callFunction('listHandovers', {
     storeId: STORE_ID,
   });
@@ -74,19 +82,19 @@ export async function reviewHandovers(world) {
       decision,
     });
     if (decision === 'rejected') {
-      world.rejectedKeys.add(getRecordKey(record));
+      simulation.rejectedKeys.add(getRecordKey(record));
     }
   }
-  countEvent(world, 'handovers', handovers.length);
+  countEvent(simulation, 'handovers', handovers.length);
 }
 
-async function deactivateWithUnsentRecords(world, phone) {
+async function deactivateWithUnsentRecords(simulation, phone) {
   const {activeAccount} = phone.runtime.getSnapshot();
   if (activeAccount && !activeAccount.isOwner) {
-    await performAction(world, phone);
-    await performAction(world, phone);
-    await sleep(world.random.nextInt(0, 600));
-    await setCashierActive(world, activeAccount.userId, false);
+    await performAction(simulation, phone);
+    await performAction(simulation, phone);
+    await sleep(simulation.random.nextInt(0, 600));
+    await setCashierActive(simulation, activeAccount.userId, false);
   }
 }
 
@@ -99,7 +107,7 @@ const EVENTS = {
   ],
   returnToForeground: [
     1,
-    (_world, {controls}) =>
+    (_simulation, {controls}) =>
       [false, true].forEach(controls.connectivity.setForeground),
   ],
   setClock: [
@@ -119,18 +127,22 @@ const EVENTS = {
   ],
   takeOverPhone: [
     9,
-    (world, phone) =>
-      takeOverPhone(world, phone, world.random.pickItem(phone.emails)),
+    (simulation, phone) =>
+      takeOverPhone(
+        simulation,
+        phone,
+        simulation.random.pickItem(phone.emails),
+      ),
   ],
-  signOut: [1, (_world, phone) => signOut(phone)],
+  signOut: [1, (_simulation, phone) => signOut(phone)],
   deactivateCashier: [4, deactivateWithUnsentRecords],
   setCashierActive: [
     6,
-    world =>
+    simulation =>
       setCashierActive(
-        world,
-        world.random.pickItem(world.cashierIds),
-        world.random.nextBoolean(0.85),
+        simulation,
+        simulation.random.pickItem(simulation.cashierIds),
+        simulation.random.nextBoolean(0.85),
       ),
   ],
   changeGrants: [
@@ -152,7 +164,7 @@ const WEIGHTED_EVENTS = Object.values(EVENTS).flatMap(([weight, event]) =>
   Array(weight).fill(event),
 );
 
-export async function performRandomEvent(world) {
-  const {random, phones} = world;
-  await random.pickItem(WEIGHTED_EVENTS)(world, random.pickItem(phones));
+export async function performRandomEvent(simulation) {
+  const {random, phones} = simulation;
+  await random.pickItem(WEIGHTED_EVENTS)(simulation, random.pickItem(phones));
 }

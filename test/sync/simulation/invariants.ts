@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {hasDuplicates} from '../../../src/utils/collections';
 import {computeExpectedFigures, readFigures} from '../../replay/figures';
-import {getRecordKey, STORE_ID} from './world';
+import {getRecordKey, STORE_ID} from './simulation-state';
 
 // JSON text has no -0 and no prototypes.
 const assertSameJson = (actual, expected) =>
@@ -18,18 +18,20 @@ export function isInjectedError(error): boolean {
   );
 }
 
-export function assertServerRecords(world) {
-  const records = world.server
+export function assertServerRecords(simulation) {
+  const records = simulation.server
     .listRecords(STORE_ID)
     .filter(record => record.deviceCode !== '');
   const keys = new Set(records.map(getRecordKey));
-  const lostKeys = [...world.confirmedKeys].filter(
-    key => !keys.has(key) && !world.rejectedKeys.has(key),
+  const lostKeys = [...simulation.confirmedKeys].filter(
+    key => !keys.has(key) && !simulation.rejectedKeys.has(key),
   );
   assert.equal(lostKeys.length, 0, `Confirmed records were lost: ${lostKeys}`);
   assertSameJson(
     records,
-    records.map(record => world.attemptedRecords.get(getRecordKey(record))),
+    records.map(record =>
+      simulation.attemptedRecords.get(getRecordKey(record)),
+    ),
   );
   const receiptNumbers = records
     .filter(({kind}) => kind === 'sale')
@@ -50,7 +52,7 @@ function dropOrphanedEdits(records) {
   );
 }
 
-export async function assertPhoneState(world, phone) {
+export async function assertPhoneState(simulation, phone) {
   const {activeAccount, accounts, activeStore} = phone.runtime.getSnapshot();
   for (const {userId} of accounts) {
     assert.equal(
@@ -74,7 +76,7 @@ export async function assertPhoneState(world, phone) {
     assertSameJson(
       await readFigures(activeStore.context),
       computeExpectedFigures(
-        dropOrphanedEdits(world.server.listRecords(STORE_ID)),
+        dropOrphanedEdits(simulation.server.listRecords(STORE_ID)),
         activeStore.membership.role,
       ),
     );

@@ -1,6 +1,6 @@
 // Runs many seeds without Jest's overhead, and goes on after a failure.
 import {listSeeds, simulateSeed} from './simulate';
-import {countEvent} from './world';
+import {countEvent} from './simulation-state';
 
 const PROGRESS_INTERVAL = 250;
 

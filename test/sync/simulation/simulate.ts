@@ -12,7 +12,7 @@ import {
   assertServerRecords,
   isInjectedError,
 } from './invariants';
-import {countEvent, createWorld} from './world';
+import {countEvent, createSimulation} from './simulation-state';
 
 const EVENT_COUNT = 60;
 const FAULT_RATES = [0.02, 0.1, 0.2];
@@ -37,9 +37,9 @@ function ignoreInjectedError(error) {
   }
 }
 
-async function restartKilledPhones(world) {
-  for (const phone of world.phones.filter(({disk}) => disk.isKilled())) {
-    countEvent(world, 'kills');
+async function restartKilledPhones(simulation) {
+  for (const phone of simulation.phones.filter(({disk}) => disk.isKilled())) {
+    countEvent(simulation, 'kills');
     phone.disk.restart();
     phone.disk.setDiskFull(false);
     await phone.restart();
@@ -47,72 +47,76 @@ async function restartKilledPhones(world) {
 }
 
 /** The last phone stays signed out, so that it joins from packs amid the faults. */
-async function openShop(world) {
-  const [ownerPhone, cashierPhone, sharedPhone] = world.phones;
-  await takeOverPhone(world, ownerPhone, ownerPhone.emails[0]);
+async function openShop(simulation) {
+  const [ownerPhone, cashierPhone, sharedPhone] = simulation.phones;
+  await takeOverPhone(simulation, ownerPhone, ownerPhone.emails[0]);
   await ownerPhone.pull();
   for (let index = 0; index < 4; index++) {
-    await performAction(world, ownerPhone);
+    await performAction(simulation, ownerPhone);
   }
   await ownerPhone.push();
-  await takeOverPhone(world, cashierPhone, cashierPhone.emails[0]);
-  await takeOverPhone(world, sharedPhone, sharedPhone.emails[1]);
-  await takeOverPhone(world, sharedPhone, sharedPhone.emails[2]);
+  await takeOverPhone(simulation, cashierPhone, cashierPhone.emails[0]);
+  await takeOverPhone(simulation, sharedPhone, sharedPhone.emails[1]);
+  await takeOverPhone(simulation, sharedPhone, sharedPhone.emails[2]);
 }
 
 /** Ends the faults and lets everyone return. Nothing here tells a phone to sync. */
-async function recoverFromFaults(world, time) {
-  world.faultRate = 0;
-  world.phones
+async function recoverFromFaults(simulation, time) {
+  simulation.faultRate = 0;
+  simulation.phones
     .filter(({disk}) => !disk.isKilled())
     .forEach(({disk}) => disk.restart());
-  await time.runUntilSettled(restartKilledPhones(world));
+  await time.runUntilSettled(restartKilledPhones(simulation));
   // The shared phone's other cashier may stay deactivated.
-  await setCashierActive(world, world.cashierIds[2], true);
-  for (const phone of world.phones) {
+  await setCashierActive(simulation, simulation.cashierIds[2], true);
+  for (const phone of simulation.phones) {
     phone.disk.setDiskFull(false);
     phone.setOnline(true);
   }
-  for (const phone of world.phones) {
+  for (const phone of simulation.phones) {
     const lastEmail = phone.emails.at(-1);
     const returningEmails = phone.emails.filter(
       email => email === lastEmail || phone.signedOutEmails.has(email),
     );
     for (const email of returningEmails) {
       await time.advanceBy(10 * MINUTE_MS);
-      await time.runUntilSettled(takeOverPhone(world, phone, email));
+      await time.runUntilSettled(takeOverPhone(simulation, phone, email));
     }
   }
   await time.advanceBy(HOUR_MS);
-  await reviewHandovers(world);
+  await reviewHandovers(simulation);
   await time.advanceBy(HOUR_MS);
 }
 
 async function runSimulation(seed: number, time) {
-  const world = await time.runUntilSettled(createWorld(seed));
-  const {random} = world;
-  await time.runUntilSettled(openShop(world));
+  const simulation = await time.runUntilSettled(createSimulation(seed));
+  const {random} = simulation;
+  await time.runUntilSettled(openShop(simulation));
   await time.advanceBy(5000);
 
-  world.faultRate = random.pickItem(FAULT_RATES);
+  simulation.faultRate = random.pickItem(FAULT_RATES);
   for (let index = 0; index < EVENT_COUNT; index++) {
     await time
-      .runUntilSettled(performRandomEvent(world))
+      .runUntilSettled(performRandomEvent(simulation))
       .catch(ignoreInjectedError);
     await time.advanceBy(random.nextInt(0, random.pickItem(MAX_PAUSES_MS)));
-    await time.runUntilSettled(restartKilledPhones(world));
+    await time.runUntilSettled(restartKilledPhones(simulation));
   }
-  await recoverFromFaults(world, time);
+  await recoverFromFaults(simulation, time);
 
   assert.equal(time.countTimers(), 0, 'An idle phone still has a timer');
-  assertServerRecords(world);
-  for (const phone of world.phones) {
-    await time.runUntilSettled(assertPhoneState(world, phone)).catch(error => {
-      throw new Error(`Phone ${phone.name}: ${error.message}`, {cause: error});
-    });
+  assertServerRecords(simulation);
+  for (const phone of simulation.phones) {
+    await time
+      .runUntilSettled(assertPhoneState(simulation, phone))
+      .catch(error => {
+        throw new Error(`Phone ${phone.name}: ${error.message}`, {
+          cause: error,
+        });
+      });
   }
-  countEvent(world, 'confirmedRecords', world.confirmedKeys.size);
-  return world.counts;
+  countEvent(simulation, 'confirmedRecords', simulation.confirmedKeys.size);
+  return simulation.counts;
 }
 
 /** Plays one seed in virtual time. Rejects if an invariant fails; resolves to event counts. */

@@ -24,9 +24,10 @@ function addStorageLatency(storage, random) {
 }
 
 /** Drops requests, loses replies, and delivers some requests after their timeout. */
-function createFaultInterceptor(world) {
-  const {random} = world;
-  const isFaulty = (weight = 1) => random.nextBoolean(world.faultRate * weight);
+function createFaultInterceptor(simulation) {
+  const {random} = simulation;
+  const isFaulty = (weight = 1) =>
+    random.nextBoolean(simulation.faultRate * weight);
 
   async function transmitRequest(send, weight) {
     if (isFaulty(weight)) {
@@ -59,11 +60,11 @@ function createFaultInterceptor(world) {
 
 /** `emails` are the people who use the phone. */
 export async function createSimulatedPhone(
-  world,
+  simulation,
   name: string,
   emails: string[],
 ) {
-  const {random, server} = world;
+  const {random, server} = simulation;
   const disk = createMemoryStorage();
   const clock = {skewMs: 0};
   const phone = await createNodePhone(server, {
@@ -72,10 +73,10 @@ export async function createSimulatedPhone(
     system: {
       getDeviceTime: () => Date.now() + clock.skewMs,
       getRandomFraction: random.nextFloat,
-      createId: world.createId,
+      createId: simulation.createId,
     },
   });
-  phone.network.setInterceptor(createFaultInterceptor(world));
+  phone.network.setInterceptor(createFaultInterceptor(simulation));
   return Object.assign(phone, {
     name,
     emails,

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import type {ScannerViewProps} from '../../camera';
 import {CameraPreview} from './camera-preview';
-import {createSightingFilter} from './sighting-filter';
+import {createScanDebouncer} from './scan-debouncer';
 import {useCodeOutput} from './use-code-output';
 
 export function ScannerView({
@@ -9,7 +9,7 @@ export function ScannerView({
   onCodeScanned,
   onError,
 }: ScannerViewProps) {
-  const [getNewCode] = useState(createSightingFilter);
+  const [getNewCode] = useState(createScanDebouncer);
   const output = useCodeOutput(codes => {
     const code = getNewCode(codes, Date.now());
     // Frames keep arriving while the session stops.

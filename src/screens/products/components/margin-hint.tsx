@@ -7,7 +7,7 @@ import {calculateMargin} from '../../../domain/margin';
 import type {Money, Quantity} from '../../../models/common.model';
 
 /** False for an empty or unreadable number field. */
-export function isFilledIn(value: number | null | undefined): value is number {
+function isFilledIn(value: number | null | undefined): value is number {
   return Number.isFinite(value);
 }
 

@@ -44,7 +44,3 @@ export async function getMembership(
 export function toCaller({userId, email}: TestUser) {
   return {uid: userId, email};
 }
-
-export function createWrongCode(code: string): string {
-  return code === '000000' ? '000001' : '000000';
-}

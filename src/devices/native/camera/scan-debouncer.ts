@@ -1,12 +1,12 @@
-/** Decoders miss frames, so a shorter absence is still the same sighting. */
-export const SIGHTING_GAP_MS = 1000;
+/** Decoders miss frames, so a shorter absence is still the same scan. */
+export const SCAN_DEBOUNCE_MS = 1000;
 
 /**
  * Returns a function that takes the codes in each camera frame and returns the
  * one to report, if any. While a reported code is in the frame, neighbouring
  * codes, such as a QR code on the same pack, are not reported.
  */
-export function createSightingFilter() {
+export function createScanDebouncer() {
   const lastSeenTimes = new Map<string, number>();
 
   return function getNewCode(
@@ -14,7 +14,7 @@ export function createSightingFilter() {
     timeMs: number,
   ): string | undefined {
     for (const [code, lastSeenTime] of lastSeenTimes) {
-      if (timeMs - lastSeenTime >= SIGHTING_GAP_MS) {
+      if (timeMs - lastSeenTime >= SCAN_DEBOUNCE_MS) {
         lastSeenTimes.delete(code);
       }
     }

@@ -1,10 +1,10 @@
-import {createSightingFilter, SIGHTING_GAP_MS} from './sighting-filter';
+import {createScanDebouncer, SCAN_DEBOUNCE_MS} from './scan-debouncer';
 
 const FRAME_INTERVAL_MS = 100;
-const GAP_FRAME_COUNT = SIGHTING_GAP_MS / FRAME_INTERVAL_MS;
+const DEBOUNCE_FRAME_COUNT = SCAN_DEBOUNCE_MS / FRAME_INTERVAL_MS;
 
 function getReportedCodes(frames) {
-  const getNewCode = createSightingFilter();
+  const getNewCode = createScanDebouncer();
   return frames.flatMap(
     (codes, index) => getNewCode(codes, index * FRAME_INTERVAL_MS) ?? [],
   );
@@ -14,12 +14,12 @@ test('reports a code once however long it stays in the frame', () => {
   expect(getReportedCodes(Array(100).fill(['A']))).toEqual(['A']);
 });
 
-test('a few missed frames do not start a new sighting', () => {
+test('a few missed frames do not start a new scan', () => {
   expect(getReportedCodes([['A'], [], [], ['A']])).toEqual(['A']);
 });
 
 test('reports a code again after it has left the frame', () => {
-  const frames = [['A'], ...Array(GAP_FRAME_COUNT).fill([]), ['A']];
+  const frames = [['A'], ...Array(DEBOUNCE_FRAME_COUNT).fill([]), ['A']];
   expect(getReportedCodes(frames)).toEqual(['A', 'A']);
 });
 

@@ -6,7 +6,7 @@ import {MINUTE_MS} from '../virtual-time';
 import {createSimulatedPhone} from './simulated-phone';
 
 export const STORE_ID = 'store';
-export const OWNER_EMAIL = 'owner@example.com';
+const OWNER_EMAIL = 'owner@example.com';
 const CASHIER_EMAILS = [1, 2, 3].map(index => `cashier${index}@example.com`);
 /** Just under the settle delay. */
 const MAX_COMMIT_DELAY_MS = 4.9 * MINUTE_MS;
@@ -30,12 +30,12 @@ async function openAdminSession(server) {
 }
 
 /** A store, an owner, three cashiers and four signed-out phones. */
-export async function createWorld(seed: number) {
+export async function createSimulation(seed: number) {
   const random = createSeededRandom(seed);
   const server = createMemoryServer({packSize: {min: 2, max: 4}});
   const admin = await openAdminSession(server);
   let idCount = 0;
-  const world = {
+  const simulation = {
     random,
     server,
     admin,
@@ -52,7 +52,7 @@ export async function createWorld(seed: number) {
   };
 
   server.faults.delayCommit = () =>
-    random.nextBoolean(world.faultRate * 2)
+    random.nextBoolean(simulation.faultRate * 2)
       ? sleep(random.nextInt(1, random.pickItem([3000, MAX_COMMIT_DELAY_MS])))
       : undefined;
   for (const email of CASHIER_EMAILS) {
@@ -63,18 +63,22 @@ export async function createWorld(seed: number) {
       storeIds: [STORE_ID],
       language: 'en',
     });
-    world.cashierIds.push(userId);
+    simulation.cashierIds.push(userId);
   }
-  world.phones = [
-    await createSimulatedPhone(world, 'owner', [OWNER_EMAIL]),
-    await createSimulatedPhone(world, 'cashier', CASHIER_EMAILS.slice(0, 1)),
-    await createSimulatedPhone(world, 'shared', [
+  simulation.phones = [
+    await createSimulatedPhone(simulation, 'owner', [OWNER_EMAIL]),
+    await createSimulatedPhone(
+      simulation,
+      'cashier',
+      CASHIER_EMAILS.slice(0, 1),
+    ),
+    await createSimulatedPhone(simulation, 'shared', [
       OWNER_EMAIL,
       ...CASHIER_EMAILS.slice(1),
     ]),
-    await createSimulatedPhone(world, 'owner2', [OWNER_EMAIL]),
+    await createSimulatedPhone(simulation, 'owner2', [OWNER_EMAIL]),
   ];
-  return world;
+  return simulation;
 }
 
 export function getRecordKey({kind, id}) {

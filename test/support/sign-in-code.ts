@@ -1,0 +1,3 @@
+export function createWrongCode(code: string): string {
+  return code === '000000' ? '000001' : '000000';
+}
