@@ -28,6 +28,13 @@ export const cartSlice = createSlice({
         delete state[cartKey];
       }
     },
+    removeUserCarts(state, {payload: userId}: PayloadAction<string>) {
+      for (const cartKey of Object.keys(state)) {
+        if (cartKey.startsWith(getCartKey(userId, ''))) {
+          delete state[cartKey];
+        }
+      }
+    },
   },
   selectors: {
     selectCarts: (state, cartKey: string) => state[cartKey] ?? NO_CARTS,
@@ -38,5 +45,5 @@ export const cartSlice = createSlice({
   },
 });
 
-export const {setCarts} = cartSlice.actions;
+export const {setCarts, removeUserCarts} = cartSlice.actions;
 export const {selectCarts, selectProductQuantities} = cartSlice.selectors;

@@ -4,8 +4,10 @@ import {Button, Checkbox, ErrorBanner, Input, Sheet} from '../../../components';
 import {useFormat} from '../../../context/format.context';
 import {useNotice} from '../../../context/notice.context';
 import {useRuntime} from '../../../context/runtime.context';
+import {removeUserCarts} from '../../../features/cart.slice';
 import {useAsyncAction} from '../../../hooks/use-async-action';
 import {useCountdown} from '../../../hooks/use-countdown';
+import {useAppDispatch} from '../../../hooks/use-redux';
 import {useSession} from '../../../hooks/use-session';
 import {SIGN_IN_CODE_LENGTH} from '../../../models/api.model';
 import {extractSignInCode} from '../../auth/sign-in-schemas';
@@ -26,6 +28,7 @@ export function DeleteAccountSheet({
   const {t} = useTranslation(['account', 'auth']);
   const {language} = useFormat();
   const runtime = useRuntime();
+  const dispatch = useAppDispatch();
   const {showSuccess} = useNotice();
   const resendSeconds = useCountdown(
     useSession(session => session.signInRetryAt.requestCode),
@@ -44,7 +47,11 @@ export function DeleteAccountSheet({
 
   const deletion = useAsyncAction(async () => {
     setError(undefined);
+    const {activeAccount} = runtime.getSnapshot();
     await runtime.deleteAccount(code);
+    if (activeAccount) {
+      dispatch(removeUserCarts(activeAccount.userId));
+    }
     showSuccess(t('deletion.done'));
   }, setError);
 
