@@ -25,11 +25,11 @@ function listLineEntries(
   const from = toBaseQuantity(fromQty, line.unitFactor);
   const to = toBaseQuantity(toQty, line.unitFactor);
   const entry: StockEntry = {
-    ...header,
     qty: measureChange(from, to),
     untracked: !line.tracked || undefined,
     components: header.type === 'sale' ? components : undefined,
     returnedBefore: header.type === 'return' ? from : undefined,
+    ...header,
   };
   const componentEntries = (components ?? []).map(component => ({
     productId: component.productId,

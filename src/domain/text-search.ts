@@ -12,6 +12,13 @@ interface SearchEntry<Item> {
   text: string;
 }
 
+function compareEntries(a: SearchEntry<unknown>, b: SearchEntry<unknown>) {
+  if (a.text < b.text) {
+    return -1;
+  }
+  return a.text === b.text ? 0 : 1;
+}
+
 /** Returns the items whose text holds every word of the query, in the order of their texts. */
 export type TextSearch<Item> = (query: string) => Item[];
 
@@ -24,7 +31,7 @@ export function createTextSearch<Item>(
     item,
     text: normalizeSearchText(getText(item)),
   }));
-  entries.sort((a, b) => Number(a.text > b.text) - Number(a.text < b.text));
+  entries.sort(compareEntries);
   let previous = {query: '', hits: entries};
   return rawQuery => {
     const query = normalizeSearchText(rawQuery);

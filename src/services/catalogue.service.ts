@@ -38,10 +38,7 @@ function createBarcodeIndex(products: Products): Map<string, BarcodeMatch[]> {
   const index = new Map<string, BarcodeMatch[]>();
   const addMatch = (barcode: string | null, match: BarcodeMatch) => {
     if (barcode) {
-      const matches = getOrInsert(index, normalizeBarcode(barcode), () => []);
-      matches.push(match);
-      // A scan nearly always has the saved spelling, and then needs no normalizing.
-      index.set(barcode, matches);
+      getOrInsert(index, normalizeBarcode(barcode), () => []).push(match);
     }
   };
   for (const product of listActiveProducts(products)) {
@@ -93,6 +90,7 @@ export function findByBarcode(
     TABLES.products,
     createBarcodeIndex,
   );
+  // Most scans are an EAN-13, which is its own key.
   return index.get(barcode) ?? index.get(normalizeBarcode(barcode)) ?? [];
 }
 

@@ -64,7 +64,10 @@ async function readTopProducts(
   // One spare rank, because the row of typed lines is not a product.
   return listRanks(0, TOP_PRODUCT_COUNT + 1)
     .flatMap(productId => products.get(productId) ?? [])
-    .map(product => ({product, ...sales.getRow(product.id)}))
+    .map(product => {
+      const {qty, revenue} = sales.getRow(product.id);
+      return {product, qty, revenue};
+    })
     .filter(({revenue}) => revenue > 0)
     .slice(0, TOP_PRODUCT_COUNT);
 }
@@ -89,13 +92,14 @@ export async function readDashboard(
 
   function sumRange({from, to}: DayRange): SalesFigures {
     const sums = {revenue: 0, itemQty: 0, saleCount: 0};
-    days.forEach((day, index) => {
+    for (let index = 0; index < days.length; index++) {
+      const day = days[index] as Day;
       if (day >= from && day <= to) {
         sums.revenue += revenues[index] as number;
         sums.itemQty += itemQuantities[index] as number;
         sums.saleCount += saleCounts[index] as number;
       }
-    });
+    }
     return sums;
   }
   const comparePeriod = (name: DashboardPeriod): PeriodFigures => ({

@@ -104,6 +104,15 @@ export function createPatches<Kind extends PatchKind>(
   ];
 }
 
+/** With every field at its limit, a valid sale of this many lines is half of `LIMITS.recordLength`. */
+const SMALL_SALE_LINE_COUNT = 10;
+
+function isTooLarge(record: StoreRecord): boolean {
+  const isSmallSale =
+    record.kind === 'sale' && record.lines.length <= SMALL_SALE_LINE_COUNT;
+  return !isSmallSale && JSON.stringify(record).length > LIMITS.recordLength;
+}
+
 /** Validates `records` as every reader will, so that no phone sets them aside. */
 export function createOutboxEntries(
   context: StoreContext,
@@ -124,7 +133,7 @@ export function createOutboxEntries(
         `Invalid ${record.kind}: ${validation.reason}`,
       );
     }
-    if (JSON.stringify(record).length > LIMITS.recordLength) {
+    if (isTooLarge(record)) {
       throw new AppError(
         'recordTooLarge',
         `${record.kind} is longer than ${LIMITS.recordLength} characters`,

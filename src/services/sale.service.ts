@@ -8,7 +8,7 @@ import {
 import {
   calculateLineAmount,
   calculateLineGross,
-  calculateSaleTotals,
+  calculateSaleAmounts,
   resolveDiscount,
   sumDiscounts,
   type Discount,
@@ -148,7 +148,7 @@ function createSale(context: StoreContext, input: SaleInput): Sale {
   if (sumDiscounts(pricing) > 0) {
     assertPermission(context.access, 'discounts');
   }
-  const {subtotal, tax, total} = calculateSaleTotals(pricing);
+  const {subtotal, tax, total} = calculateSaleAmounts(pricing);
   if (Math.max(subtotal, total) > LIMITS.money) {
     throw new AppError(
       'numberTooLarge',
@@ -171,9 +171,11 @@ function createSale(context: StoreContext, input: SaleInput): Sale {
     );
   }
   return {
-    ...createEnvelope(context, {id: input.saleId}),
-    ...pricing,
     kind: 'sale',
+    lines,
+    discount: pricing.discount,
+    taxRate,
+    taxIncluded,
     sequence: getNextSequence(context),
     store: {name, address, phone, receiptFooter},
     customerId: customer?.id ?? null,
@@ -190,6 +192,8 @@ function createSale(context: StoreContext, input: SaleInput): Sale {
       customer && !input.isHistoryPartial
         ? getCustomerDebt(context, customer.id) + owed || undefined
         : undefined,
+    // Last, because each field after a spread is added one at a time.
+    ...createEnvelope(context, {id: input.saleId}),
   };
 }
 

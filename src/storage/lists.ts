@@ -16,7 +16,11 @@ function defineList<Row extends Position>(
   /** Fields that most rows have; their names are not stored. */
   fields: readonly (keyof Row & string)[] = [],
 ): ListDefinition<Row> {
-  return {name, scopes, capacity, format: {fields: ['at', 'id', ...fields]}};
+  const format = {
+    fields: ['at', 'id', ...fields],
+    nested: {source: {fields: ['at', 'id', 'group']}},
+  };
+  return {name, scopes, capacity, format};
 }
 
 /** Per product. */
@@ -203,10 +207,12 @@ export interface DrawerRow extends Position {
   figures: SparseFigures;
 }
 /** Per `getDrawerKey`: what each record adds to a shift, as it was first recorded. */
-export const DRAWER_ROWS = defineList<DrawerRow>('drawerRows', [
-  'shared',
-  'private',
-]);
+export const DRAWER_ROWS = defineList<DrawerRow>(
+  'drawerRows',
+  ['shared', 'private'],
+  80,
+  ['figures'],
+);
 /** What voids, payment corrections and cancellations changed, at the position of each changed row. */
 export const DRAWER_CORRECTIONS = defineList<DrawerRow & {drawerKey: string}>(
   'drawerCorrections',

@@ -12,6 +12,9 @@ export const ALL_EMPLOYEES = '*';
 
 /** Part of the stored format. Ids end in their random digits. */
 export function getShardIndex(rowKey: string, shardCount: number): number {
+  if (shardCount === 1) {
+    return 0;
+  }
   let hash = 0;
   for (
     let index = Math.max(0, rowKey.length - 4);

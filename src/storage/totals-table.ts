@@ -1,10 +1,16 @@
 import type {Amounts} from './definitions';
+import {getShardIndex} from './partition';
 import type {Serializable} from './transaction';
 
 type StoredTable = [rowKeys: string[], amounts: number[][]];
 
 /** Indexing the row keys costs about as much as this many scans of them. */
 const MAX_SCAN_COUNT = 6;
+
+/** Unlike `flat`, `concat` copies whole arrays at once. */
+function concatArrays<Item>(arrays: readonly Item[][]): Item[] {
+  return ([] as Item[]).concat(...arrays);
+}
 
 function sumAmounts(amounts: readonly number[]): number {
   let sum = 0;
@@ -20,7 +26,9 @@ function sumAmounts(amounts: readonly number[]): number {
  */
 export class TotalsTable<Column extends string> implements Serializable {
   private rowIndexes: Map<string, number> | undefined;
-  private scanCount = 0;
+  private scannedRowCount = 0;
+  /** Where the rows of each parsed shard began. It only shortens scans. */
+  private readonly shardStarts = [0];
 
   constructor(
     private readonly columns: readonly Column[],
@@ -34,20 +42,25 @@ export class TotalsTable<Column extends string> implements Serializable {
     columns: readonly Column[],
     texts: readonly (string | null | undefined)[],
   ): TotalsTable<Column> {
-    const shards = texts
-      .filter(Boolean)
-      .map((text): StoredTable => JSON.parse(text as string));
-    const first = shards.shift();
-    if (!first || shards.length === 0) {
-      return new TotalsTable(columns, first?.[0], first?.[1]);
+    const shards = texts.map((text): StoredTable | undefined =>
+      text ? JSON.parse(text) : undefined,
+    );
+    if (shards.length <= 1) {
+      return new TotalsTable(columns, shards[0]?.[0], shards[0]?.[1]);
     }
-    return new TotalsTable(
+    const table = new TotalsTable(
       columns,
-      first[0].concat(...shards.map(shard => shard[0])),
-      first[1].map((amounts, index) =>
-        amounts.concat(...shards.map(shard => shard[1][index] as number[])),
+      concatArrays(shards.map(shard => shard?.[0] ?? [])),
+      columns.map((_, index) =>
+        concatArrays(shards.map(shard => shard?.[1][index] ?? [])),
       ),
     );
+    let start = 0;
+    shards.forEach((shard, index) => {
+      table.shardStarts[index] = start;
+      start += shard?.[0].length ?? 0;
+    });
+    return table;
   }
 
   serialize(): string {
@@ -144,8 +157,8 @@ export class TotalsTable<Column extends string> implements Serializable {
   private findRowIndex(rowKey: string): number {
     if (!this.rowIndexes) {
       const {rowKeys} = this;
-      if (this.scanCount++ < MAX_SCAN_COUNT) {
-        return rowKeys.indexOf(rowKey);
+      if (this.scannedRowCount <= MAX_SCAN_COUNT * rowKeys.length) {
+        return this.scanRowKeys(rowKey);
       }
       this.rowIndexes = new Map();
       for (let index = 0; index < rowKeys.length; index++) {
@@ -153,6 +166,14 @@ export class TotalsTable<Column extends string> implements Serializable {
       }
     }
     return this.rowIndexes.get(rowKey) ?? -1;
+  }
+
+  private scanRowKeys(rowKey: string): number {
+    const {rowKeys, shardStarts} = this;
+    const start = shardStarts[getShardIndex(rowKey, shardStarts.length)] ?? 0;
+    const index = rowKeys.indexOf(rowKey, start);
+    this.scannedRowCount += index === -1 ? rowKeys.length : index - start;
+    return index === -1 ? rowKeys.lastIndexOf(rowKey, start) : index;
   }
 
   private mapColumns(

@@ -49,11 +49,14 @@ export const TOTALS = {
     'costedLineCount',
     'stockLoss',
   ]),
-  /** Keyed by product; net of returns, in base units. */
+  /**
+   * Keyed by product; net of returns, in base units. `lineCount` counts sold and
+   * returned lines alike, so every product with a cost of goods has a row here.
+   */
   productSales: defineTotals(
     'productSales',
     ['shared'],
-    ['qty', 'revenue'],
+    ['qty', 'revenue', 'lineCount'],
     PRODUCT_SHARD_COUNT,
   ),
   /** Keyed by product; a bundle carries the cost of its components. */

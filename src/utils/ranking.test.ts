@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {createRanking} from './ranking';
 
 const scoresArbitrary = fc.array(fc.integer({min: -4, max: 4}), {
-  maxLength: 40,
+  maxLength: 70,
   size: 'max',
 });
 
@@ -10,7 +10,7 @@ test('any slice of the ranking equals that slice of a sort by score, then key', 
   fc.assert(
     fc.property(
       scoresArbitrary,
-      fc.nat(45),
+      fc.nat(75),
       fc.nat(12),
       (scores, start, count) => {
         const keys = scores.map((_, index) => `key${999 - index}`);

@@ -1,3 +1,24 @@
+/** Up to this many of the highest scores are found faster by one pass than by a sort. */
+const MAX_SELECTED_COUNT = 40;
+
+/** Returns the `count` highest scores, highest first. */
+function selectTopScores(scores: readonly number[], count: number): number[] {
+  const topScores = scores.slice(0, count).sort((a, b) => b - a);
+  let minScore = topScores[count - 1] ?? Infinity;
+  for (let index = count; index < scores.length; index++) {
+    const score = scores[index] as number;
+    if (score > minScore) {
+      let rank = count - 1;
+      for (; rank > 0 && (topScores[rank - 1] as number) < score; rank--) {
+        topScores[rank] = topScores[rank - 1] as number;
+      }
+      topScores[rank] = score;
+      minScore = topScores[count - 1] as number;
+    }
+  }
+  return topScores;
+}
+
 /**
  * Ranks `keys` by the score at the same index, highest first, and a tie by key.
  * The returned function gives the ranks from `start` to `end` (exclusive), and
@@ -8,8 +29,12 @@ export function createRanking(
   keys: readonly string[],
   scores: readonly number[],
 ): (start: number, end: number) => string[] {
-  const sortedScores = new Float64Array(scores).sort().reverse();
+  let allSortedScores: Float64Array | undefined;
   return (start, end) => {
+    const sortedScores =
+      end <= MAX_SELECTED_COUNT
+        ? selectTopScores(scores, end)
+        : (allSortedScores ??= new Float64Array(scores).sort().reverse());
     const maxScore = sortedScores[start];
     const minScore = sortedScores[Math.min(end, scores.length) - 1];
     if (maxScore === undefined || minScore === undefined) {

@@ -56,7 +56,7 @@ export class AccountSession {
       if (outbox.countUnsent() > outbox.countRefused()) {
         this.pushTask.schedule(PUSH_DELAY_MS);
       }
-      resources.notifyChange();
+      resources.notifySyncChange();
     });
   }
 

@@ -44,6 +44,12 @@ export function createAppRuntime(options: RuntimeOptions): AppRuntime {
         running.signIn.retryAt,
         snapshot,
       );
+      notifySyncChange();
+    }
+  }
+
+  function notifySyncChange() {
+    if (running && !running.phone.isReconciling) {
       syncStatus.refreshStatus();
       changes.emit();
     }
@@ -54,6 +60,7 @@ export function createAppRuntime(options: RuntimeOptions): AppRuntime {
     const resources = await openSessionResources(
       {...options, system},
       notifyChange,
+      notifySyncChange,
     );
     const phone = new PhoneSession(resources);
     try {

@@ -12,6 +12,8 @@ export type SessionResources = Awaited<ReturnType<typeof openSessionResources>>;
 export async function openSessionResources(
   options: RuntimeOptions & Required<Pick<RuntimeOptions, 'system'>>,
   notifyChange: () => void,
+  /** For a change that affects only the sync status. */
+  notifySyncChange: () => void,
 ) {
   const {devices, backend, system} = options;
   const reportStorageError = (error: unknown) =>
@@ -40,6 +42,7 @@ export async function openSessionResources(
     clock,
     localData,
     notifyChange,
+    notifySyncChange,
     reportStorageError,
     deviceName: options.deviceName ?? '',
     recordClock: options.recordClock ?? {

@@ -63,6 +63,7 @@ function postLineRevenues(
     postings.addTotals(TOTALS.productSales, record, line.productId ?? NO_ID, {
       qty: baseQty,
       revenue,
+      lineCount: 1,
     });
   }
   return {
@@ -79,19 +80,19 @@ function postRevenue(postings: Postings, sale: Sale, state: SaleState): void {
     );
   const {lineShares} = calculateSaleTotals(sale);
   const sold = sale.lines.map((line, index) => ({
-    ...(lineShares[index] as LineShare),
     line,
     baseQty: toBaseQuantity(line.qty, line.unitFactor),
+    ...(lineShares[index] as LineShare),
   }));
   const methodIds = listMethodIds(state);
   const soldAmounts = postLineRevenues(postings, sale, sold);
   postSalesAmounts(postings, methodIds, sale, {
-    ...soldAmounts,
     saleCount: 1,
     lineCount: sale.lines.length,
     discount: sumDiscounts(sale),
     rounding: sale.rounding,
     taxableRevenue: sumTaxable(sold),
+    ...soldAmounts,
   });
 
   for (const {record, lines, rounding} of state.returns) {

@@ -20,7 +20,7 @@ export function postStockEntries(
   for (const {productId, entry} of entries) {
     postings.addRow(
       STOCK_LEDGER,
-      {...entry, qtyChange: 0, balanceAfter: 0},
+      {qtyChange: 0, balanceAfter: 0, ...entry},
       productId,
     );
   }

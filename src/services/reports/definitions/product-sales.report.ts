@@ -2,20 +2,8 @@ import {hasPermission} from '../../../domain/permissions';
 import {TABLES} from '../../../storage/tables';
 import {NO_ID, TOTALS} from '../../../storage/totals';
 import {createRanking} from '../../../utils/ranking';
-import type {StoreContext} from '../../store-context';
 import {defineReport, pageByIndex} from '../report-builder';
-import type {ReportQuery, ReportRow} from '../report.types';
-
-/** Returns null for a cashier. */
-async function readCosts({view, access}: StoreContext, query: ReportQuery) {
-  if (!hasPermission(access, 'owner')) {
-    return null;
-  }
-  return {
-    ...(await view.readTotals(TOTALS.dailyCosts, query)).sumRows(),
-    byProduct: await view.readTotals(TOTALS.productCostOfGoods, query),
-  };
-}
+import type {ReportRow} from '../report.types';
 
 /** Products by revenue, net of returns and in base units. Typed lines share one row. */
 export const productSalesReport = defineReport({
@@ -23,19 +11,22 @@ export const productSalesReport = defineReport({
   permission: 'salesReports',
   async open(context, query, {t}) {
     const {view} = context;
-    const {revenue, itemQty, lineCount} = (
-      await view.readTotals(TOTALS.dailySales, query)
-    ).sumRows();
-    const sales = await view.readTotals(TOTALS.productSales, query);
-    const costs = await readCosts(context, query);
-    // A sale and a return can cancel out in everything but cost.
-    const costOnlyIds =
-      costs?.byProduct.listKeys().filter(id => !sales.hasRow(id)) ?? [];
-    const productIds = sales.listKeys().concat(costOnlyIds);
-    const listRanks = createRanking(
-      productIds,
-      sales.listAmounts('revenue').concat(costOnlyIds.map(() => 0)),
-    );
+    const [dailySales, sales, dailyCosts, productCosts] =
+      await view.readSummary(
+        [
+          TOTALS.dailySales,
+          TOTALS.productSales,
+          TOTALS.dailyCosts,
+          TOTALS.productCostOfGoods,
+        ],
+        query,
+      );
+    const {revenue, itemQty, lineCount} = dailySales.sumRows();
+    const costs = hasPermission(context.access, 'owner')
+      ? {...dailyCosts.sumRows(), byProduct: productCosts}
+      : null;
+    const productIds = sales.listKeys();
+    const listRanks = createRanking(productIds, sales.listAmounts('revenue'));
 
     function createRows(productId: string): ReportRow[] {
       const sold = sales.getRow(productId);
