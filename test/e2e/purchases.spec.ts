@@ -161,7 +161,7 @@ test('the restock list is sent by WhatsApp and becomes a purchase', async ({
   await sellProducts(context, [[productId, 35_000]]);
   const phone = await shop.openOwnerPhone();
 
-  await phone.openDrawerItem('Restock list');
+  await phone.openDrawerItem('Restock List');
   await expect(getGroup(phone, 'Grosir Makmur')).toContainText(
     'about Rp224.000',
   );

@@ -19,7 +19,7 @@ test(
     const phone = await shop.openOwnerPhone();
     await phone.switchStore('Toko Uji');
 
-    await phone.openDrawerItem('Stock transfer');
+    await phone.openDrawerItem('Stock Transfer');
     await phone.tapButton('Add product');
     await pickProduct(phone, 'Gula Pasir');
     await phone.fillField('Quantity', '4');
@@ -93,7 +93,7 @@ test('a paused count survives a restart and keeps the sales made meanwhile', asy
   });
   const phone = await shop.openOwnerPhone();
 
-  await phone.openDrawerItem('Stock count');
+  await phone.openDrawerItem('Stock Count');
   await phone.saveScreenshots('count-start');
   await phone.tapButton(/^Gula Pasir/);
   await phone.fillField('Quantity on hand now', '7');
@@ -111,7 +111,7 @@ test('a paused count survives a restart and keeps the sales made meanwhile', asy
   await sellProducts(context, [[sugarId, 2000]]);
   await shop.owner.push();
   await phone.restart();
-  await phone.openDrawerItem('Stock count');
+  await phone.openDrawerItem('Stock Count');
   await phone.expectText('2 of 2 counted');
   await phone.tapButton('Review');
   await phone.expectText('Expected 10 · counted 7');

@@ -118,15 +118,25 @@ export interface MoneyInputProps extends ValueInputProps<Money> {
   allowNegative?: boolean;
 }
 
+/** A half-width field shows at most this many characters of an amount. */
+const MAX_VISIBLE_AMOUNT_LENGTH = 9;
+
+/** Repeats a long amount below the field, where none of its digits is hidden. */
 export function MoneyInput({allowNegative, ...inputProps}: MoneyInputProps) {
-  const {currency} = useFormat();
+  const {currency, formatMoney} = useFormat();
+  const formatDigits = (amount: Money) => formatMoneyDigits(amount, currency);
   return (
     <ParsedInput<Money>
       prefix={CURRENCY_FORMATS[currency].symbol}
       keyboardType={allowNegative ? SIGNED_KEYBOARD : 'decimal-pad'}
       invalidValue={NaN}
       parse={text => parseMoney(text, currency, {allowNegative})}
-      format={amount => formatMoneyDigits(amount, currency)}
+      format={formatDigits}
+      getReading={amount =>
+        formatDigits(amount).length > MAX_VISIBLE_AMOUNT_LENGTH
+          ? formatMoney(amount)
+          : undefined
+      }
       {...inputProps}
     />
   );

@@ -46,7 +46,7 @@ export function PickerBox({
           variant="input"
           tone={valueText ? 'neutral' : 'muted'}
           numberOfLines={2}
-          className="flex-1 py-2">
+          className="my-2 flex-1">
           {text}
         </AppText>
         {!isDisabled && <Icon name={icon} size={18} tone="muted" />}

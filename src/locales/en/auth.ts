@@ -4,7 +4,7 @@ export const authMessages: typeof indonesian = {
   languageName: 'English',
   signIn: {
     title: 'Sign in to Lacinota',
-    subtitle: "Your shop's till, stock and cash.\nIt keeps working offline.",
+    subtitle: 'Your shop’s till, stock and cash.\nIt keeps working offline.',
     email: 'Email',
     emailPlaceholder: 'name@email.com',
     sendCode: 'Send code',

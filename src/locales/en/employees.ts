@@ -52,7 +52,7 @@ export const employeesMessages: typeof indonesian = {
     },
     priceChanges: {
       label: 'Price changes',
-      hint: 'Also typed items',
+      hint: 'Also custom items',
     },
     quickAdd: {
       label: 'Quick add',

@@ -62,7 +62,7 @@ export const productsMessages: typeof indonesian = {
   },
   fields: {
     name: 'Product name',
-    namePlaceholder: 'For example: Sugar 1 kg',
+    namePlaceholder: 'Such as Sugar 1 kg',
     sellPrice: 'Sell price',
     cost: 'Cost',
     costHint: 'Can be left empty',

@@ -38,7 +38,7 @@ export const purchasesMessages: typeof indonesian = {
     debtHint: 'What is not paid is recorded as owed, and can be paid in parts.',
     paidAmount: 'Paid now',
     cashBook: 'Paid from',
-    notePlaceholder: 'For example: invoice number',
+    notePlaceholder: 'Such as the invoice number',
     submit: 'Save purchase',
     saved: 'Purchase saved.',
   },

@@ -9,7 +9,7 @@ export const settingsMessages: typeof indonesian = {
   },
   store: {
     title: 'Store',
-    details: 'Store details',
+    details: 'Store profile',
     detailsHint: 'Name, receipt, tax, rounding',
     qrisSaved: 'Shown at payment',
     qrisMissing: 'Not set up',

@@ -25,9 +25,9 @@ export const shellMessages: typeof indonesian = {
   },
   banners: {
     clockAhead:
-      "This phone's clock is ahead. Turn on automatic date and time in the phone's settings.",
+      'This phone’s clock is ahead. Turn on automatic date and time in the phone’s settings.',
     clockBehind:
-      "This phone's clock is behind. Turn on automatic date and time in the phone's settings.",
+      'This phone’s clock is behind. Turn on automatic date and time in the phone’s settings.',
     dismiss: 'Got it',
     updateNeeded:
       'Update Lacinota. Some records come from a newer version and are not counted on this phone yet.',
@@ -45,9 +45,9 @@ export const shellMessages: typeof indonesian = {
   history: {
     title: 'History is still loading',
     message:
-      "Stock and reports appear once all of the store's history is on this phone. The till already works.",
+      'Stock and reports appear once all of the store’s history is on this phone. The till already works.',
     offline:
-      "No connection. Stock and reports are waiting for the rest of the store's history. The till still works.",
+      'No connection. Stock and reports are waiting for the rest of the store’s history. The till still works.',
   },
   crash: {
     title: 'This screen ran into a problem',
@@ -66,7 +66,7 @@ export const shellMessages: typeof indonesian = {
     invalidRequest:
       'The server refused this. Check what you entered, or update the app.',
     unauthenticated: 'Your sign-in has ended. Sign in again to continue.',
-    permissionDenied: "You do not have access to this. Ask the store's owner.",
+    permissionDenied: 'You do not have access to this. Ask the store’s owner.',
     rateLimited: 'Too many attempts. Try again later.',
   },
 };

@@ -56,7 +56,7 @@ export const stockMessages: typeof indonesian = {
     saved: 'Stock of {{name}} adjusted.',
   },
   history: {
-    title: 'Stock changes',
+    title: 'Stock Changes',
     filters: {
       all: 'All',
       adjust: 'Adjustments',
@@ -75,7 +75,7 @@ export const stockMessages: typeof indonesian = {
     change: 'From {{before}} to {{after}}',
   },
   count: {
-    title: 'Stock count',
+    title: 'Stock Count',
     intro:
       'Tap or scan a product to count it. The count saves as you go, and the shop can keep selling.',
     filters: {
@@ -88,6 +88,7 @@ export const stockMessages: typeof indonesian = {
       uncounted: 'Nothing is left to count',
       counted: 'Nothing is counted yet',
     },
+    emptyHint: 'Turn on Track stock for the products that you want to count.',
     notCounted: 'Count',
     qtyNow: 'Quantity on hand now',
     countedAt: 'Counted {{qty}} on {{time}}',
@@ -96,7 +97,7 @@ export const stockMessages: typeof indonesian = {
     scanHint: 'Each scan adds one',
     progress: '{{counted}} of {{total}} counted',
     pause: 'Pause',
-    paused: 'The count is saved on this phone. Open Stock count to resume.',
+    paused: 'The count is saved on this phone. Open Stock Count to resume.',
     review: 'Review',
   },
   review: {
@@ -120,7 +121,7 @@ export const stockMessages: typeof indonesian = {
       'The quantities you entered are lost. Stock does not change.',
   },
   transfer: {
-    title: 'Stock transfer',
+    title: 'Stock Transfer',
     source: 'Stock leaves {{store}}',
     products: 'Products to send',
     available: '{{qty}} in stock here',
@@ -137,7 +138,7 @@ export const stockMessages: typeof indonesian = {
     addStore: 'Add a store',
   },
   restock: {
-    title: 'Restock list',
+    title: 'Restock List',
     intro:
       'Enough for {{coverageDayCount}} days plus the minimum stock, going by recent sales.',
     daysLeft_one: 'About {{count}} day left',

@@ -42,7 +42,7 @@ export const storesMessages: typeof indonesian = {
     receiptFooter: 'Receipt footer',
     receiptFooterPlaceholder: 'Such as Thank you for shopping',
     ownerName: 'Your name',
-    ownerNameHint: "Shown as the cashier's name on receipts.",
+    ownerNameHint: 'Shown as the cashier’s name on receipts.',
     taxRate: 'Tax rate',
     taxRateHint: 'Leave it at 0 if the store collects no tax.',
     taxName: 'Tax name',

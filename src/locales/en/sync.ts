@@ -122,8 +122,8 @@ export const syncMessages: typeof indonesian = {
   entryTypes: {
     income: 'Other income',
     expense: 'Expense',
-    capital_in: 'Owner’s money in',
-    capital_out: 'Owner’s money out',
+    capital_in: 'Own money in',
+    capital_out: 'Own money out',
   },
   kinds: {
     settings: 'Store settings',
@@ -147,7 +147,7 @@ export const syncMessages: typeof indonesian = {
     supplierPayment: 'Supplier payment',
     purchaseCancellation: 'Cancelled purchase',
     cashEntry: 'Income or expense',
-    capitalEntry: 'Owner’s money',
+    capitalEntry: 'Own money',
     bookTransfer: 'Transfer between books',
     entryCancellation: 'Cancelled entry',
     shiftOpen: 'Shift opened',

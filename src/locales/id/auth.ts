@@ -24,10 +24,10 @@ export const authMessages = {
     action: 'Keluar',
     title: 'Keluar dari akun ini?',
     message: 'Untuk masuk lagi Anda perlu internet dan kode dari email.',
-    unsentTitle_one: '{{count}} data belum terkirim',
-    unsentTitle_other: '{{count}} data belum terkirim',
+    unsentTitle_one: '{{count}} catatan belum terkirim',
+    unsentTitle_other: '{{count}} catatan belum terkirim',
     unsentMessage:
-      'Data yang belum terkirim hanya ada di HP ini, dan baru dikirim setelah Anda masuk lagi di sini. Jangan hapus aplikasi sebelum itu.',
+      'Catatan yang belum terkirim hanya ada di HP ini, dan baru dikirim setelah Anda masuk lagi di sini. Jangan hapus aplikasi sebelum itu.',
     confirmAnyway: 'Tetap keluar',
   },
   errors: {

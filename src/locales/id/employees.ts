@@ -52,7 +52,7 @@ export const employeesMessages = {
     },
     priceChanges: {
       label: 'Ubah harga',
-      hint: 'Termasuk barang yang diketik manual',
+      hint: 'Termasuk menjual barang manual',
     },
     quickAdd: {
       label: 'Tambah produk cepat',
@@ -83,8 +83,8 @@ export const employeesMessages = {
       hint: 'Termasuk stok opname',
     },
     suppliers: {
-      label: 'Supplier',
-      hint: 'Nama dan kontak supplier',
+      label: 'Pemasok',
+      hint: 'Nama dan kontak pemasok',
     },
     cashEntries: {
       label: 'Pemasukan dan pengeluaran',
@@ -94,7 +94,7 @@ export const employeesMessages = {
   ownerOnly: {
     title: 'Hanya untuk pemilik',
     message:
-      'Modal, laba, pembelian, saldo kas, void, karyawan, dan pengaturan toko.',
+      'Harga modal, laba, pembelian, saldo kas, pembatalan transaksi, karyawan, dan pengaturan toko.',
   },
   promotion: {
     title: 'Jadikan {{name}} pemilik?',

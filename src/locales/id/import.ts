@@ -149,13 +149,13 @@ export const importMessages = {
       'Berkas dikunci dengan kata sandi. Simpan salinannya tanpa kata sandi.',
     importFileEmpty: 'Tidak ada baris produk di berkas ini.',
     importFileUnreadable:
-      'Berkas tidak bisa dibuka. Unduh dulu ke ponsel, lalu pilih lagi.',
+      'Berkas tidak bisa dibuka. Unduh dulu ke HP, lalu pilih lagi.',
     importQuoteUnclosed:
       'Tanda kutip di baris {{rowNumber}} tidak ditutup dengan benar. Perbaiki, lalu pilih berkasnya lagi.',
     importTooManyRows:
       'Berkas berisi {{rowCount}} baris produk. Sekali impor paling banyak {{maxRowCount}}, jadi tidak ada yang diimpor.',
     importProductsUnsent:
-      'Ada perubahan produk di ponsel ini yang belum terkirim. Kirim dulu agar produk tidak menjadi ganda.',
+      'Ada perubahan produk di HP ini yang belum terkirim. Kirim dulu agar produk tidak menjadi ganda.',
     importNothingToExport: 'Toko ini belum punya produk untuk diekspor.',
   },
 };

@@ -36,7 +36,7 @@ export const purchasesMessages = {
     debtHint: 'Yang belum dibayar dicatat sebagai utang dan bisa dicicil.',
     paidAmount: 'Dibayar sekarang',
     cashBook: 'Dibayar dari',
-    notePlaceholder: 'Contoh: nomor faktur',
+    notePlaceholder: 'Misalnya nomor faktur',
     submit: 'Simpan pembelian',
     saved: 'Pembelian disimpan.',
   },
@@ -77,7 +77,7 @@ export const purchasesMessages = {
   },
   margin: {
     title: 'Modal {{name}} naik',
-    atPrice: 'Margin di {{amount}}',
+    atPrice: 'Margin pada {{amount}}',
     loss: 'rugi',
     showMore: 'Kenaikan modal lain ({{hiddenCount}})',
     suggestedPrice: 'Saran harga jual',

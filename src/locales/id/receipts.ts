@@ -18,7 +18,7 @@ export const receiptsMessages = {
   printing: {
     sent: 'Terkirim ke printer',
     failed: 'Gagal mencetak',
-    drawerFailed: 'Laci kas tidak terbuka',
+    drawerFailed: 'Laci uang tidak terbuka',
   },
   printFailures: {
     'no-printer': 'Belum ada printer. Pasangkan di Pengaturan.',
@@ -27,7 +27,7 @@ export const receiptsMessages = {
     'bluetooth-denied': 'Izin Bluetooth ditolak. Izinkan di pengaturan HP.',
     'bluetooth-unavailable': 'HP ini tidak punya Bluetooth.',
     'out-of-paper': 'Kertas habis. Pasang gulungan baru, lalu coba lagi.',
-    'cover-open': 'Tutup printer terbuka. Tutup, lalu coba lagi.',
+    'cover-open': 'Penutup printer terbuka. Rapatkan, lalu coba lagi.',
     'printer-error': 'Printer bermasalah. Matikan, lalu nyalakan lagi.',
   },
   paper: {

@@ -4,7 +4,7 @@ export const salesMessages = {
   status: {
     paid: 'Lunas',
     partial: 'Sebagian',
-    unpaid: 'Belum bayar',
+    unpaid: 'Belum dibayar',
     void: 'Dibatalkan',
     writtenOff: 'Hapus buku',
     returned: 'Diretur',

@@ -7,7 +7,7 @@ export const settingsMessages = {
   },
   store: {
     title: 'Toko',
-    details: 'Detail toko',
+    details: 'Profil toko',
     detailsHint: 'Nama, struk, pajak, pembulatan',
     qrisSaved: 'Tampil saat pembayaran',
     qrisMissing: 'Belum diatur',

@@ -59,7 +59,7 @@ export const shellMessages = {
   },
   errors: {
     noConnection: 'Tidak ada koneksi. Periksa internet, lalu coba lagi.',
-    serverError: 'Server sedang bermasalah. Coba lagi sebentar lagi.',
+    serverError: 'Server sedang bermasalah. Tunggu sebentar, lalu coba lagi.',
     invalidRequest:
       'Server menolak data ini. Periksa isinya atau perbarui aplikasi.',
     unauthenticated: 'Sesi Anda berakhir. Masuk lagi untuk melanjutkan.',

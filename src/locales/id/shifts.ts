@@ -19,7 +19,7 @@ export const shiftsMessages = {
     removeMessage:
       'Penjualannya tetap tersimpan. Untuk kembali, perlu internet dan kode dari email.',
     removeUnsent:
-      'Data {{name}} belum terkirim semua. Sambungkan ke internet dulu.',
+      'Ada catatan {{name}} yang belum terkirim. Sambungkan ke internet dulu.',
   },
   pin: {
     enter: 'Masukkan PIN Anda',
@@ -85,7 +85,7 @@ export const shiftsMessages = {
       reasons: {
         owner: 'Setor ke pemilik',
         supplies: 'Keperluan toko',
-        supplier: 'Bayar supplier',
+        supplier: 'Bayar pemasok',
       },
     },
   },

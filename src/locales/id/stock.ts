@@ -55,7 +55,7 @@ export const stockMessages = {
     saved: 'Stok {{name}} disesuaikan.',
   },
   history: {
-    title: 'Perubahan stok',
+    title: 'Perubahan Stok',
     filters: {
       all: 'Semua',
       adjust: 'Penyesuaian',
@@ -74,7 +74,7 @@ export const stockMessages = {
     change: 'Dari {{before}} menjadi {{after}}',
   },
   count: {
-    title: 'Stok opname',
+    title: 'Stok Opname',
     intro:
       'Ketuk atau pindai produk untuk menghitungnya. Hitungan tersimpan otomatis, dan toko boleh tetap berjualan.',
     filters: {
@@ -87,6 +87,7 @@ export const stockMessages = {
       uncounted: 'Tidak ada lagi yang perlu dihitung',
       counted: 'Belum ada yang dihitung',
     },
+    emptyHint: 'Aktifkan Lacak stok pada produk yang ingin dihitung.',
     notCounted: 'Hitung',
     qtyNow: 'Jumlah yang ada sekarang',
     countedAt: 'Dihitung {{qty}} pada {{time}}',
@@ -95,7 +96,7 @@ export const stockMessages = {
     scanHint: 'Setiap pindaian menambah satu',
     progress: '{{counted}} dari {{total}} produk dihitung',
     pause: 'Jeda',
-    paused: 'Hitungan tersimpan di HP ini. Buka Stok opname untuk melanjutkan.',
+    paused: 'Hitungan tersimpan di HP ini. Buka Stok Opname untuk melanjutkan.',
     review: 'Periksa selisih',
   },
   review: {
@@ -118,7 +119,7 @@ export const stockMessages = {
     discardMessage: 'Jumlah yang sudah diisi akan hilang. Stok tidak berubah.',
   },
   transfer: {
-    title: 'Transfer stok',
+    title: 'Transfer Stok',
     source: 'Stok diambil dari {{store}}',
     products: 'Produk yang dikirim',
     available: 'Stok di sini {{qty}}',
@@ -135,13 +136,13 @@ export const stockMessages = {
     addStore: 'Tambah toko',
   },
   restock: {
-    title: 'Daftar belanja',
+    title: 'Daftar Belanja',
     intro:
       'Cukup untuk {{coverageDayCount}} hari ditambah stok minimum, menurut penjualan terakhir.',
     daysLeft_one: 'Habis ±{{count}} hari lagi',
     daysLeft_other: 'Habis ±{{count}} hari lagi',
     minimum: 'Min. {{qty}}',
-    noSupplier: 'Belum ada pemasok',
+    noSupplier: 'Tanpa pemasok',
     estimate: 'sekitar {{amount}}',
     partialEstimate: 'lebih dari {{amount}}',
     send: 'Pesan',

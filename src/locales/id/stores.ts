@@ -23,9 +23,9 @@ export const storesMessages = {
     createOwn: 'Buat toko sendiri',
     stillNone: 'Belum ada toko yang memberi Anda akses.',
     unsent_one:
-      '{{count}} data belum masuk ke toko dan masih tersimpan di HP ini. Jangan hapus aplikasi.',
+      '{{count}} catatan belum masuk ke toko dan masih tersimpan di HP ini. Jangan hapus aplikasi.',
     unsent_other:
-      '{{count}} data belum masuk ke toko dan masih tersimpan di HP ini. Jangan hapus aplikasi.',
+      '{{count}} catatan belum masuk ke toko dan masih tersimpan di HP ini. Jangan hapus aplikasi.',
   },
   sections: {
     receipt: 'Tampil di struk',

@@ -23,7 +23,7 @@ test('a cashier sees the device settings and none of the store', async () => {
     screen.getByText(`Lacinota version ${appConfig.version}`),
   ).toBeOnTheScreen();
   expect(
-    screen.queryByText(/Store details|Payment methods|QRIS code/),
+    screen.queryByText(/Store profile|Payment methods|QRIS code/),
   ).toBeNull();
 });
 

@@ -1,3 +1,4 @@
+import {useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
@@ -5,10 +6,13 @@ import {
   Banner,
   Button,
   ErrorBanner,
+  IconButton,
   IconTile,
   ScrollScreen,
   TextField,
 } from '../../components';
+import {useBackHandler} from '../../hooks/use-back-handler';
+import {useConfirmDiscard} from '../../hooks/use-confirm-discard';
 import {useFormSubmit} from '../../hooks/use-form-submit';
 import {useSession} from '../../hooks/use-session';
 import {useSignOut} from '../../hooks/use-sign-out';
@@ -22,13 +26,23 @@ import {
 import {useCheckAccess} from './use-check-access';
 import {useCreateStore} from './use-create-store';
 
-export function FirstStoreScreen() {
-  const {t} = useTranslation(['stores', 'auth']);
+export function FirstStoreScreen({onBack}: {onBack?(): void}) {
+  const {t} = useTranslation(['stores', 'auth', 'common']);
   const email = useSession(session => session.activeAccount?.email);
   const {form, createStore} = useCreateStore();
   const {submit, isBusy, error} = useFormSubmit(form, createStore);
   const checkAccess = useCheckAccess();
   const signOut = useSignOut();
+  const {isDirty} = useFormState({control: form.control});
+  const confirmDiscard = useConfirmDiscard();
+  useBackHandler(onBack !== undefined, leaveForm);
+
+  async function leaveForm() {
+    if (!isDirty || (await confirmDiscard())) {
+      onBack?.();
+    }
+  }
+
   return (
     <ScrollScreen
       isHeaderless
@@ -40,7 +54,16 @@ export function FirstStoreScreen() {
       }>
       <CanvasStatusBar />
       <View className="flex-row items-center justify-between">
-        <IconTile name="storefront-outline" size="large" />
+        {onBack ? (
+          <IconButton
+            icon="arrow-back"
+            label={t('common:actions.back')}
+            className="-ml-2"
+            onPress={leaveForm}
+          />
+        ) : (
+          <IconTile name="storefront-outline" size="large" />
+        )}
         <Button
           variant="plain"
           size="small"

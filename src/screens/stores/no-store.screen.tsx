@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner, Button, EmptyState, ScrollScreen} from '../../components';
-import {useBackHandler} from '../../hooks/use-back-handler';
 import {useDisclosure} from '../../hooks/use-disclosure';
 import {useSession} from '../../hooks/use-session';
 import {useSignOut} from '../../hooks/use-sign-out';
@@ -21,7 +20,6 @@ export function NoStoreScreen() {
   const storeForm = useDisclosure();
   const checkAccess = useCheckAccess();
   const signOut = useSignOut();
-  useBackHandler(storeForm.isOpen, storeForm.close);
   const [checkCount, setCheckCount] = useState(0);
 
   async function checkAgain() {
@@ -29,8 +27,11 @@ export function NoStoreScreen() {
     setCheckCount(count => count + 1);
   }
 
-  if (!hasFormerStores || storeForm.isOpen) {
+  if (!hasFormerStores) {
     return <FirstStoreScreen />;
+  }
+  if (storeForm.isOpen) {
+    return <FirstStoreScreen onBack={storeForm.close} />;
   }
   return (
     <ScrollScreen

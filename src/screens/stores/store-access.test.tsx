@@ -33,7 +33,7 @@ test('a new phone waits for the catalogue before it opens the store', async () =
   expect(screen.getByLabelText('Open menu')).toBeVisible();
 });
 
-test('a deactivated cashier can create a store of their own', async () => {
+async function renderDeactivatedCashier() {
   const {owner, storeId, addCashierPhone} = await createTestShop();
   const cashier = await addCashierPhone();
   await owner.runtime.callFunction('setEmployeeActive', {
@@ -43,8 +43,31 @@ test('a deactivated cashier can create a store of their own', async () => {
   });
   await cashier.runtime.refreshMemberships();
   await renderApp(cashier);
+}
+
+test('a deactivated cashier can create a store of their own', async () => {
+  await renderDeactivatedCashier();
 
   fireEvent.press(screen.getByText('Create my own store'));
 
   expect(screen.getByText('Create your store')).toBeVisible();
+});
+
+test('a deactivated cashier can go back from the empty store form', async () => {
+  await renderDeactivatedCashier();
+  fireEvent.press(screen.getByText('Create my own store'));
+
+  fireEvent.press(screen.getByLabelText('Back'));
+
+  expect(await screen.findByText('Your access is switched off')).toBeVisible();
+});
+
+test('going back from a filled store form asks first', async () => {
+  await renderDeactivatedCashier();
+  fireEvent.press(screen.getByText('Create my own store'));
+  fireEvent.changeText(screen.getByLabelText('Store name'), 'Toko Saya');
+
+  fireEvent.press(screen.getByLabelText('Back'));
+
+  expect(await screen.findByText('Discard changes?')).toBeVisible();
 });
