@@ -1,4 +1,5 @@
 import type {Envelope, Money, Position, Quantity} from '../models/common.model';
+import type {StoreRecord} from '../models/record.model';
 import type {
   PaymentCorrection,
   SaleEvent,
@@ -52,7 +53,7 @@ export interface SaleState extends SaleBalance {
   voidRecord: SaleVoid | null;
 }
 
-export function isSaleRoot(record: SaleRecord): record is SaleRoot {
+export function isSaleRoot(record: StoreRecord): record is SaleRoot {
   return record.kind === 'sale' || record.kind === 'openingDebt';
 }
 

@@ -9,7 +9,8 @@ import {
   recordCapitalEntry,
   recordCashEntry,
 } from './cash-entry.service';
-import {bookShiftAmount, closeShift, openShift} from './shifts/shift.service';
+import {bookShiftAmount} from './shifts/shift-booking.service';
+import {closeShift, openShift} from './shifts/shift.service';
 
 function recordExpense(context, category, amount, day?) {
   return recordCashEntry(context, {

@@ -1,4 +1,6 @@
+import type {Position} from '../models/common.model';
 import type {TableDefinition} from '../storage/definitions';
+import type {GroupDefinition} from '../storage/record-groups';
 import {AppError} from '../utils/app-error';
 import type {StoreContext} from './store-context';
 
@@ -12,4 +14,22 @@ export function getEntity<Value>(
     throw new AppError('notFound', `Table ${table.name} has no id=${id}`);
   }
   return entity;
+}
+
+/** Refuses with `notFound` if `deriveState` returns nothing for the records at `position`. */
+export async function readGroupState<GroupRecord, State>(
+  {view}: StoreContext,
+  group: GroupDefinition<GroupRecord>,
+  position: Position,
+  deriveState: (records: GroupRecord[]) => State | null | undefined,
+): Promise<State> {
+  const [records = []] = await view.readGroups(group, [position]);
+  const state = deriveState(records);
+  if (!state) {
+    throw new AppError(
+      'notFound',
+      `Group ${group.name} has no id=${position.id} at=${position.at}`,
+    );
+  }
+  return state;
 }

@@ -1,12 +1,14 @@
 import {createLocalShop} from '../../test/support/local-shop';
 import {saveCashBook} from './cash-book.service';
-import {listPaymentMethods, savePaymentMethod} from './payment-method.service';
+import {
+  listActivePaymentMethods,
+  listPaymentMethods,
+  savePaymentMethod,
+} from './payment-method.service';
 import {commitRecords, createPatches} from './records';
 
 function listActiveNames(context) {
-  return listPaymentMethods(context)
-    .filter(method => method.active)
-    .map(method => method.name);
+  return listActivePaymentMethods(context).map(method => method.name);
 }
 
 test('a new method is active', async () => {

@@ -51,12 +51,18 @@ export function listPaymentMethods(
   );
 }
 
+export function listActivePaymentMethods(
+  context: StoreContext,
+): PaymentMethod[] {
+  return listPaymentMethods(context).filter(method => method.active);
+}
+
 export function resolveTender(
   context: StoreContext,
   {methodId, amount}: Tender,
 ): MethodAmount {
-  const method = listPaymentMethods(context).find(
-    ({id, active}) => active && id === methodId,
+  const method = listActivePaymentMethods(context).find(
+    ({id}) => id === methodId,
   );
   if (!method) {
     throw new AppError('methodInactive', `methodId=${methodId} is not active`);

@@ -13,6 +13,7 @@ import type {BookAmount, PurchaseLine} from '../models/purchase.model';
 import {GROUPS} from '../storage/record-groups';
 import {AppError} from '../utils/app-error';
 import {sumBy} from '../utils/collections';
+import {readGroupState} from './entities';
 import {getProduct} from './product.service';
 import {commitRecords, createEnvelope, createEventEnvelope} from './records';
 import type {StoreContext} from './store-context';
@@ -41,17 +42,12 @@ export async function getPurchase(
   position: Position,
 ): Promise<PurchaseState> {
   assertPermission(context.access, 'owner');
-  const [records = []] = await context.view.readGroups(GROUPS.purchases, [
+  return readGroupState(
+    context,
+    GROUPS.purchases,
     position,
-  ]);
-  const state = derivePurchaseState(records);
-  if (!state) {
-    throw new AppError(
-      'notFound',
-      `No purchase with id=${position.id} at=${position.at}`,
-    );
-  }
-  return state;
+    derivePurchaseState,
+  );
 }
 
 function createPurchaseLine(

@@ -34,10 +34,7 @@ export function getEntityName(
   return view.getTable<{name: string}>(NAME_TABLES[kind]).get(id)?.name ?? '';
 }
 
-export function getRecordTitle(
-  record: StoreRecord,
-  language: Language,
-): string {
+function getRecordTitle(record: StoreRecord, language: Language): string {
   const t = i18n.getFixedT(language, ['sync', 'stock']);
   switch (record.kind) {
     case 'sale':

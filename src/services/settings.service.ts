@@ -1,4 +1,6 @@
+import {createFormatter, type StoreFormatter} from '../domain/formatter';
 import {assertPermission} from '../domain/permissions';
+import type {Language} from '../models/common.model';
 import {
   DEFAULT_SETTINGS,
   SETTINGS_ID,
@@ -18,6 +20,17 @@ const UNLOADED_SETTINGS: StoreSettings = {
 
 export function getSettings({view}: StoreContext): StoreSettings {
   return view.getTable(TABLES.settings).get(SETTINGS_ID) ?? UNLOADED_SETTINGS;
+}
+
+export function createStoreFormatter(
+  context: StoreContext,
+  language: Language,
+): StoreFormatter {
+  const {currency} = getSettings(context);
+  return createFormatter(
+    {currency, utcOffsetMinutes: context.utcOffsetMinutes},
+    language,
+  );
 }
 
 /** Amounts do not carry their currency, so it is fixed once the store has any. */

@@ -2,6 +2,7 @@ import {assertPermission} from '../domain/permissions';
 import {getPosition} from '../domain/position';
 import {listMovementEntries, type LedgerEntry} from '../domain/stock-entry';
 import type {Position, Quantity} from '../models/common.model';
+import type {StoreRecord} from '../models/record.model';
 import type {
   AdjustmentReason,
   MovementType,
@@ -11,7 +12,7 @@ import type {Product} from '../models/product.model';
 import {STOCK_LEDGER} from '../storage/lists';
 import type {Page, PageRequest} from '../storage/read-page';
 import {GROUPS} from '../storage/record-groups';
-import {AppError} from '../utils/app-error';
+import {readGroupState} from './entities';
 import {findProduct} from './product.service';
 import {commitRecords, createEnvelope} from './records';
 import type {StoreContext} from './store-context';
@@ -107,23 +108,24 @@ export interface StockMovementDetail {
   lines: {product: Product; entry: LedgerEntry}[];
 }
 
+function deriveMovementState(records: readonly StoreRecord[]) {
+  const movement = records.find(record => record.kind === 'stockMovement');
+  const isCancelled = records.some(
+    record => record.kind === 'stockCancellation',
+  );
+  return movement && {movement, isCancelled};
+}
+
 export async function readStockMovement(
   context: StoreContext,
   position: Position,
 ): Promise<StockMovementDetail> {
   const {view} = context;
-  const [records = []] = await view.readGroups(GROUPS.stockMovements, [
+  const {movement, isCancelled} = await readGroupState(
+    context,
+    GROUPS.stockMovements,
     position,
-  ]);
-  const movement = records.find(record => record.kind === 'stockMovement');
-  if (!movement) {
-    throw new AppError(
-      'notFound',
-      `No stock movement with id=${position.id} at=${position.at}`,
-    );
-  }
-  const isCancelled = records.some(
-    record => record.kind === 'stockCancellation',
+    deriveMovementState,
   );
   const stockEntries = listMovementEntries(movement, isCancelled);
   const ledgerEntries = await view.findLatestRows(

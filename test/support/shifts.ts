@@ -1,3 +1,4 @@
+import {GRANTS} from '../../src/models/access.model';
 import {completeSale} from '../../src/services/sale.service';
 import {getShiftSummary} from '../../src/services/shifts/shift-summary.service';
 import {
@@ -5,6 +6,7 @@ import {
   openShift,
   recordCashMovement,
 } from '../../src/services/shifts/shift.service';
+import {createLocalPhone, readOutboxRecords} from './local-shop';
 
 /** Sells one typed item for `price`, by default for exact cash. A cashier needs `priceChanges`. */
 export function sellAmount(context, price, saleFields = {}, lineFields = {}) {
@@ -41,4 +43,21 @@ export async function openTradedShift(context) {
 export async function closeWithAmount(context, shift, counted) {
   await closeShift(context, shift, {denominations: [], otherAmount: counted});
   return (await getShiftSummary(context, shift)).totals;
+}
+
+/** A cashier's phone and the owner's, on one clock. */
+export async function createShiftPhones(settings = {}) {
+  const cashierPhone = await createLocalPhone({deviceCode: 'B'});
+  const {clock} = cashierPhone;
+  const options = {
+    grants: GRANTS,
+    settings: {shiftsEnabled: true, ...settings},
+  };
+  const cashier = await cashierPhone.openStore({...options, role: 'cashier'});
+  const owner = await (await createLocalPhone({clock})).openStore(options);
+  async function exchangeRecords() {
+    await owner.view.ingest({records: await readOutboxRecords(cashier)});
+    await cashier.view.ingest({records: await readOutboxRecords(owner)});
+  }
+  return {cashierPhone, clock, cashier, owner, exchangeRecords};
 }

@@ -3,7 +3,7 @@ import {createConnectionError} from '../../dev/node-phone/phone-network';
 import {FORMAT_VERSION} from '../../src/models/common.model';
 import {SETTLE_DELAY_MS} from '../../src/models/pack.model';
 import {savePhoto} from '../../src/services/photo.service';
-import {listDeviceStatuses} from '../../src/services/sync-status-devices';
+import {listDeviceStatuses} from '../../src/services/device-status.service';
 import {AppError} from '../../src/utils/app-error';
 import {
   createTestShop,

@@ -16,7 +16,7 @@ import {
   listCustomerPayments,
   type CustomerPayment,
 } from '../../services/customer-payments.service';
-import {METHOD_ICONS} from '../payment/components/tender-panel';
+import {METHOD_ICONS} from '../payment/method-icons';
 import {HistoryGate} from '../startup/history-gate';
 import {useCustomer} from './use-customer';
 

@@ -8,10 +8,9 @@ import {
   type PaymentMethod,
 } from '../../models/settings.model';
 import {
-  listPaymentMethods,
+  listActivePaymentMethods,
   type Tender,
 } from '../../services/payment-method.service';
-import type {StoreContext} from '../../services/store-context';
 
 export interface TenderState {
   methods: readonly PaymentMethod[];
@@ -37,16 +36,14 @@ export interface TenderState {
 
 const NO_ENTRY = {amount: 0, isTyped: false};
 
-function listActiveMethods(context: StoreContext): PaymentMethod[] {
-  return listPaymentMethods(context).filter(method => method.active);
-}
-
 /** Holds the method and amount that a TenderPanel edits. */
 export function useTender(
   amountDue: Money,
   roundingStep: CashRoundingStep = 0,
 ): TenderState {
-  const methods = useStoreSelector(listActiveMethods, ['paymentMethods']);
+  const methods = useStoreSelector(listActivePaymentMethods, [
+    'paymentMethods',
+  ]);
   const [methodId, setMethodId] = useState<string>();
   const [entry, setEntry] = useState(NO_ENTRY);
   const method = methods.find(({id}) => id === methodId) ?? methods[0];

@@ -12,7 +12,7 @@ import {
   listPaymentMethods,
   savePaymentMethod,
 } from '../../services/payment-method.service';
-import {METHOD_ICONS} from '../payment/components/tender-panel';
+import {METHOD_ICONS} from '../payment/method-icons';
 import {PaymentMethodSheet} from './components/payment-method-sheet';
 
 export function PaymentMethodsScreen() {

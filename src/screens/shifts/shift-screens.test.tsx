@@ -10,10 +10,8 @@ import {closeWithAmount, openTradedShift} from '../../../test/support/shifts';
 import {createPartId} from '../../domain/position';
 import {getBookBalance} from '../../services/cash-book.service';
 import {correctPayment} from '../../services/payment.service';
-import {
-  bookShiftAmount,
-  findOpenShift,
-} from '../../services/shifts/shift.service';
+import {bookShiftAmount} from '../../services/shifts/shift-booking.service';
+import {findOpenShift} from '../../services/shifts/shift.service';
 
 const SHOP_OPTIONS = {settings: {shiftsEnabled: true}};
 

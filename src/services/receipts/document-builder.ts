@@ -1,11 +1,11 @@
 import type {TFunction} from 'i18next';
-import {createFormatter, type StoreFormatter} from '../../domain/formatter';
+import type {StoreFormatter} from '../../domain/formatter';
 import {formatPhoneNumber} from '../../domain/phone-number';
 import type {PrintBlock, PrintEmphasis} from '../../domain/print-document';
 import {i18n} from '../../locales';
 import type {Language, Money} from '../../models/common.model';
 import type {Sale} from '../../models/sale.model';
-import {getSettings} from '../settings.service';
+import {createStoreFormatter} from '../settings.service';
 import type {StoreContext} from '../store-context';
 
 /** Collects the blocks of a customer's document in one language. */
@@ -15,12 +15,8 @@ export class DocumentBuilder {
   readonly format: StoreFormatter;
 
   constructor(context: StoreContext, language: Language) {
-    const {currency} = getSettings(context);
     this.t = i18n.getFixedT(language, 'receipts');
-    this.format = createFormatter(
-      {currency, utcOffsetMinutes: context.utcOffsetMinutes},
-      language,
-    );
+    this.format = createStoreFormatter(context, language);
   }
 
   /** Does nothing after another rule, so an empty section leaves no trace. */

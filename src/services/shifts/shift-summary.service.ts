@@ -18,7 +18,7 @@ import {
 import type {Page, PageQuery, PageRequest} from '../../storage/read-page';
 import type {TotalsQuery} from '../../storage/read-totals';
 import {GROUPS, type Topic} from '../../storage/record-groups';
-import {AppError} from '../../utils/app-error';
+import {readGroupState} from '../entities';
 import type {StoreContext} from '../store-context';
 
 /** The topics that can change a shift's summary. */
@@ -142,19 +142,16 @@ function canReadShift(context: StoreContext, subjectId: string): boolean {
   return subjectId === context.userId || hasPermission(context.access, 'owner');
 }
 
-export async function getShiftState(
+export function getShiftState(
   context: StoreContext,
   shift: Position,
 ): Promise<ShiftState> {
-  const [records = []] = await context.view.readGroups(GROUPS.shifts, [shift]);
-  const state = deriveShiftState(records);
-  if (!state || !canReadShift(context, state.opening.subjectId)) {
-    throw new AppError(
-      'notFound',
-      `No shift with id=${shift.id} at=${shift.at}`,
-    );
-  }
-  return state;
+  return readGroupState(context, GROUPS.shifts, shift, records => {
+    const state = deriveShiftState(records);
+    return state && canReadShift(context, state.opening.subjectId)
+      ? state
+      : null;
+  });
 }
 
 export async function getShiftSummary(

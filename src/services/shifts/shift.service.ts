@@ -1,10 +1,8 @@
-import {assertPermission} from '../../domain/permissions';
 import {getPosition} from '../../domain/position';
 import {sumFigures} from '../../domain/shift-figures';
 import {
   calculateExpectedCash,
   canRecount,
-  findBooking,
   sumCashCount,
   type CashCount,
   type ShiftState,
@@ -13,20 +11,17 @@ import type {Money, Position} from '../../models/common.model';
 import {LIMITS} from '../../models/limits';
 import {CASH_BOOK_ID, CASH_METHOD_ID} from '../../models/settings.model';
 import type {
-  ShiftBooking,
   ShiftClose,
   ShiftOpen,
   ShiftRecord,
 } from '../../models/shift.model';
 import {TABLES} from '../../storage/tables';
 import {AppError} from '../../utils/app-error';
-import {getEntity} from '../entities';
 import {commitRecords, createEnvelope, createEventEnvelope} from '../records';
 import {getSettings} from '../settings.service';
 import type {StoreContext} from '../store-context';
 import {
   getShiftState,
-  getShiftSummary,
   listShifts,
   readCorrections,
   readOriginalFigures,
@@ -37,8 +32,6 @@ export interface CashMovementInput {
   amount: Money;
   note: string;
 }
-
-type BookingInput = Pick<ShiftBooking, 'sourceId' | 'cashBookId' | 'category'>;
 
 /** The book that cash payments go into. */
 export function getDrawerBookId({view}: StoreContext): string {
@@ -66,7 +59,7 @@ export async function findLastOpeningFloat(
 }
 
 /** The new record is timed after the shift's records of `predecessorKind`. */
-function createShiftEnvelope(
+export function createShiftEnvelope(
   context: StoreContext,
   {opening, records}: ShiftState,
   predecessorKind?: ShiftRecord['kind'],
@@ -218,54 +211,4 @@ export async function recountShift(
     );
   }
   await amendClosing(context, state, createCountFields(cashCount));
-}
-
-/** Books a cash movement, or the difference as it stands now, in place of any earlier booking of it. */
-export async function bookShiftAmount(
-  context: StoreContext,
-  shift: Position,
-  {sourceId, cashBookId, category}: BookingInput,
-): Promise<void> {
-  assertPermission(context.access, 'owner');
-  const summary = await getShiftSummary(context, shift);
-  const amount =
-    sourceId === shift.id
-      ? summary.totals?.difference
-      : summary.movements.find(({id}) => id === sourceId)?.amount;
-  if (!amount) {
-    throw new AppError('nothingToBook', `sourceId=${sourceId} has no amount`);
-  }
-  await commitRecords(context, [
-    {
-      ...createShiftEnvelope(context, summary, 'shiftBooking'),
-      kind: 'shiftBooking',
-      sourceId,
-      cashBookId: getEntity(context, TABLES.cashBooks, cashBookId).id,
-      category,
-      amount,
-    },
-  ]);
-}
-
-export async function cancelShiftBooking(
-  context: StoreContext,
-  shift: Position,
-  sourceId: string,
-): Promise<void> {
-  assertPermission(context.access, 'owner');
-  const state = await getShiftState(context, shift);
-  const booking = findBooking(state, sourceId);
-  if (!booking) {
-    throw new AppError(
-      'alreadyCancelled',
-      `sourceId=${sourceId} is not booked`,
-    );
-  }
-  await commitRecords(context, [
-    {
-      ...booking,
-      ...createShiftEnvelope(context, state, 'shiftBooking'),
-      amount: 0,
-    },
-  ]);
 }

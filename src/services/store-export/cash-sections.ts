@@ -1,8 +1,9 @@
-import type {RecordOf} from '../../models/record.model';
 import {BOOK_ROWS} from '../../storage/lists';
+import type {CashEntryRecord} from '../../storage/projections/cash-entry.projection';
 import {GROUPS} from '../../storage/record-groups';
 import {TABLES} from '../../storage/tables';
 import {getBookBalance, getOpeningBalance} from '../cash-book.service';
+import {deriveCashEntryState} from '../cash-entry.service';
 import {listShifts, type ShiftSummary} from '../shifts/shift-summary.service';
 import type {StoreContext} from '../store-context';
 import type {ExportFormat} from './export-format';
@@ -29,16 +30,9 @@ const BOOK_ROW_TYPE_KEYS = {
   transfer_out: 'sync:kinds.bookTransfer',
 } as const;
 
-function toEntryItem(
-  records: RecordOf<
-    'cashEntry' | 'capitalEntry' | 'bookTransfer' | 'entryCancellation'
-  >[],
-) {
-  const entry = records.find(record => record.kind !== 'entryCancellation');
-  const cancellation = records.find(
-    record => record.kind === 'entryCancellation',
-  );
-  return entry && {record: entry, cancellation};
+function toEntryItem(records: readonly CashEntryRecord[]) {
+  const state = deriveCashEntryState(records);
+  return state && {record: state.entry, cancellation: state.cancellation};
 }
 
 function createShiftSection(

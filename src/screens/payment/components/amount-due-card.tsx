@@ -4,9 +4,9 @@ import {Amount, AppText, Card, Icon, IconButton} from '../../../components';
 import {useFormat} from '../../../context/format.context';
 import type {PricedCart} from '../../../services/cart.service';
 import {CustomerChip} from '../../till/components/customer-chip';
+import {METHOD_ICONS} from '../method-icons';
 import type {SplitPayment} from '../use-split-payment';
 import {LONG_AMOUNT} from './tender-display';
-import {METHOD_ICONS} from './tender-panel';
 
 interface AmountDueCardProps {
   pricedCart: PricedCart;

@@ -9,28 +9,19 @@ import {
   ChipScroller,
   MoneyKeypad,
   SegmentedControl,
-  type IconName,
 } from '../../../components';
 import {useFormat} from '../../../context/format.context';
 import {suggestCashAmounts} from '../../../domain/cash-amounts';
 import {formatMoneyDigits} from '../../../domain/format-number';
 import {useStoreSelector} from '../../../hooks/use-store-selector';
-import type {PaymentMethodType} from '../../../models/settings.model';
 import {getQrisCode} from '../../../services/qris.service';
+import {METHOD_ICONS} from '../method-icons';
 import type {TenderState} from '../use-tender';
 import {QrisCard} from './qris-card';
 import {TenderDisplay} from './tender-display';
 
 const MAX_SEGMENT_COUNT = 3;
 const MAX_SEGMENT_LABEL_LENGTH = 9;
-
-export const METHOD_ICONS: Record<PaymentMethodType, IconName> = {
-  cash: 'cash-outline',
-  transfer: 'swap-horizontal',
-  qris: 'qr-code-outline',
-  card: 'card-outline',
-  other: 'wallet-outline',
-};
 
 interface TenderPanelProps {
   state: TenderState;

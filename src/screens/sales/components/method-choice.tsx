@@ -3,8 +3,8 @@ import {View} from 'react-native';
 import {Chip, FieldFrame} from '../../../components';
 import {useStoreSelector} from '../../../hooks/use-store-selector';
 import {CASH_METHOD_ID} from '../../../models/settings.model';
-import {listPaymentMethods} from '../../../services/payment-method.service';
-import {METHOD_ICONS} from '../../payment/components/tender-panel';
+import {listActivePaymentMethods} from '../../../services/payment-method.service';
+import {METHOD_ICONS} from '../../payment/method-icons';
 
 /** Holds one active payment method: `preferredId` if it is active, else the first. */
 export function useMethodChoice({
@@ -14,9 +14,9 @@ export function useMethodChoice({
   preferredId?: string;
   excludedId?: string;
 }) {
-  const methods = useStoreSelector(listPaymentMethods, [
+  const methods = useStoreSelector(listActivePaymentMethods, [
     'paymentMethods',
-  ]).filter(({id, active}) => active && id !== excludedId);
+  ]).filter(({id}) => id !== excludedId);
   const [selectedId, selectMethod] = useState(preferredId);
   const method = methods.find(({id}) => id === selectedId) ?? methods[0];
   return {methods, methodId: method?.id ?? CASH_METHOD_ID, selectMethod};

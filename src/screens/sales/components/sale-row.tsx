@@ -4,7 +4,7 @@ import {getPosition} from '../../../domain/position';
 import type {SaleState} from '../../../domain/sale-state';
 import {getDisplayStatus} from '../../../domain/sale-timeline';
 import {useAppNavigation} from '../../../hooks/use-app-navigation';
-import {METHOD_ICONS} from '../../payment/components/tender-panel';
+import {METHOD_ICONS} from '../../payment/method-icons';
 import {useSaleTitle} from '../use-sale';
 import {STATUS_TONES, StatusBadge, useSaleFlags} from './sale-badges';
 

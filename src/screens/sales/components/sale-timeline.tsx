@@ -20,7 +20,7 @@ import {
 import {usePermission} from '../../../hooks/use-permission';
 import type {Money} from '../../../models/common.model';
 import type {StoredSale} from '../../../services/sale-list.service';
-import {METHOD_ICONS} from '../../payment/components/tender-panel';
+import {METHOD_ICONS} from '../../payment/method-icons';
 import {CorrectionSheet} from './correction-sheet';
 
 interface EntryDescription {

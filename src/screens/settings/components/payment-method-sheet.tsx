@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {FormSheet, SelectField, TextField} from '../../../components';
 import {useStoreContext} from '../../../context/store.context';
-import {useStoreSelector} from '../../../hooks/use-store-selector';
 import {useZodForm} from '../../../hooks/use-zod-form';
 import {
   BANK_BOOK_ID,
@@ -11,10 +10,10 @@ import {
   type PaymentMethod,
   type PaymentMethodFields,
 } from '../../../models/settings.model';
-import {listCashBooks} from '../../../services/cash-book.service';
 import {savePaymentMethod} from '../../../services/payment-method.service';
 import {pickChangedFields} from '../../../utils/changed-fields';
-import {METHOD_ICONS} from '../../payment/components/tender-panel';
+import {useCashBookOptions} from '../../books/use-cash-book-options';
+import {METHOD_ICONS} from '../../payment/method-icons';
 
 const formSchema = paymentMethodFieldsSchema.omit({active: true});
 type FormValues = Omit<PaymentMethodFields, 'active'>;
@@ -28,13 +27,13 @@ interface PaymentMethodSheetProps {
 export function PaymentMethodSheet({method, onClose}: PaymentMethodSheetProps) {
   const {t} = useTranslation(['settings', 'common']);
   const context = useStoreContext();
-  const books = useStoreSelector(listCashBooks, ['cashBooks']);
+  const bookOptions = useCashBookOptions();
   const form = useZodForm(formSchema, {
     name: method?.name ?? '',
     type: method?.type ?? 'other',
-    cashBookId: books.find(
-      book => book.id === (method?.cashBookId ?? BANK_BOOK_ID),
-    )?.id,
+    cashBookId: bookOptions.find(
+      option => option.value === (method?.cashBookId ?? BANK_BOOK_ID),
+    )?.value,
   });
   const {control} = form;
 
@@ -77,7 +76,7 @@ export function PaymentMethodSheet({method, onClose}: PaymentMethodSheetProps) {
         name="cashBookId"
         label={t('methods.cashBook')}
         hint={t('methods.cashBookHint')}
-        options={books.map(book => ({value: book.id, label: book.name}))}
+        options={bookOptions}
       />
     </FormSheet>
   );

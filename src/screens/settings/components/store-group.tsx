@@ -5,17 +5,17 @@ import {
   useStoreSelector,
   useStoreSettings,
 } from '../../../hooks/use-store-selector';
-import {listPaymentMethods} from '../../../services/payment-method.service';
+import {listActivePaymentMethods} from '../../../services/payment-method.service';
 
 /** The settings that every phone of the store shares. */
 export function StoreGroup() {
   const {t} = useTranslation(['settings', 'till']);
   const navigation = useAppNavigation();
   const {qrisPayload} = useStoreSettings();
-  const methods = useStoreSelector(listPaymentMethods, ['paymentMethods']);
-  const activeNames = methods
-    .filter(method => method.active)
-    .map(method => method.name);
+  const methods = useStoreSelector(listActivePaymentMethods, [
+    'paymentMethods',
+  ]);
+  const activeNames = methods.map(method => method.name);
   return (
     <SettingsGroup title={t('store.title')}>
       <SettingsRow

@@ -6,8 +6,8 @@ import {useConfirm} from '../../../context/notice.context';
 import {getPosition} from '../../../domain/position';
 import {findBooking, type ShiftState} from '../../../domain/shift-state';
 import {useStoreMutation} from '../../../hooks/use-store-mutation';
+import {cancelShiftBooking} from '../../../services/shifts/shift-booking.service';
 import type {ShiftSummary} from '../../../services/shifts/shift-summary.service';
-import {cancelShiftBooking} from '../../../services/shifts/shift.service';
 import {BookingSheet, type BookingSource} from './booking-sheet';
 import {MovementRow} from './movement-row';
 

@@ -11,7 +11,7 @@ import type {ShiftCash} from '../../../models/shift.model';
 import {
   bookShiftAmount,
   cancelShiftBooking,
-} from '../../../services/shifts/shift.service';
+} from '../../../services/shifts/shift-booking.service';
 import {CashBookField} from '../../books/components/entry-fields';
 import {matchCategory, useCategories} from '../../books/use-categories';
 

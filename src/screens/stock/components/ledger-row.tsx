@@ -5,7 +5,8 @@ import {useStoreContext} from '../../../context/store.context';
 import {getEntrySource, type LedgerEntry} from '../../../domain/stock-entry';
 import {useAppNavigation} from '../../../hooks/use-app-navigation';
 import {usePermission} from '../../../hooks/use-permission';
-import {TABLES} from '../../../storage/tables';
+import {findEmployeeName} from '../../../services/employee-names.service';
+import {findProduct} from '../../../services/product.service';
 import {ENTRY_ICONS, useEntryLabel} from '../entry-labels';
 import {QtyChange} from './qty-change';
 
@@ -33,13 +34,10 @@ export function LedgerRow({entry}: {entry: LedgerEntry}) {
   const {t} = useTranslation('stock');
   const {formatDateTime, formatQuantity} = useFormat();
   const getEntryLabel = useEntryLabel();
-  const {view} = useStoreContext();
+  const context = useStoreContext();
   const openSource = useOpenSource(entry);
-  const employeeName = view
-    .getTable(TABLES.employees)
-    .get(entry.employeeId)?.name;
-  const bundle =
-    entry.bundleId && view.getTable(TABLES.products).get(entry.bundleId);
+  const employeeName = findEmployeeName(context, entry.employeeId);
+  const bundle = entry.bundleId && findProduct(context, entry.bundleId);
   const details = [
     employeeName,
     bundle && t('card.inBundle', {name: bundle.name}),

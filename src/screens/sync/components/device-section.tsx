@@ -19,7 +19,7 @@ import {useSyncStatus} from '../../../hooks/use-sync-status';
 import {
   listDeviceStatuses,
   type DeviceStatus,
-} from '../../../services/sync-status-devices';
+} from '../../../services/device-status.service';
 import {TOPICS} from '../../../storage/record-groups';
 import {sumBy} from '../../../utils/collections';
 import type {IntegerRanges} from '../../../utils/integer-ranges';

@@ -15,7 +15,7 @@ import {useAsyncAction} from '../../../hooks/use-async-action';
 import {useDisclosure} from '../../../hooks/use-disclosure';
 import {useCarts, usePricedCart} from '../use-cart';
 import {useCartActions} from '../use-cart-actions';
-import {useDefaultCartName} from './hold-cart-sheet';
+import {useDefaultCartName} from '../use-default-cart-name';
 
 function HeldCartRow({
   heldCart: {name, heldAt, cart},

@@ -1,24 +1,18 @@
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 import {FormSheet, TextField} from '../../../components';
-import {useFormat} from '../../../context/format.context';
 import {useNotice} from '../../../context/notice.context';
 import {useZodForm} from '../../../hooks/use-zod-form';
 import {nameSchema} from '../../../models/common.model';
 import {useCarts} from '../use-cart';
 import {useCartActions} from '../use-cart-actions';
+import {useDefaultCartName} from '../use-default-cart-name';
 
 const schema = z.object({name: nameSchema});
 
 interface HoldCartSheetProps {
   customerName: string | undefined;
   onClose(): void;
-}
-
-export function useDefaultCartName(): string {
-  const {t} = useTranslation('till');
-  const {formatTime, getNow} = useFormat();
-  return t('held.defaultName', {time: formatTime(getNow())});
 }
 
 export function HoldCartSheet({customerName, onClose}: HoldCartSheetProps) {
