@@ -2,9 +2,11 @@ import {ONE_UNIT} from '../../src/domain/arithmetic';
 import type {ProductFields} from '../../src/models/product.model';
 import {createProduct} from '../../src/services/product.service';
 import type {StoreContext} from '../../src/services/store-context';
+import {drawSamplePhoto, type PhotoStyle} from './sample-photos';
 
 type SampleProduct = [
   name: string,
+  photoStyle: PhotoStyle,
   sellPrice: number,
   cost: number,
   stock: number,
@@ -19,19 +21,21 @@ function createPackUnit(name: string, pieceCount: number, price: number) {
 
 const PRODUCTS_BY_CATEGORY: Record<string, SampleProduct[]> = {
   Sembako: [
-    ['Beras Pandan Wangi', 14_500, 12_600, 150, {unit: 'kg'}],
-    ['Telur Ayam', 28_000, 25_000, 60, {unit: 'kg'}],
-    ['Gula Pasir 1 kg', 17_500, 15_800, 70],
+    ['Beras Pandan Wangi', ['bag', 'green'], 14_500, 12_600, 150, {unit: 'kg'}],
+    ['Telur Ayam', ['produce', 'brown'], 28_000, 25_000, 60, {unit: 'kg'}],
+    ['Gula Pasir 1 kg', ['bag', 'yellow'], 17_500, 15_800, 70],
     [
       'Minyak Goreng 1 L',
+      ['bottle', 'yellow'],
       19_000,
       16_900,
       72,
       createPackUnit('dus', 12, 218_000),
     ],
-    ['Tepung Terigu 1 kg', 12_500, 10_700, 50],
+    ['Tepung Terigu 1 kg', ['bag', 'blue'], 12_500, 10_700, 50],
     [
       'Mi Goreng Instan',
+      ['packet', 'red'],
       3500,
       2800,
       160,
@@ -40,36 +44,64 @@ const PRODUCTS_BY_CATEGORY: Record<string, SampleProduct[]> = {
         quantityPrices: [{minQty: 12 * ONE_UNIT, price: 3200}],
       },
     ],
-    ['Mi Kuah Soto', 3300, 2650, 120, createPackUnit('dus', 40, 118_000)],
+    [
+      'Mi Kuah Soto',
+      ['packet', 'green'],
+      3300,
+      2650,
+      120,
+      createPackUnit('dus', 40, 118_000),
+    ],
   ],
   Minuman: [
-    ['Air Mineral 600 ml', 3500, 2300, 96, createPackUnit('dus', 24, 66_000)],
-    ['Teh Melati Botol', 5000, 3600, 72],
-    ['Kopi Susu Saset', 2000, 1450, 120, createPackUnit('renceng', 10, 17_500)],
-    ['Susu UHT Cokelat 250 ml', 7000, 5600, 48],
-    ['Teh Celup isi 25', 7500, 5900, 45],
-    ['Susu Kental Manis', 12_500, 10_800, 48],
+    [
+      'Air Mineral 600 ml',
+      ['bottle', 'blue'],
+      3500,
+      2300,
+      96,
+      createPackUnit('dus', 24, 66_000),
+    ],
+    ['Teh Melati Botol', ['bottle', 'brown'], 5000, 3600, 72],
+    [
+      'Kopi Susu Saset',
+      ['packet', 'brown'],
+      2000,
+      1450,
+      120,
+      createPackUnit('renceng', 10, 17_500),
+    ],
+    ['Susu UHT Cokelat 250 ml', ['box', 'brown'], 7000, 5600, 48],
+    ['Teh Celup isi 25', ['box', 'green'], 7500, 5900, 45],
+    ['Susu Kental Manis', ['can', 'blue'], 12_500, 10_800, 48],
   ],
   Camilan: [
-    ['Roti Tawar', 15_000, 12_500, 40],
-    ['Keripik Singkong Balado', 8000, 5500, 50],
-    ['Biskuit Kelapa', 10_500, 8600, 48],
-    ['Wafer Cokelat', 2500, 1800, 80],
-    ['Kacang Kulit 200 g', 13_000, 10_400, 45],
+    ['Roti Tawar', ['box', 'yellow'], 15_000, 12_500, 40],
+    ['Keripik Singkong Balado', ['bag', 'red'], 8000, 5500, 50],
+    ['Biskuit Kelapa', ['packet', 'yellow'], 10_500, 8600, 48],
+    ['Wafer Cokelat', ['can', 'brown'], 2500, 1800, 80],
+    ['Kacang Kulit 200 g', ['bag', 'brown'], 13_000, 10_400, 45],
   ],
   Bumbu: [
-    ['Kecap Manis 220 ml', 11_000, 9100, 48],
-    ['Saus Sambal 135 ml', 7500, 6000, 48],
-    ['Garam Beryodium 250 g', 3000, 2000, 60],
-    ['Bawang Merah', 38_000, 31_000, 35, {unit: 'kg'}],
+    ['Kecap Manis 220 ml', ['bottle', 'purple'], 11_000, 9100, 48],
+    ['Saus Sambal 135 ml', ['bottle', 'red'], 7500, 6000, 48],
+    ['Garam Beryodium 250 g', ['packet', 'blue'], 3000, 2000, 60],
+    ['Bawang Merah', ['produce', 'purple'], 38_000, 31_000, 35, {unit: 'kg'}],
   ],
   'Rumah Tangga': [
-    ['Sabun Mandi Batang', 4500, 3400, 60],
-    ['Sampo Saset', 1000, 720, 144, createPackUnit('renceng', 12, 10_500)],
-    ['Pasta Gigi 120 g', 11_500, 9300, 45],
-    ['Detergen Bubuk 800 g', 21_000, 18_200, 45],
-    ['Sabun Cuci Piring 210 ml', 5000, 4000, 50],
-    ['Gas LPG 3 kg', 22_000, 19_000, 45, {unit: 'tabung'}],
+    ['Sabun Mandi Batang', ['box', 'red'], 4500, 3400, 60],
+    [
+      'Sampo Saset',
+      ['packet', 'purple'],
+      1000,
+      720,
+      144,
+      createPackUnit('renceng', 12, 10_500),
+    ],
+    ['Pasta Gigi 120 g', ['box', 'blue'], 11_500, 9300, 45],
+    ['Detergen Bubuk 800 g', ['bag', 'purple'], 21_000, 18_200, 45],
+    ['Sabun Cuci Piring 210 ml', ['bottle', 'green'], 5000, 4000, 50],
+    ['Gas LPG 3 kg', ['tank', 'green'], 22_000, 19_000, 45, {unit: 'tabung'}],
   ],
 };
 
@@ -88,7 +120,7 @@ export async function createSampleCatalogue(
 ): Promise<void> {
   const idsByName = new Map<string, string>();
   for (const [category, products] of Object.entries(PRODUCTS_BY_CATEGORY)) {
-    for (const [name, sellPrice, cost, stock, fields] of products) {
+    for (const [name, photoStyle, sellPrice, cost, stock, fields] of products) {
       const codes = {
         sku: `BRG-${String(idsByName.size + 1).padStart(3, '0')}`,
         barcode: createBarcode(idsByName.size),
@@ -105,6 +137,7 @@ export async function createSampleCatalogue(
           category,
           sellPrice,
           cost,
+          photo: await drawSamplePhoto(photoStyle),
           ...codes,
           ...stockFields,
           ...fields,
@@ -120,6 +153,7 @@ export async function createSampleCatalogue(
     name: 'Paket Sembako Hemat',
     category: 'Sembako',
     sellPrice: 63_000,
+    photo: await drawSamplePhoto(['box', 'purple']),
     components: [
       createComponent('Beras Pandan Wangi', 2 * ONE_UNIT),
       createComponent('Gula Pasir 1 kg', ONE_UNIT),
@@ -132,5 +166,6 @@ export async function createSampleCatalogue(
     sellPrice: 6000,
     cost: 2500,
     unit: 'galon',
+    photo: await drawSamplePhoto(['tank', 'blue']),
   });
 }

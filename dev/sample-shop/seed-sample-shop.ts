@@ -1,4 +1,5 @@
 import {DAY_MS, getDayStart, toBusinessDay} from '../../src/domain/day';
+import type {Sale} from '../../src/models/sale.model';
 import {
   BANK_BOOK_ID,
   CASH_BOOK_ID,
@@ -22,8 +23,9 @@ import type {TestServer} from '../backend/test-server';
 import {createShop} from '../node-phone/shop';
 import {createSeededRandom, type SeededRandom} from '../seeded-random';
 import {SAMPLE_LOGINS} from './logins';
+import {createBranch, restockBranch} from './sample-branch';
 import {createSampleCatalogue} from './sample-catalogue';
-import {purchaseLowStock, sellRandomCart} from './sample-trade';
+import {purchaseLowStock, recordShift, sellRandomCart} from './sample-trade';
 
 const UTC_OFFSET_MINUTES = 420;
 const DAY_COUNT = 30;
@@ -35,6 +37,7 @@ const SETTINGS = {
   address: 'Jl. Contoh No. 12, Bandung',
   phone: '+6280000000000',
   receiptFooter: 'Terima kasih, selamat belanja kembali',
+  shiftsEnabled: true,
   // A made-up merchant.
   qrisPayload:
     '00020101021151440014ID.CO.QRIS.WWW0215ID00000000000000303UMI5204541153033605802ID5911TOKO CONTOH6007JAKARTA63041132',
@@ -121,7 +124,7 @@ async function recordWeeklyEvents(
   }
 }
 
-/** Creates a grocery with an owner, a cashier and a month of trade up to `endAt`. */
+/** Creates a grocery with a branch, an owner, a cashier and a month of trade up to `endAt`. */
 export async function seedSampleShop(
   server: TestServer,
   endAt = Date.now(),
@@ -150,22 +153,32 @@ export async function seedSampleShop(
     await saveCashBook(owner, {openingBalance: 3_000_000}, CASH_BOOK_ID);
     await createSampleCatalogue(owner);
     const {customerIds, supplierIds} = await createContacts(owner);
+    const branch = await createBranch(shop.owner.runtime, owner);
+    await restockBranch(owner, branch);
     await shop.syncAll();
+
+    async function sellUntil(context: StoreContext, closingTime: number) {
+      const sales: Sale[] = [];
+      const endTime = Math.min(endAt, closingTime);
+      while (time < endTime) {
+        sales.push(await sellRandomCart(context, random, customerIds));
+        time = Math.min(endTime, time + random.nextInt(2, 80) * MINUTE_MS);
+      }
+      return sales;
+    }
 
     for (let dayIndex = 0; dayIndex <= DAY_COUNT; dayIndex++) {
       const dayStart = firstDayStart + dayIndex * DAY_MS;
-      const closingTime = Math.min(endAt, dayStart + 21 * HOUR_MS);
-      for (
-        time = dayStart + 6 * HOUR_MS;
-        time < closingTime;
-        time += random.nextInt(2, 80) * MINUTE_MS
-      ) {
-        await sellRandomCart(
-          time < dayStart + 14 * HOUR_MS ? cashier : owner,
-          random,
-          customerIds,
-        );
+      if (dayStart + 6 * HOUR_MS >= endAt) {
+        break;
       }
+      time = dayStart + 6 * HOUR_MS;
+      await recordShift(cashier, random, () =>
+        sellUntil(cashier, dayStart + 14 * HOUR_MS),
+      );
+      await sellRandomCart(branch, random, []);
+      await sellUntil(owner, dayStart + 21 * HOUR_MS);
+      await sellRandomCart(branch, random, []);
       if (dayIndex % 6 === 1) {
         await shop.syncAll();
         await recordWeeklyEvents(owner, random, customerIds);
@@ -174,6 +187,7 @@ export async function seedSampleShop(
           random.pickItem(supplierIds),
           dayIndex < 20,
         );
+        await restockBranch(owner, branch);
       }
     }
     await shop.syncAll();
