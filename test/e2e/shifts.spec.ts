@@ -4,6 +4,7 @@ import {listSales} from '../../src/services/sale-list.service';
 import {updateSettings} from '../../src/services/settings.service';
 import type {BrowserPhone} from './support/browser-phone';
 import {expect, test} from './support/fixtures';
+import {choosePin, enterPin, unlockPhone} from './support/pin';
 import {Till} from './support/till';
 
 const PINS = {sari: '2580', budi: '7391'};
@@ -15,26 +16,6 @@ const RICE = {
   openingStock: 17_000,
 };
 const COST_PATTERN = /\b371953\b|Rp371\.953/;
-
-async function enterPin(phone: BrowserPhone, pin: string) {
-  await expect(phone.page.getByLabel('PIN: 0 of 4 digits')).toBeVisible();
-  for (const digit of pin) {
-    await phone.tapButton(digit);
-  }
-}
-
-async function choosePin(phone: BrowserPhone, pin: string) {
-  await phone.expectText(/^Choose a PIN/);
-  await phone.saveScreenshots('pin-new');
-  await enterPin(phone, pin);
-  await phone.expectText('Repeat the PIN');
-  await enterPin(phone, pin);
-}
-
-async function unlockPhone(phone: BrowserPhone, name: RegExp, pin: string) {
-  await phone.tapButton(name);
-  await enterPin(phone, pin);
-}
 
 async function sellRice(phone: BrowserPhone) {
   const till = await Till.open(phone);

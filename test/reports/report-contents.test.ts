@@ -80,7 +80,7 @@ test('typed lines share one row, and count as lines with no cost', async () => {
 
   const {rows, notes} = await readReport(context, 'productSales');
 
-  expect(rows).toMatchObject([{product: 'Typed items', revenue: 4000}]);
+  expect(rows).toMatchObject([{product: 'Custom items', revenue: 4000}]);
   expect(notes).toEqual([expect.stringMatching(/^2 sale lines have no cost/)]);
 });
 

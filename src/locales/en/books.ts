@@ -22,7 +22,7 @@ export const booksMessages: typeof indonesian = {
   moneyOut: 'Money out',
   archived: 'Archived',
   cancelled: 'Cancelled',
-  saved: '{{type}} saved',
+  saved: '{{type}} saved.',
   book: {
     add: 'Add cash book',
     edit: 'Edit cash book',
@@ -98,7 +98,7 @@ export const booksMessages: typeof indonesian = {
     alreadyCancelled: 'This has already been cancelled.',
     sameCashBook: 'Choose two different cash books.',
     cashBookNameTaken: 'Another cash book has this name.',
-    cashBookNotEmpty: "Transfer this book's balance to another book first.",
+    cashBookNotEmpty: 'Transfer this book’s balance to another book first.',
     cashBookInUse:
       '{{method}} payments go into this book. Change that in Settings first.',
   },

@@ -55,7 +55,7 @@ export const dashboardMessages: typeof indonesian = {
     cash: 'Cash now',
     current: 'Current',
     open: 'Open {{name}}',
-    loading: "Loading this store's history",
+    loading: 'Loading this store’s history',
     offline: 'Connect to the internet to finish loading this store.',
     partial:
       'The totals cover {{loadedCount}} of {{storeCount}} stores so far.',

@@ -112,7 +112,7 @@ export const reportsMessages: typeof indonesian = {
   },
   rows: {
     return: 'Return',
-    typedLines: 'Typed items',
+    typedLines: 'Custom items',
     unknownProduct: 'Product not yet received',
     unknownCustomer: 'Customer not yet received',
     noSupplier: 'No supplier',
@@ -125,9 +125,9 @@ export const reportsMessages: typeof indonesian = {
     uncostedLines_other:
       '{{count}} sale lines have no cost, so the real profit is lower.',
     anyPaymentByMethod: 'Whole sales with any payment by this method.',
-    valuedAtCurrentCost: "Stock is valued at today's cost.",
+    valuedAtCurrentCost: 'Stock is valued at today’s cost.',
     stockOfWholeStore:
-      "Movements are this employee's. Opening and closing stock are the whole store's.",
+      'Movements are this employee’s. Opening and closing stock are the whole store’s.',
     owedOnRange: 'What is still unpaid today from debts made on these dates.',
   },
   moreColumns: 'Swipe for more',

@@ -2,7 +2,7 @@ export const booksMessages = {
   title: 'Buku Kas',
   types: {
     payment: 'Pembayaran pelanggan',
-    refund: 'Pengembalian uang',
+    refund: 'Pengembalian dana',
     purchase: 'Pembelian',
     income: 'Pemasukan',
     expense: 'Pengeluaran',
@@ -20,7 +20,7 @@ export const booksMessages = {
   moneyOut: 'Kas keluar',
   archived: 'Diarsipkan',
   cancelled: 'Dibatalkan',
-  saved: '{{type}} tersimpan',
+  saved: '{{type}} disimpan.',
   book: {
     add: 'Tambah buku kas',
     edit: 'Ubah buku kas',
@@ -43,7 +43,7 @@ export const booksMessages = {
     takeOut: 'Ambil pribadi',
   },
   entries: {
-    title: 'Kas Masuk & Keluar',
+    title: 'Pemasukan & Pengeluaran',
     add: 'Tambah catatan',
     type: 'Jenis',
     empty: 'Belum ada catatan',
@@ -86,7 +86,7 @@ export const booksMessages = {
     message:
       'Catatan tetap ada di daftar, tetapi tidak lagi dihitung dalam saldo dan laporan.',
     reasons: {
-      amount: 'Salah jumlah',
+      amount: 'Salah nominal',
       book: 'Salah buku kas',
       duplicate: 'Tercatat dua kali',
     },

@@ -11,7 +11,7 @@ export const dashboardMessages = {
     thisMonth: 'vs periode bulan lalu',
     up: 'Naik {{percent}}%',
     down: 'Turun {{percent}}%',
-    none: 'Belum ada pembanding',
+    none: 'Tanpa pembanding',
     same: 'Tetap',
   },
   saleCount: 'Transaksi',
@@ -54,7 +54,7 @@ export const dashboardMessages = {
     current: 'Aktif',
     open: 'Buka {{name}}',
     loading: 'Memuat riwayat toko ini',
-    offline: 'Sambungkan ke internet untuk selesai memuat toko ini.',
+    offline: 'Sambungkan ke internet agar toko ini selesai dimuat.',
     partial: 'Total baru mencakup {{loadedCount}} dari {{storeCount}} toko.',
   },
 };

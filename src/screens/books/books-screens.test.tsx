@@ -110,7 +110,7 @@ describe('the entry form', () => {
 
     await pressButton('Save');
 
-    await screen.findByText('Expense saved');
+    await screen.findByText('Expense saved.');
     expect(
       (await listCashEntries(owner.context, {category: 'Listrik'})).rows,
     ).toHaveLength(2);
@@ -126,7 +126,7 @@ describe('the entry form', () => {
       fireEvent.press(saveButton);
     });
 
-    await screen.findByText('Expense saved');
+    await screen.findByText('Expense saved.');
     expect(getBookBalance(owner.context, 'cash')).toBe(65_000);
   });
 

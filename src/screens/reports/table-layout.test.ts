@@ -1,4 +1,4 @@
-import {fitTitleColumn} from './table-layout';
+import {fitTitleColumn, measureColumn} from './table-layout';
 
 test('the title column takes the room that the next column cannot use', () => {
   expect(fitTitleColumn(340, [70, 110, 110])).toEqual({
@@ -16,4 +16,10 @@ test('a table that fits hides no column', () => {
 
 test('with large text the first figure still starts on screen', () => {
   expect(fitTitleColumn(170, [110]).titleWidth).toBeLessThan(170);
+});
+
+test('a three-word label gets the width of its longer line', () => {
+  const measureLabel = label => measureColumn(null, {type: 'count', label}, []);
+
+  expect(measureLabel('Omzet tanpa pajak')).toBe(measureLabel('Omzet-tanpa'));
 });

@@ -37,7 +37,19 @@ export function isNumericColumn({type}: ReportColumn): boolean {
   return type === 'money' || type === 'quantity' || type === 'count';
 }
 
-/** Estimates the width that shows the column's longest figure, and the longest word of its label. */
+/** Returns the fewest characters per line that fit `label` on two lines. */
+function getTwoLineLength(label: string): number {
+  const words = label.split(' ');
+  const lengths = words.map((_, index) =>
+    Math.max(
+      words.slice(0, index).join(' ').length,
+      words.slice(index).join(' ').length,
+    ),
+  );
+  return Math.min(...lengths);
+}
+
+/** Estimates the width that shows the column's longest figure, and its label on two lines. */
 export function measureColumn(
   format: StoreFormatter,
   column: ReportColumn,
@@ -56,12 +68,10 @@ export function measureColumn(
   const figureWidths = [minValue, maxValue].map(
     value => formatCell(format, column.type, value).length * DIGIT_WIDTH,
   );
-  const wordWidths = column.label
-    .split(' ')
-    .map(word => word.length * CAPITAL_LETTER_WIDTH);
+  const labelWidth = getTwoLineLength(column.label) * CAPITAL_LETTER_WIDTH;
   return Math.max(
     MIN_FIGURE_WIDTH,
-    Math.ceil(Math.max(...figureWidths, ...wordWidths)) + CELL_PADDING,
+    Math.ceil(Math.max(...figureWidths, labelWidth)) + CELL_PADDING,
   );
 }
 
