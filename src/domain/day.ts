@@ -1,4 +1,5 @@
 import type {Day, DayRange} from '../models/common.model';
+import {getOrInsert} from '../utils/collections';
 
 // Days are cut by arithmetic on the store's fixed UTC offset, because Hermes
 // has no dependable time zones and the phone's zone may not be the store's.
@@ -6,8 +7,14 @@ import type {Day, DayRange} from '../models/common.model';
 const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 
+// Formatting a date costs far more than a look-up, and a shop has few days.
+const daysByNumber = new Map<number, Day>();
+
 export function toBusinessDay(at: number, utcOffsetMinutes: number): Day {
-  return new Date(at + utcOffsetMinutes * MINUTE_MS).toISOString().slice(0, 10);
+  const dayNumber = Math.floor((at + utcOffsetMinutes * MINUTE_MS) / DAY_MS);
+  return getOrInsert(daysByNumber, dayNumber, () =>
+    new Date(dayNumber * DAY_MS).toISOString().slice(0, 10),
+  );
 }
 
 /** Returns `HH:mm` in the store's offset. */

@@ -124,6 +124,8 @@ function addSetAsideRecord(
 export class PullState {
   private readonly enqueue = createSerialQueue();
   private isClosed = false;
+  /** Memoized, because the sync status asks for it after every sale. */
+  private setAsideRecords: SetAsideRecord[] | undefined;
 
   private constructor(
     private readonly view: StoreView,
@@ -140,6 +142,13 @@ export class PullState {
 
   getCollection(collection: CollectionName): CollectionState {
     return this.states[getScope(collection)][collection] ?? INITIAL_STATE;
+  }
+
+  listSetAsideRecords(): SetAsideRecord[] {
+    this.setAsideRecords ??= Object.values(this.states)
+      .flatMap(scopeState => Object.values(scopeState))
+      .flatMap(state => state.setAside?.records ?? []);
+    return this.setAsideRecords;
   }
 
   /** `updates` names each collection at most once. */
@@ -164,6 +173,7 @@ export class PullState {
       if (records.length > 0 || state.length > 0) {
         await this.view.ingest({records, state});
         this.states = states;
+        this.setAsideRecords = undefined;
       }
     });
   }

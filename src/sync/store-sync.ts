@@ -58,9 +58,7 @@ export class StoreSync {
   }
 
   listSetAsideRecords(): SetAsideRecord[] {
-    return this.puller.collections.flatMap(
-      name => this.options.state.getCollection(name).setAside?.records ?? [],
-    );
+    return this.options.state.listSetAsideRecords();
   }
 
   isListening(): boolean {

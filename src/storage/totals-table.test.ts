@@ -1,0 +1,60 @@
+import fc from 'fast-check';
+import {getShardIndex} from './partition';
+import {TotalsTable} from './totals-table';
+
+const COLUMNS = ['qty', 'revenue'];
+
+function createTable(rows) {
+  const table = new TotalsTable(COLUMNS);
+  rows.forEach(([rowKey, qty]) => table.addRow(rowKey, {qty}));
+  return table;
+}
+
+test('adding tables sums each row and drops those that reach 0', () => {
+  const row = fc.tuple(fc.nat(12).map(String), fc.integer({min: -2, max: 2}));
+  fc.assert(
+    fc.property(fc.array(fc.array(row)), batches => {
+      const table = new TotalsTable(COLUMNS);
+      batches.forEach(rows => table.addTable(createTable(rows)));
+
+      const sums = {};
+      for (const [rowKey, qty] of batches.flat()) {
+        sums[rowKey] = (sums[rowKey] ?? 0) + qty;
+      }
+      expect(
+        table
+          .listKeys()
+          .map(rowKey => [rowKey, table.getRow(rowKey).qty])
+          .sort(),
+      ).toEqual(
+        Object.entries(sums)
+          .filter(([, qty]) => qty !== 0)
+          .sort(),
+      );
+    }),
+    {seed: 1, numRuns: 300},
+  );
+});
+
+test.each([
+  ['by their keys', rowKey => getShardIndex(rowKey, 4)],
+  ['in another way', rowKey => rowKey.length],
+])(
+  'every row is found in joined tables that were split %s',
+  (_name, getPartIndex) => {
+    const rows = Array.from({length: 200}, (_, index) => [
+      `${index}`,
+      index + 1,
+    ]);
+    const texts = [0, 1, 2, 3].map(partIndex =>
+      createTable(
+        rows.filter(([rowKey]) => getPartIndex(rowKey) === partIndex),
+      ).serialize(),
+    );
+    const table = TotalsTable.parse(COLUMNS, texts);
+
+    expect(rows.map(([rowKey]) => [rowKey, table.getRow(rowKey).qty])).toEqual(
+      rows,
+    );
+  },
+);
