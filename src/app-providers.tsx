@@ -15,6 +15,7 @@ import {Provider as ReduxProvider} from 'react-redux';
 import {PersistGate} from 'redux-persist/integration/react';
 import {NoticeHost} from './components';
 import {DevicesProvider} from './context/devices.context';
+import {FormatProvider, PHONE_FORMAT} from './context/format.context';
 import {NoticeProvider} from './context/notice.context';
 import {ThemeProvider} from './context/theme.context';
 import type {Devices} from './devices/devices';
@@ -34,7 +35,9 @@ function PreferencesProvider({children}: PropsWithChildren) {
   // Metro evaluates an import at its first use, which must precede any `useTranslation`.
   return (
     <I18nextProvider i18n={i18n}>
-      <ThemeProvider mode={themeMode}>{children}</ThemeProvider>
+      <ThemeProvider mode={themeMode}>
+        <FormatProvider {...PHONE_FORMAT}>{children}</FormatProvider>
+      </ThemeProvider>
     </I18nextProvider>
   );
 }

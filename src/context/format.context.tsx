@@ -6,17 +6,29 @@ import {
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {createFormatter, type StoreFormat} from '../domain/formatter';
+import type {Language} from '../models/common.model';
 
 interface FormatSettings extends StoreFormat {
   /** Returns the current time, corrected for a wrong phone clock. */
   getNow?: () => number;
 }
 
-// Outside a store, amounts are in rupiah and times are in the phone's zone.
-const FormatContext = createContext<FormatSettings>({
+export type Formatter = ReturnType<typeof createClockFormatter>;
+
+/** Outside a store, amounts are in rupiah and times are in the phone's zone. */
+export const PHONE_FORMAT: StoreFormat = {
   currency: 'IDR',
   utcOffsetMinutes: -new Date().getTimezoneOffset(),
-});
+};
+
+function createClockFormatter(
+  {getNow = Date.now, ...format}: FormatSettings,
+  language: Language,
+) {
+  return {...createFormatter(format, language), getNow};
+}
+
+const FormatContext = createContext(createClockFormatter(PHONE_FORMAT, 'id'));
 
 export function FormatProvider({
   getNow,
@@ -24,24 +36,16 @@ export function FormatProvider({
   utcOffsetMinutes,
   children,
 }: PropsWithChildren<FormatSettings>) {
-  const settings = useMemo(
-    () => ({currency, utcOffsetMinutes, getNow}),
-    [currency, utcOffsetMinutes, getNow],
+  // Not in `useFormat`: each caller of `useTranslation` copies the i18n instance when it mounts.
+  const language = useTranslation().i18n.language === 'en' ? 'en' : 'id';
+  const formatter = useMemo(
+    () => createClockFormatter({currency, utcOffsetMinutes, getNow}, language),
+    [currency, utcOffsetMinutes, getNow, language],
   );
-  return <FormatContext value={settings}>{children}</FormatContext>;
+  return <FormatContext value={formatter}>{children}</FormatContext>;
 }
 
-export type Formatter = ReturnType<typeof useFormat>;
-
 /** Returns formatters for the store's currency and offset and the language. */
-export function useFormat() {
-  const settings = useContext(FormatContext);
-  const language = useTranslation().i18n.language === 'en' ? 'en' : 'id';
-  return useMemo(
-    () => ({
-      ...createFormatter(settings, language),
-      getNow: settings.getNow ?? Date.now,
-    }),
-    [settings, language],
-  );
+export function useFormat(): Formatter {
+  return useContext(FormatContext);
 }
