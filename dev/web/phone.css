@@ -34,3 +34,12 @@ body,
   display: flex;
   flex-direction: column;
 }
+
+/*
+ * A covered screen keeps its layout, as on a phone. The stack's browser build
+ * collapses it, so its FlashList would measure empty rows and render them all.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
