@@ -7,8 +7,41 @@ import {
   PROJECT_DIRECTORY,
   runReactNativeCli,
 } from './tools';
+import {traceEvaluation} from './trace-evaluation';
 
 const HERMES_BYTECODE_MAGIC = 'c61fbc03c103191f';
+
+/** A library's files, and the app's modules that an `import()` loads in order to use it. */
+const LAZY_LIBRARIES = [
+  {
+    name: 'SheetJS',
+    library: /^node_modules\/xlsx\//,
+    lazyModules: /\/(read|write)-workbook\./,
+  },
+  {
+    name: 'Skia',
+    library: /^node_modules\/@shopify\/react-native-skia\//,
+    lazyModules: /\/revenue-canvas\./,
+  },
+  {
+    name: 'VisionCamera',
+    library: /^node_modules\/react-native-vision-camera/,
+    lazyModules:
+      /\/camera\/(scanner-view|photo-view|camera-preview|use-code-output)\./,
+  },
+  {
+    name: 'the full Firestore SDK',
+    library: /^node_modules\/@?firebase\/firestore\/dist\/(?!lite)/,
+    lazyModules: /\/firestore-listeners\./,
+  },
+];
+
+function isEagerAppModule(sourcePath: string): boolean {
+  return (
+    sourcePath.startsWith('src/') &&
+    !LAZY_LIBRARIES.some(({lazyModules}) => lazyModules.test(sourcePath))
+  );
+}
 
 let nativeDependencies;
 
@@ -29,6 +62,7 @@ describe.each([
 ])('the %s release', (platform, expectedUnlinkedNames) => {
   let bundlePath;
   let sourcePaths;
+  let trace;
 
   beforeAll(async () => {
     bundlePath = await buildBundle('index.js', platform);
@@ -36,6 +70,11 @@ describe.each([
     sourcePaths = sources.map(source =>
       path.relative(PROJECT_DIRECTORY, source),
     );
+    trace = traceEvaluation(bundlePath, sourcePaths);
+    trace.evaluateModules([
+      'index.js',
+      ...sourcePaths.filter(isEagerAppModule),
+    ]);
   }, BUILD_TIMEOUT_MS);
 
   test(
@@ -65,6 +104,24 @@ describe.each([
         `src/devices/native/date-picker/dialog.${platform}.tsx`,
       ]),
     );
+  });
+
+  describe.each(LAZY_LIBRARIES)('$name', ({library, lazyModules}) => {
+    test('is imported only by its lazy modules', () => {
+      const importers = trace.listImporters(library);
+      expect(importers).not.toEqual([]);
+      expect(importers.filter(importer => !lazyModules.test(importer))).toEqual(
+        [],
+      );
+    });
+
+    test('is not evaluated by the entry or any other module of the app', () => {
+      expect(trace.isRequired(library)).toBe(false);
+    });
+  });
+
+  test('evaluates the storage library at start', () => {
+    expect(trace.isRequired(/\/async-storage\//)).toBe(true);
   });
 
   test("autolinks every native library but the other platform's", () => {
