@@ -206,3 +206,11 @@ describe('FormScreen', () => {
     expect(navigation.getCurrentRoute().name).toBe('Home');
   });
 });
+
+test('repeats an amount that a half-width field would cut off', async () => {
+  renderSheet();
+
+  await enterText('Price', '1875500000');
+
+  expect(screen.getByText('Dibaca Rp1.875.500.000')).toBeOnTheScreen();
+});

@@ -43,7 +43,7 @@ export const booksMessages = {
     takeOut: 'Ambil pribadi',
   },
   entries: {
-    title: 'Pemasukan & Pengeluaran',
+    title: 'Pemasukan & Biaya',
     add: 'Tambah catatan',
     type: 'Jenis',
     empty: 'Belum ada catatan',

@@ -97,6 +97,11 @@ export function CustomerListScreen({navigation}: ScreenProps<'Customers'>) {
               icon="people-outline"
               title={t(`empty.${filter}`)}
               message={filter === 'all' ? t('empty.hint') : undefined}
+              action={
+                filter === 'all'
+                  ? {label: t('add'), onPress: formSheet.open}
+                  : undefined
+              }
             />
           )
         }

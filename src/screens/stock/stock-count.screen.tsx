@@ -148,6 +148,7 @@ function CountList({draft}: {draft: readonly CountLine[]}) {
             <EmptyState
               icon="clipboard-outline"
               title={t(`count.empty.${filter}`)}
+              message={filter === 'all' ? t('count.emptyHint') : undefined}
             />
           ) : (
             <NoResultsState />

@@ -38,7 +38,7 @@ export function CheckoutCard({title, change, figure}: CheckoutCardProps) {
         accessible
         testID="checkout-figure"
         className={joinClassNames(
-          'items-center rounded-button px-4 py-2.5',
+          'items-center rounded-button px-1 py-2.5',
           hasChange ? 'bg-change-fill' : WASH_CLASSES[figure.tone],
         )}>
         <AppText variant="label" tone={tone}>
