@@ -6,15 +6,18 @@ import type {Partition} from './partition';
 import {parseShardRows} from './table-shard';
 import {TABLES} from './tables';
 
-interface CachedTable {
-  rows: Map<string, unknown>;
-  /** Results of `derive`, dropped whenever a row changes. */
-  derived: Map<unknown, unknown>;
+type Rows = Map<string, unknown>;
+
+interface Derivation {
+  table: TableDefinition<unknown>;
+  result: unknown;
 }
 
 /** One partition's tables in memory. They change only after storage has. */
 export class TableCache {
-  private readonly tables = new Map<TableDefinition<unknown>, CachedTable>();
+  private readonly tables = new Map<TableDefinition<unknown>, Rows>();
+  /** By the function given to `derive`; dropped when a row of the table changes. */
+  private readonly derivations = new Map<unknown, Derivation>();
   /** The shards of tables that have not been used yet. */
   private readonly unparsedTexts = new Map<
     TableDefinition<unknown>,
@@ -36,8 +39,8 @@ export class TableCache {
       storage,
       tables.flatMap(({keys}) => keys),
     );
+    this.clear();
     for (const {table, keys} of tables) {
-      this.tables.delete(table);
       this.unparsedTexts.set(
         table,
         keys.map(key => texts[key]),
@@ -48,28 +51,33 @@ export class TableCache {
   clear(): void {
     this.tables.clear();
     this.unparsedTexts.clear();
+    this.derivations.clear();
   }
 
   getRows<Value>(table: TableDefinition<Value>): ReadonlyMap<string, Value> {
-    return this.getTable(table).rows as Map<string, Value>;
+    return this.getTable(table) as Map<string, Value>;
   }
 
   derive<Value, Result>(
     table: TableDefinition<Value>,
     compute: (rows: ReadonlyMap<string, Value>) => Result,
   ): Result {
-    const {rows, derived} = this.getTable(table);
-    let result = derived.get(compute);
-    if (result === undefined) {
-      result = compute(rows as Map<string, Value>);
-      derived.set(compute, result);
+    const derivation = this.derivations.get(compute);
+    if (derivation?.table === table) {
+      return derivation.result as Result;
     }
-    return result as Result;
+    const result = compute(this.getRows(table));
+    this.derivations.set(compute, {table, result});
+    return result;
   }
 
   applyWrite({table, rowKey, value}: TableWrite): void {
-    const {rows, derived} = this.getTable(table);
-    derived.clear();
+    const rows = this.getTable(table);
+    this.derivations.forEach((derivation, compute) => {
+      if (derivation.table === table) {
+        this.derivations.delete(compute);
+      }
+    });
     if (value === undefined) {
       rows.delete(rowKey);
     } else {
@@ -77,17 +85,15 @@ export class TableCache {
     }
   }
 
-  private getTable(table: TableDefinition<unknown>): CachedTable {
+  private getTable(table: TableDefinition<unknown>): Rows {
     return this.tables.get(table) ?? this.parseTable(table);
   }
 
-  private parseTable(table: TableDefinition<unknown>): CachedTable {
-    const cached: CachedTable = {rows: new Map(), derived: new Map()};
-    this.unparsedTexts
-      .get(table)
-      ?.forEach(text => parseShardRows(text, cached.rows));
+  private parseTable(table: TableDefinition<unknown>): Rows {
+    const rows: Rows = new Map();
+    this.unparsedTexts.get(table)?.forEach(text => parseShardRows(text, rows));
     this.unparsedTexts.delete(table);
-    this.tables.set(table, cached);
-    return cached;
+    this.tables.set(table, rows);
+    return rows;
   }
 }

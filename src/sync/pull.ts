@@ -20,6 +20,14 @@ const PACK_REQUEST_INTERVAL = 500;
 const MAX_PAGE_SIZE = 1000;
 const MIN_PAGE_SIZE = 25;
 const LOAD_PHASES = ['catalogue', 'history'] as const;
+/**
+ * An old return or void that came after the sales would replay its products'
+ * ledgers up to today. A payment replays none.
+ */
+const LAST_LOADED_COLLECTIONS: readonly CollectionName[] = [
+  'sales',
+  'payments',
+];
 
 export interface PullerOptions extends PackSource {
   clock: ServerClock;
@@ -78,7 +86,11 @@ export class Puller {
   /** Reads the collections that have never been read to their end, catalogue first. */
   async loadCollections(): Promise<void> {
     for (const phase of LOAD_PHASES) {
-      const collections = this.listUnloaded(phase);
+      const collections = this.listUnloaded(phase).sort(
+        (a, b) =>
+          LAST_LOADED_COLLECTIONS.indexOf(a) -
+          LAST_LOADED_COLLECTIONS.indexOf(b),
+      );
       if (collections.length === 0) {
         continue;
       }
