@@ -5,14 +5,16 @@ import {
 } from '../../src/models/access.model';
 import type {Language} from '../../src/models/common.model';
 import type {SettingsFields} from '../../src/models/settings.model';
+import {
+  createEmail,
+  JAKARTA_UTC_OFFSET_MINUTES,
+} from '../backend/test-accounts';
 import type {TestServer} from '../backend/test-server';
 import {
   createNodePhone,
   type NodePhone,
   type NodePhoneOptions,
 } from './node-phone';
-
-const JAKARTA_UTC_OFFSET_MINUTES = 420;
 
 export interface ShopOptions {
   storeId?: string;
@@ -32,10 +34,6 @@ export interface CashierOptions {
 }
 
 export type Shop = Awaited<ReturnType<typeof createShop>>;
-
-function createEmail(prefix: string): string {
-  return `${prefix}-${randomUUID().slice(0, 8)}@example.com`;
-}
 
 /** Signs an owner in on a new phone and creates their store. */
 export async function createShop(

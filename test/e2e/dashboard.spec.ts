@@ -1,12 +1,11 @@
+import {createEmail} from '../../dev/backend/test-accounts';
 import {DAY_MS, getDayStart} from '../../src/domain/day';
 import {saveCashBook} from '../../src/services/cash-book.service';
 import {saveCustomer} from '../../src/services/customer.service';
 import {getToday} from '../../src/services/store-context';
-import {createEmail} from '../emulator/client';
 import {addBranchStore} from '../support/branch-store';
 import {createStockedProduct} from '../support/products';
-import {sellProducts} from '../support/sell';
-import {sellDaysAgo} from '../support/sell-days-ago';
+import {sellDaysAgo, sellProducts} from '../support/sell';
 import {expect, test} from './support/fixtures';
 import {getFigure} from './support/reports';
 

@@ -1,6 +1,6 @@
+import {createEmail} from '../../dev/backend/test-accounts';
 import {GRANTS} from '../../src/models/access.model';
 import {getStockLevel} from '../../src/services/product.service';
-import {createEmail} from '../emulator/client';
 import {createStockedProduct} from '../support/products';
 import {sellProducts} from '../support/sell';
 import {expect, test} from './support/fixtures';

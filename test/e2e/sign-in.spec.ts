@@ -1,10 +1,6 @@
+import {createEmail} from '../../dev/backend/test-accounts';
 import {getSettings} from '../../src/services/settings.service';
-import {
-  createEmail,
-  getLastCode,
-  requestSignInCode,
-  signIn,
-} from '../emulator/client';
+import {getLastCode, requestSignInCode, signIn} from '../emulator/client';
 import {createWrongCode} from '../support/sign-in-code';
 import {expect, test} from './support/fixtures';
 

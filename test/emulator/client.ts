@@ -1,5 +1,9 @@
 // Calls the emulated Functions over HTTP, as a phone does.
 import {randomUUID} from 'node:crypto';
+import {
+  createEmail,
+  JAKARTA_UTC_OFFSET_MINUTES,
+} from '../../dev/backend/test-accounts';
 import {fetchCaughtMail, findSignInCode} from '../../dev/mail/caught-mail';
 import {DEFAULT_CASHIER_GRANTS} from '../../src/models/access.model';
 import type {
@@ -14,8 +18,6 @@ import {
   getMailUrl,
   getProjectId,
 } from './config';
-
-export const JAKARTA_UTC_OFFSET_MINUTES = 420;
 
 export interface TestUser {
   email: string;
@@ -61,10 +63,6 @@ export function callAuth(method: string, body: object) {
     `http://${getEmulatorAddress('auth')}/identitytoolkit.googleapis.com/v1/accounts:${method}?key=demo-key`,
     {...body, returnSecureToken: true},
   );
-}
-
-export function createEmail(prefix = 'user'): string {
-  return `${prefix}-${randomUUID().slice(0, 8)}@example.com`;
 }
 
 export async function getLastCode(email: string): Promise<string> {

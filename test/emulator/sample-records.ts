@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
+import {JAKARTA_UTC_OFFSET_MINUTES} from '../../dev/backend/test-accounts';
 import {toBusinessDay} from '../../src/domain/day';
 import {FORMAT_VERSION} from '../../src/models/common.model';
 import type {RecordKind, RecordOf} from '../../src/models/record.model';
-import {JAKARTA_UTC_OFFSET_MINUTES} from './client';
 
 const AT = Date.UTC(2026, 0, 15, 3);
 

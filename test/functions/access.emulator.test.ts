@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {createEmail} from '../../dev/backend/test-accounts';
 import {GRANTS} from '../../src/models/access.model';
 import {CALLABLES} from '../../src/models/api.model';
 import {DEFAULT_IMPORT_OPTIONS} from '../../src/models/import.model';
@@ -7,7 +8,6 @@ import {
   addEmployee,
   callAuth,
   callFunction,
-  createEmail,
   createStore,
   signIn,
   type TestUser,

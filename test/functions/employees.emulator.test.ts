@@ -1,11 +1,11 @@
 import './in-process-environment';
+import {createEmail} from '../../dev/backend/test-accounts';
 import {fetchCaughtMail} from '../../dev/mail/caught-mail';
 import {inviteEmployee} from '../../functions/src/members/invitation.service';
 import {getAdminAuth} from '../emulator/admin';
 import {
   addEmployee,
   callFunction,
-  createEmail,
   createStore,
   signIn,
   type TestUser,

@@ -1,5 +1,6 @@
 import './in-process-environment';
 import {FieldPath, Timestamp} from 'firebase-admin/firestore';
+import {JAKARTA_UTC_OFFSET_MINUTES} from '../../dev/backend/test-accounts';
 import {buildPacks} from '../../functions/src/packs/pack.service';
 import {validateRecord} from '../../src/domain/record-validation';
 import {
@@ -12,7 +13,6 @@ import {
   addEmployee,
   callFunction,
   createStore,
-  JAKARTA_UTC_OFFSET_MINUTES,
   signIn,
   type TestUser,
 } from '../emulator/client';

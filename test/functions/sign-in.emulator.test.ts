@@ -1,5 +1,6 @@
 import './in-process-environment';
 import {randomInt, randomUUID} from 'node:crypto';
+import {createEmail} from '../../dev/backend/test-accounts';
 import {fetchCaughtMail} from '../../dev/mail/caught-mail';
 import {getOrCreateUserId} from '../../functions/src/accounts/account.repository';
 import {
@@ -13,7 +14,6 @@ import {DAY_MS} from '../../src/domain/day';
 import {
   callAuth,
   callFunction,
-  createEmail,
   requestSignInCode,
   signIn,
 } from '../emulator/client';

@@ -1,5 +1,6 @@
 import './in-process-environment';
 import {randomUUID} from 'node:crypto';
+import {JAKARTA_UTC_OFFSET_MINUTES} from '../../dev/backend/test-accounts';
 import {checkIn} from '../../functions/src/stores/device.service';
 import {validateRecord} from '../../src/domain/record-validation';
 import {MAX_STORE_COUNT} from '../../src/models/api.model';
@@ -7,7 +8,6 @@ import {getAdminAuth, getAdminFirestore, seedRecords} from '../emulator/admin';
 import {
   callFunction,
   createStore,
-  JAKARTA_UTC_OFFSET_MINUTES,
   signIn,
   type TestUser,
 } from '../emulator/client';

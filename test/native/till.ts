@@ -11,13 +11,6 @@ export async function createTillShop() {
   return {...shop, productIds};
 }
 
-export async function pressButton(name: string | RegExp) {
-  const buttons = await screen.findAllByRole('button', {name});
-  await act(async () => {
-    fireEvent.press(buttons.at(-1));
-  });
-}
-
 /** Types `code` and Enter into the scanner input, which keeps the text of earlier scans. */
 export function createScanner() {
   let text = '';

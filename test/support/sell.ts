@@ -1,3 +1,4 @@
+import {DAY_MS} from '../../src/domain/day';
 import {getProduct} from '../../src/services/product.service';
 import {completeSale} from '../../src/services/sale.service';
 
@@ -20,4 +21,11 @@ export function sellProducts(context, lines, saleFields = {}) {
     tenders: [{methodId: 'cash', amount: 1_000_000_000}],
     ...saleFields,
   });
+}
+
+/** Sells as `sellProducts` does, `dayCount` days before now. */
+export function sellDaysAgo(context, dayCount, lines, saleFields?) {
+  const getTime = () => context.clock.now() - dayCount * DAY_MS;
+  const clock = {now: getTime, createRecordTime: getTime};
+  return sellProducts({...context, clock}, lines, saleFields);
 }

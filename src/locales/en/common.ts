@@ -3,7 +3,6 @@ import type {commonMessages as indonesian} from '../id/common';
 export const commonMessages: typeof indonesian = {
   appName: 'Lacinota',
   actions: {
-    add: 'Add',
     apply: 'Apply',
     archive: 'Archive',
     back: 'Back',
@@ -26,7 +25,6 @@ export const commonMessages: typeof indonesian = {
     search: 'Search',
     seeAll: 'See all',
     select: 'Select',
-    share: 'Share',
   },
   labels: {
     address: 'Address',

@@ -1,7 +1,6 @@
 export const commonMessages = {
   appName: 'Lacinota',
   actions: {
-    add: 'Tambah',
     apply: 'Terapkan',
     archive: 'Arsipkan',
     back: 'Kembali',
@@ -24,7 +23,6 @@ export const commonMessages = {
     search: 'Cari',
     seeAll: 'Lihat semua',
     select: 'Pilih',
-    share: 'Bagikan',
   },
   labels: {
     address: 'Alamat',

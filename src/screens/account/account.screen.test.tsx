@@ -7,6 +7,7 @@ import {
 import {pressButton} from '../../../test/native/press-button';
 import {deactivateEmployee} from '../../../test/support/employees';
 import {createStockedProduct} from '../../../test/support/products';
+import {createWrongCode} from '../../../test/support/sign-in-code';
 import {readStoreArchive} from '../../../test/support/store-archive';
 
 async function requestDeletionCode() {
@@ -54,7 +55,7 @@ test('a wrong code keeps the account', async () => {
   const codeField = await requestDeletionCode();
   const sentCode = await server.getSignInCode(ownerEmail);
 
-  fireEvent.changeText(codeField, sentCode === '000000' ? '111111' : '000000');
+  fireEvent.changeText(codeField, createWrongCode(sentCode));
   await pressButton('Delete for good');
 
   await screen.findByText(/^Wrong code/);

@@ -1,6 +1,6 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {pressButton} from '../../../test/native/press-button';
 import {createTestShop, renderScreen} from '../../../test/native/render-app';
-import {pressButton} from '../../../test/native/till';
 import {getBookBalance, saveCashBook} from '../../services/cash-book.service';
 import {listCashEntries} from '../../services/cash-entry-list.service';
 import {recordCashEntry} from '../../services/cash-entry.service';

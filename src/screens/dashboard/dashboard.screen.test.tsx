@@ -1,10 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {pressButton} from '../../../test/native/press-button';
 import {createTestShop, renderScreen} from '../../../test/native/render-app';
-import {pressButton} from '../../../test/native/till';
 import {createStockedProduct} from '../../../test/support/products';
-import {sellProducts} from '../../../test/support/sell';
-import {sellDaysAgo} from '../../../test/support/sell-days-ago';
+import {sellDaysAgo, sellProducts} from '../../../test/support/sell';
 import * as sessionHooks from '../../hooks/use-session';
 import {RevenueCanvas} from './components/revenue-canvas';
 

@@ -1,10 +1,7 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {pressButton} from '../../../test/native/press-button';
 import {createTestShop, renderScreen} from '../../../test/native/render-app';
-import {
-  createTillShop,
-  pressButton,
-  readUnsentSales,
-} from '../../../test/native/till';
+import {createTillShop, readUnsentSales} from '../../../test/native/till';
 import {savePaymentMethod} from '../../services/payment-method.service';
 import {updateProduct} from '../../services/product.service';
 

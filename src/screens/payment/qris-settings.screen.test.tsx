@@ -1,7 +1,7 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {encode} from 'uqr';
+import {pressButton} from '../../../test/native/press-button';
 import {createTestShop, renderScreen} from '../../../test/native/render-app';
-import {pressButton} from '../../../test/native/till';
 import {QRIS_PAYLOAD} from '../../../test/support/till-products';
 import {saveQrisCode} from '../../services/qris.service';
 import {getSettings} from '../../services/settings.service';

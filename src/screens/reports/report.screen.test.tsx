@@ -1,6 +1,6 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {pressButton} from '../../../test/native/press-button';
 import {createTestShop, renderScreen} from '../../../test/native/render-app';
-import {pressButton} from '../../../test/native/till';
 import {createStockedProduct} from '../../../test/support/products';
 import {sellProducts} from '../../../test/support/sell';
 import {recordCashEntry} from '../../services/cash-entry.service';

@@ -5,12 +5,9 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
+import {pressButton} from '../../../test/native/press-button';
 import {createTestShop, renderScreen} from '../../../test/native/render-app';
-import {
-  createScanner,
-  createTillShop,
-  pressButton,
-} from '../../../test/native/till';
+import {createScanner, createTillShop} from '../../../test/native/till';
 import {BARCODES} from '../../../test/support/till-products';
 import {addItem, createCartItem} from '../../domain/cart';
 import {getCartKey, setCarts} from '../../features/cart.slice';
