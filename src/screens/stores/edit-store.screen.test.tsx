@@ -14,6 +14,16 @@ test('saves a tax rate typed with a decimal comma', async () => {
   expect(getSettings(owner.context).taxRate).toBe(150);
 });
 
+test('saving leads to the dashboard', async () => {
+  const {owner} = await createTestShop();
+  await renderScreen(owner, 'Settings');
+  fireEvent.press(screen.getByText('Store profile'));
+
+  fireEvent.press(await screen.findByRole('button', {name: 'Save'}));
+
+  expect(await screen.findByText('Add your first product')).toBeVisible();
+});
+
 test('refuses a tax rate above 100', async () => {
   const {owner} = await createTestShop();
   await renderScreen(owner, 'StoreForm');

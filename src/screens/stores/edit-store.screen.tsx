@@ -46,7 +46,7 @@ export function EditStoreScreen({navigation}: ScreenProps<'StoreForm'>) {
   async function saveSettings(values: StoreFormValues) {
     await updateSettings(context, getSettingsChanges(initialSettings, values));
     showSuccess(t('saved'));
-    navigation.goBack();
+    navigation.popTo('Tabs', {screen: 'Dashboard'});
   }
 
   return (
