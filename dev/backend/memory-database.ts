@@ -128,13 +128,15 @@ export class MemoryDatabase {
   requireMember(
     storeId: string,
     {userId}: Caller,
-    standing: 'presentOrFormer' | 'active' | 'owner',
+    requiredAccess: 'presentOrFormer' | 'active' | 'owner',
   ): {store: MemoryStore; member: Member} {
     const store = this.getStore(storeId);
     const member = store.members.get(userId);
     assertAllowed(member);
-    assertAllowed(standing === 'presentOrFormer' || member.status === 'active');
-    assertAllowed(standing !== 'owner' || member.role === 'owner');
+    assertAllowed(
+      requiredAccess === 'presentOrFormer' || member.status === 'active',
+    );
+    assertAllowed(requiredAccess !== 'owner' || member.role === 'owner');
     return {store, member};
   }
 }

@@ -1,4 +1,7 @@
-import {canCreateRecord} from '../../src/domain/record-permissions';
+import {
+  canCreateRecord,
+  canReadAllDocuments,
+} from '../../src/domain/record-permissions';
 import {
   CALLABLES,
   type ApiRequest,
@@ -19,10 +22,7 @@ import type {Emitter} from '../../src/utils/emitter';
 import {ACCOUNT_CALLABLES} from './callables/account-callables';
 import {EMPLOYEE_CALLABLES} from './callables/employee-callables';
 import {HANDOVER_CALLABLES} from './callables/handover-callables';
-import {
-  canReadAllDocuments,
-  STORE_CALLABLES,
-} from './callables/store-callables';
+import {STORE_CALLABLES} from './callables/store-callables';
 import {toPackEntry} from './memory-collection';
 import {
   assertAllowed,

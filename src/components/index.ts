@@ -25,6 +25,7 @@ export {Avatar} from './display/avatar';
 export {Badge, type BadgeProps} from './display/badge';
 export {Card, Divider} from './display/card';
 export {FigureRow} from './display/figure-row';
+export {LabelledFigure} from './display/labelled-figure';
 export {ListRow, PlainRow} from './display/list-row';
 export {Logo} from './display/logo';
 export {Section, SectionLabel} from './display/section-label';

@@ -1,6 +1,7 @@
 import type {Access} from '../models/access.model';
+import {COLLECTIONS, type CollectionName} from '../models/collection.model';
 import type {StoreRecord} from '../models/record.model';
-import {hasPermission} from './permissions';
+import {canReadCollection, hasPermission} from './permissions';
 
 const CASHIER_CUSTOMER_FIELDS = ['name', 'phone', 'note'];
 
@@ -54,4 +55,13 @@ export function canCreateRecord(
     record.employeeId === userId &&
     (access.role === 'owner' || canCashierCreate(access, record))
   );
+}
+
+export function canReadAllDocuments(
+  access: Access,
+  name: CollectionName,
+): boolean {
+  return COLLECTIONS[name].audience === 'subject'
+    ? access.role === 'owner'
+    : canReadCollection(access, name);
 }

@@ -10,7 +10,7 @@ import {TABLES} from '../storage/tables';
 import {AppError} from '../utils/app-error';
 import {sumBy} from '../utils/collections';
 import {getEntity} from './entities';
-import {listPaymentMethods} from './payment-method.service';
+import {listActivePaymentMethods} from './payment-method.service';
 import {commitRecords, createPatches} from './records';
 import type {StoreContext} from './store-context';
 
@@ -65,8 +65,8 @@ export function getTotalBalance(context: StoreContext): Money {
 }
 
 function listMethodsOfBook(context: StoreContext, cashBookId: string) {
-  return listPaymentMethods(context).filter(
-    method => method.active && method.cashBookId === cashBookId,
+  return listActivePaymentMethods(context).filter(
+    method => method.cashBookId === cashBookId,
   );
 }
 

@@ -11,7 +11,7 @@ import type {CashEntryRecord} from '../storage/projections/cash-entry.projection
 import {GROUPS} from '../storage/record-groups';
 import {TABLES} from '../storage/tables';
 import {AppError} from '../utils/app-error';
-import {getEntity} from './entities';
+import {getEntity, readGroupState} from './entities';
 import {savePhoto} from './photo.service';
 import {
   commitRecords,
@@ -133,17 +133,12 @@ export async function getCashEntry(
   position: Position,
 ): Promise<CashEntryState> {
   assertPermission(context.access, 'cashEntries');
-  const [records = []] = await context.view.readGroups(GROUPS.cashEntries, [
+  return readGroupState(
+    context,
+    GROUPS.cashEntries,
     position,
-  ]);
-  const state = deriveCashEntryState(records);
-  if (!state) {
-    throw new AppError(
-      'notFound',
-      `No cash entry with id=${position.id} at=${position.at}`,
-    );
-  }
-  return state;
+    deriveCashEntryState,
+  );
 }
 
 export async function cancelCashEntry(

@@ -33,3 +33,12 @@ export async function readGroupState<GroupRecord, State>(
   }
   return state;
 }
+
+/** Returns undefined for no `id`, or for an entity that has not arrived. */
+export function findEntityName(
+  {view}: StoreContext,
+  table: TableDefinition<{name: string}>,
+  id: string | null | undefined,
+): string | undefined {
+  return id ? view.getTable(table).get(id)?.name : undefined;
+}

@@ -9,7 +9,12 @@ import {
 import {createLocalPhone, readOutboxRecords} from './local-shop';
 
 /** Sells one typed item for `price`, by default for exact cash. A cashier needs `priceChanges`. */
-export function sellAmount(context, price, saleFields = {}, lineFields = {}) {
+export function sellTypedItem(
+  context,
+  price,
+  saleFields = {},
+  lineFields = {},
+) {
   return completeSale(context, {
     saleId: context.createId(),
     lines: [
@@ -30,7 +35,7 @@ export function sellAmount(context, price, saleFields = {}, lineFields = {}) {
 /** Opens with 150,000, takes 420,000 and spends 20,000, which leaves 550,000. */
 export async function openTradedShift(context) {
   const shift = await openShift(context, {openingFloat: 150_000});
-  const sale = await sellAmount(context, 420_000);
+  const sale = await sellTypedItem(context, 420_000);
   await recordCashMovement(context, shift, {
     direction: 'out',
     amount: 20_000,

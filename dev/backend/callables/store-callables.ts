@@ -2,13 +2,8 @@ import {createDeviceCode} from '../../../functions/src/stores/device-code';
 import {toBusinessDay} from '../../../src/domain/day';
 import {getDefaultDisplayName} from '../../../src/domain/member';
 import {mergePatches} from '../../../src/domain/patch';
-import {canReadCollection} from '../../../src/domain/permissions';
+import {canReadAllDocuments} from '../../../src/domain/record-permissions';
 import {createInitialRecords} from '../../../src/domain/store-defaults';
-import type {Access} from '../../../src/models/access.model';
-import {
-  COLLECTIONS,
-  type CollectionName,
-} from '../../../src/models/collection.model';
 import {FORMAT_VERSION} from '../../../src/models/common.model';
 import {
   MAX_PACKS_PER_CALL,
@@ -29,15 +24,6 @@ export function getStoreName(store: MemoryStore): string {
     .listRecords(['settings'])
     .filter(record => record.kind === 'settings');
   return mergePatches(DEFAULT_SETTINGS, patches).name;
-}
-
-export function canReadAllDocuments(
-  access: Access,
-  name: CollectionName,
-): boolean {
-  return COLLECTIONS[name].audience === 'subject'
-    ? access.role === 'owner'
-    : canReadCollection(access, name);
 }
 
 /** Returns false when too few documents have settled. */

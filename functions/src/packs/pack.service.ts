@@ -4,7 +4,7 @@ import {
   Timestamp,
   type Query,
 } from 'firebase-admin/firestore';
-import {canReadCollection} from '../../../src/domain/permissions';
+import {canReadAllDocuments} from '../../../src/domain/record-permissions';
 import type {Access} from '../../../src/models/access.model';
 import type {ApiRequest, ApiResponse} from '../../../src/models/api.model';
 import {
@@ -38,13 +38,10 @@ const EMPTY_MANIFEST: PackManifest = {
 };
 
 function canReadPacks(access: Access, collection: CollectionName): boolean {
-  const {audience, phase} = COLLECTIONS[collection];
-  if (phase === 'onDemand') {
-    return false;
-  }
-  return audience === 'subject'
-    ? access.role === 'owner'
-    : canReadCollection(access, collection);
+  return (
+    COLLECTIONS[collection].phase !== 'onDemand' &&
+    canReadAllDocuments(access, collection)
+  );
 }
 
 function getManifestRef(storeId: string, collection: CollectionName) {

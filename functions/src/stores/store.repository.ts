@@ -1,5 +1,8 @@
-import {comparePositions} from '../../../src/domain/position';
-import {settingsPatchSchema} from '../../../src/models/settings.model';
+import {mergePatches} from '../../../src/domain/patch';
+import {
+  DEFAULT_SETTINGS,
+  settingsPatchSchema,
+} from '../../../src/models/settings.model';
 import {AppError} from '../../../src/utils/app-error';
 import {getCollection} from '../firebase';
 import {fromRecordDocument, getRecordCollection} from '../records';
@@ -34,14 +37,10 @@ export async function getStoreName(storeId: string): Promise<string> {
   const {docs} = await getRecordCollection(storeId, 'settings')
     .orderBy('set.name')
     .get();
-  const patches = docs
-    .flatMap(
-      snapshot =>
-        settingsPatchSchema.safeParse(fromRecordDocument(snapshot.data()))
-          .data ?? [],
-    )
-    .sort((a, b) =>
-      comparePositions({at: a.rev, id: a.id}, {at: b.rev, id: b.id}),
-    );
-  return patches.at(-1)?.set.name ?? '';
+  const patches = docs.flatMap(
+    snapshot =>
+      settingsPatchSchema.safeParse(fromRecordDocument(snapshot.data())).data ??
+      [],
+  );
+  return mergePatches(DEFAULT_SETTINGS, patches).name;
 }

@@ -10,6 +10,7 @@ import {
 } from '../../components';
 import {useNotice} from '../../context/notice.context';
 import {useStoreContext} from '../../context/store.context';
+import {matchCategory} from '../../domain/category';
 import {useZodForm} from '../../hooks/use-zod-form';
 import {LIMITS} from '../../models/limits';
 import type {ScreenProps} from '../../navigation/types';
@@ -18,7 +19,7 @@ import {recordCashEntry} from '../../services/cash-entry.service';
 import {CashBookField, DayAndNoteFields} from './components/entry-fields';
 import {cashEntryFormSchema, useEntryDefaults} from './entry-forms';
 import {MOVEMENT_STYLES} from './movement-styles';
-import {matchCategory, useCategories} from './use-categories';
+import {useCategories} from './use-categories';
 
 export function CashEntryFormScreen({
   route,

@@ -10,15 +10,3 @@ export function useCategories(type: EntryType): string[] {
   );
   return [...new Set([...useUsedCategories()[type], ...commonCategories])];
 }
-
-/** Returns the known spelling of `category`, so that "rent" and "Rent" are one line in reports. */
-export function matchCategory(
-  category: string,
-  knownCategories: readonly string[],
-): string {
-  return (
-    knownCategories.find(
-      known => known.toLowerCase() === category.toLowerCase(),
-    ) ?? category
-  );
-}

@@ -10,6 +10,7 @@ import {
   Divider,
   ErrorBanner,
   Grid,
+  LabelledFigure,
   PlainRow,
   ProgressBar,
   ScrollScreen,
@@ -27,7 +28,6 @@ import {
   sumOverviews,
   type StoreOverview,
 } from '../../services/store-overview.service';
-import {LabelledFigure} from '../books/components/labelled-figure';
 import {
   useStoreOverviews,
   type StoreOverviewQuery,

@@ -1,5 +1,6 @@
 import type {Control, UseFormReturn} from 'react-hook-form';
 import * as z from 'zod';
+import {matchCategory} from '../../domain/category';
 import {
   moneySchema,
   nameSchema,
@@ -153,12 +154,9 @@ export function toNewProductInput(
   values: ProductFormValues,
   categories: readonly string[],
 ): NewProductInput {
-  const typedCategory = values.category?.toLowerCase();
   return {
     ...values,
-    category:
-      categories.find(name => name.toLowerCase() === typedCategory) ??
-      values.category,
+    category: values.category && matchCategory(values.category, categories),
     quantityPrices: [...values.quantityPrices].sort(
       (a, b) => a.minQty - b.minQty,
     ),

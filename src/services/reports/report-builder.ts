@@ -2,7 +2,6 @@ import {formatQuantity} from '../../domain/format-number';
 import {i18n} from '../../locales';
 import type {reportsMessages} from '../../locales/id/reports';
 import type {Language, Quantity} from '../../models/common.model';
-import type {TableDefinition} from '../../storage/definitions';
 import {DEFAULT_PAGE_SIZE} from '../../storage/read-page';
 import type {StoreContext} from '../store-context';
 import type {
@@ -110,15 +109,6 @@ export function pageItems<Item>(
   return pageByIndex(items.length, (start, end) =>
     items.slice(start, end).map(createRow),
   );
-}
-
-/** Returns undefined for no `id`, or for an entity that has not arrived. */
-export function findName(
-  {view}: StoreContext,
-  table: TableDefinition<{name: string}>,
-  id: string | null | undefined,
-): string | undefined {
-  return id ? view.getTable(table).get(id)?.name : undefined;
 }
 
 /** Returns `2 dus Mi Goreng | 0,25 kg Gula`: each line in the unit that it was traded in. */

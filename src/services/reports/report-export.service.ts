@@ -2,11 +2,12 @@ import {toBusinessDay, toTimeOfDay} from '../../domain/day';
 import type {Language} from '../../models/common.model';
 import {TABLES} from '../../storage/tables';
 import {findEmployeeName} from '../employee-names.service';
+import {findEntityName} from '../entities';
 import {getSettings} from '../settings.service';
 import {toMoneyCell, toQuantityCell} from '../spreadsheet/number-cells';
 import type {SpreadsheetCell} from '../spreadsheet/spreadsheet.service';
 import type {StoreContext} from '../store-context';
-import {findName, getReportTranslator} from './report-builder';
+import {getReportTranslator} from './report-builder';
 import {openReport, readAllPages, type ExportOptions} from './report.service';
 import type {
   CellType,
@@ -54,8 +55,8 @@ function describeQuery(
     ['from', query.range?.from],
     ['to', query.range?.to],
     ['employee', findEmployeeName(context, query.employeeId)],
-    ['method', findName(context, TABLES.paymentMethods, query.methodId)],
-    ['cashBook', findName(context, TABLES.cashBooks, query.cashBookId)],
+    ['method', findEntityName(context, TABLES.paymentMethods, query.methodId)],
+    ['cashBook', findEntityName(context, TABLES.cashBooks, query.cashBookId)],
   ] as const;
   return values.flatMap(([id, value]) =>
     value ? [[t(`fields.${id}`), value]] : [],

@@ -6,7 +6,7 @@ import {createStockedProduct} from '../../../test/support/products';
 import {
   closeWithAmount,
   openTradedShift,
-  sellAmount,
+  sellTypedItem,
 } from '../../../test/support/shifts';
 import {DAY_MS} from '../../domain/day';
 import {GRANTS} from '../../models/access.model';
@@ -32,8 +32,8 @@ async function createTwoShifts() {
   const productId = await createStockedProduct(owner);
 
   const shift = await openShift(cashier, {openingFloat: 0});
-  const sale = await sellAmount(cashier, 10_000, DISCOUNT);
-  await sellAmount(cashier, 2000, {}, {productId, listPrice: 2500});
+  const sale = await sellTypedItem(cashier, 10_000, DISCOUNT);
+  await sellTypedItem(cashier, 2000, {}, {productId, listPrice: 2500});
   await returnGoods(cashier, sale, {
     lines: [{lineIndex: 0, qty: 1000, damaged: false}],
     reason: 'Salah',
@@ -96,7 +96,7 @@ test.each([shiftsReport, employeeShiftsReport])(
 
 test("an employee's row includes discounts given outside a shift", async () => {
   const {owner, cashier} = await createTwoShifts();
-  await sellAmount(cashier, 10_000, DISCOUNT);
+  await sellTypedItem(cashier, 10_000, DISCOUNT);
 
   expect(await readCells(owner, employeeShiftsReport)).toMatchObject([
     {
@@ -128,7 +128,7 @@ describe('storage reads', () => {
     const context = await openStore(STORE_OPTIONS);
     const shift = await openShift(context, {openingFloat: 0});
     for (let index = 0; index < saleCount; index++) {
-      await sellAmount(context, 10_000, DISCOUNT);
+      await sellTypedItem(context, 10_000, DISCOUNT);
     }
     await closeWithAmount(context, shift, 0);
     return {storage, context};

@@ -11,7 +11,8 @@ import {CASH_FIGURES, NON_CASH_FIGURES} from '../../models/shift.model';
 import {TABLES} from '../../storage/tables';
 import {TOTALS} from '../../storage/totals';
 import {groupBy, sumBy} from '../../utils/collections';
-import {findName, pageItems} from '../reports/report-builder';
+import {findEntityName} from '../entities';
+import {pageItems} from '../reports/report-builder';
 import type {
   Report,
   ReportColumn,
@@ -186,7 +187,7 @@ export const employeeShiftsReport: ReportDefinition = {
           cells: {
             ...ownConcessions,
             employee:
-              findName(context, TABLES.employees, employeeId) ??
+              findEntityName(context, TABLES.employees, employeeId) ??
               ownShifts[0]?.opening.employeeName ??
               '',
             shiftCount: ownShifts.length,

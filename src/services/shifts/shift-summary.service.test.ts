@@ -3,7 +3,7 @@ import {
   closeWithAmount,
   createShiftPhones,
   openTradedShift,
-  sellAmount,
+  sellTypedItem,
 } from '../../../test/support/shifts';
 import {addDays} from '../../domain/day';
 import {createPartId} from '../../domain/position';
@@ -37,7 +37,7 @@ describe('the expected cash', () => {
   test('150,000 + 420,000 - 20,000 counted as 548,000 is 2,000 short, whatever the morning took', async () => {
     const {cashier} = await createShiftPhones();
     const morning = await openShift(cashier, {openingFloat: 100_000});
-    await sellAmount(cashier, 777_000);
+    await sellTypedItem(cashier, 777_000);
     await closeWithAmount(cashier, morning, 877_000);
 
     const {shift} = await openTradedShift(cashier);
@@ -67,8 +67,8 @@ describe('the expected cash', () => {
   test('leaves out other people on the phone and the same person on other phones', async () => {
     const {cashier, cashierPhone} = await createShiftPhones();
     const shift = await openShift(cashier, {openingFloat: 50_000});
-    await sellAmount(await cashierPhone.openStore(), 7000);
-    await sellAmount({...cashier, deviceCode: 'C'}, 9000);
+    await sellTypedItem(await cashierPhone.openStore(), 7000);
+    await sellTypedItem({...cashier, deviceCode: 'C'}, 9000);
 
     expect((await closeWithAmount(cashier, shift, 0)).expected).toBe(50_000);
   });
@@ -76,7 +76,7 @@ describe('the expected cash', () => {
   test('takes the cash part of a split payment, without the change', async () => {
     const {cashier} = await createShiftPhones();
     const shift = await openShift(cashier, {openingFloat: 0});
-    await sellAmount(cashier, 30_000, {
+    await sellTypedItem(cashier, 30_000, {
       tenders: [
         {methodId: 'qris', amount: 18_000},
         {methodId: 'cash', amount: 20_000},
@@ -92,7 +92,7 @@ describe('the expected cash', () => {
   test('takes cash after rounding', async () => {
     const {cashier} = await createShiftPhones({cashRounding: 500});
     const shift = await openShift(cashier, {openingFloat: 0});
-    await sellAmount(cashier, 10_300);
+    await sellTypedItem(cashier, 10_300);
 
     expect((await closeWithAmount(cashier, shift, 0)).expected).toBe(10_000);
   });
@@ -100,7 +100,10 @@ describe('the expected cash', () => {
   test('rises by a payment on a sale from before the shift', async () => {
     const {cashier} = await createShiftPhones();
     const customerId = await saveCustomer(cashier, {name: 'Ani'});
-    const sale = await sellAmount(cashier, 40_000, {customerId, tenders: []});
+    const sale = await sellTypedItem(cashier, 40_000, {
+      customerId,
+      tenders: [],
+    });
     const shift = await openShift(cashier, {openingFloat: 0});
     await addPayment(cashier, sale, {methodId: 'cash', amount: 15_000});
 
@@ -112,7 +115,7 @@ describe('the expected cash', () => {
 
   test('falls by a refund on a sale from before the shift', async () => {
     const {cashier} = await createShiftPhones();
-    const sale = await sellAmount(cashier, 40_000);
+    const sale = await sellTypedItem(cashier, 40_000);
     const shift = await openShift(cashier, {openingFloat: 100_000});
     await returnGoods(cashier, sale, {
       lines: [{lineIndex: 0, qty: 1000, damaged: false}],

@@ -2,7 +2,7 @@ import {
   closeWithAmount,
   createShiftPhones,
   openTradedShift,
-  sellAmount,
+  sellTypedItem,
 } from '../../../test/support/shifts';
 import {createShiftDocument} from './shift-document.service';
 import {getShiftSummary} from './shift-summary.service';
@@ -51,7 +51,7 @@ describe('opening and closing', () => {
     const {shift} = await openTradedShift(cashier);
     await closeWithAmount(cashier, shift, 500_000);
     await saveClosingNote(cashier, shift, 'Terselip');
-    await sellAmount(cashier, 9000);
+    await sellTypedItem(cashier, 9000);
     await recountShift(cashier, shift, {
       denominations: [],
       otherAmount: 550_000,
@@ -79,9 +79,9 @@ describe('opening and closing', () => {
     const {cashier, owner, exchangeRecords} = await createShiftPhones();
     const {shift} = await openTradedShift(cashier);
     await exchangeRecords();
-    await sellAmount(cashier, 10_000);
+    await sellTypedItem(cashier, 10_000);
     await closeWithAmount(owner, shift, 560_000);
-    await sellAmount(cashier, 3000);
+    await sellTypedItem(cashier, 3000);
     await exchangeRecords();
 
     expect(await getShiftSummary(owner, shift)).toMatchObject({

@@ -1,7 +1,6 @@
-import {Card, Grid} from '../../../components';
+import {Card, Grid, LabelledFigure} from '../../../components';
 import {useFormat} from '../../../context/format.context';
 import type {Money} from '../../../models/common.model';
-import {LabelledFigure} from './labelled-figure';
 
 interface FlowSummaryProps {
   inLabel: string;

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 import {AppText, Button, FormSheet, TextField} from '../../../components';
 import {useFormat} from '../../../context/format.context';
+import {matchCategory} from '../../../domain/category';
 import {getPosition} from '../../../domain/position';
 import {findBooking, type ShiftState} from '../../../domain/shift-state';
 import {useStoreMutation} from '../../../hooks/use-store-mutation';
@@ -13,7 +14,7 @@ import {
   cancelShiftBooking,
 } from '../../../services/shifts/shift-booking.service';
 import {CashBookField} from '../../books/components/entry-fields';
-import {matchCategory, useCategories} from '../../books/use-categories';
+import {useCategories} from '../../books/use-categories';
 
 const schema = z.object({category: nameSchema, cashBookId: idSchema});
 

@@ -2,8 +2,9 @@ import type {BookRow} from '../../../storage/lists';
 import {TABLES} from '../../../storage/tables';
 import type {LedgerRow} from '../../book-ledger.service';
 import {findEmployeeName} from '../../employee-names.service';
+import {findEntityName} from '../../entities';
 import type {StoreContext} from '../../store-context';
-import {findName, type ReportLocale} from '../report-builder';
+import type {ReportLocale} from '../report-builder';
 import type {ReportRow} from '../report.types';
 
 /** Returns the function that turns a movement of money into a report row. */
@@ -16,8 +17,8 @@ export function createBookRowBuilder(context: StoreContext, {t}: ReportLocale) {
       description: row.label || typeLabels[row.type],
       time: row.at,
       type: typeLabels[row.type],
-      method: findName(context, TABLES.paymentMethods, row.methodId),
-      cashBook: findName(context, TABLES.cashBooks, row.cashBookId),
+      method: findEntityName(context, TABLES.paymentMethods, row.methodId),
+      cashBook: findEntityName(context, TABLES.cashBooks, row.cashBookId),
       employee: findEmployeeName(context, row.employeeId),
       amount: row.amount,
       moneyIn: row.amount > 0 ? row.amount : null,

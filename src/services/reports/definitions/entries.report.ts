@@ -11,7 +11,8 @@ import {TABLES} from '../../../storage/tables';
 import {TOTALS} from '../../../storage/totals';
 import {sumBy} from '../../../utils/collections';
 import {findEmployeeName} from '../../employee-names.service';
-import {defineReport, findName} from '../report-builder';
+import {findEntityName} from '../../entities';
+import {defineReport} from '../report-builder';
 import type {ReportFigure, ReportRow} from '../report.types';
 import {listProfitCategories} from './profit-categories';
 
@@ -47,7 +48,7 @@ function defineEntryReport(id: 'income' | 'expenses', type: EntryType) {
           day: toBusinessDay(row.at, utcOffsetMinutes),
           note: row.note,
           amount: row.amount,
-          cashBook: findName(context, TABLES.cashBooks, row.cashBookId),
+          cashBook: findEntityName(context, TABLES.cashBooks, row.cashBookId),
           employee: findEmployeeName(context, row.employeeId),
         },
       });

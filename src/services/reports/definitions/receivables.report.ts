@@ -4,8 +4,9 @@ import {UNSETTLED_SALES, type UnsettledSale} from '../../../storage/lists';
 import {TABLES} from '../../../storage/tables';
 import {NO_ID} from '../../../storage/totals';
 import {groupBy, sumBy} from '../../../utils/collections';
+import {findEntityName} from '../../entities';
 import {getToday} from '../../store-context';
-import {defineReport, findName, pageItems} from '../report-builder';
+import {defineReport, pageItems} from '../report-builder';
 
 const AGE_BANDS = ['ageTo30', 'ageTo60', 'ageTo90', 'ageOver90'] as const;
 const BAND_DAY_COUNT = 30;
@@ -83,7 +84,7 @@ export const receivablesReport = defineReport({
         })),
       ],
       ...pageItems(debtors, ({customerId, oldestAt, amounts}) => {
-        const name = findName(context, TABLES.customers, customerId);
+        const name = findEntityName(context, TABLES.customers, customerId);
         return {
           id: customerId,
           link: name ? {type: 'customer', customerId} : undefined,

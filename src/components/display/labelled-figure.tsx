@@ -1,5 +1,6 @@
 import {View} from 'react-native';
-import {AppText, type TextTone} from '../../../components';
+import {AppText} from '../base/app-text';
+import type {TextTone} from '../base/tone';
 
 /** The longest figure that fits half of a 360-point screen as a heading. */
 const MAX_HEADING_LENGTH = 13;
