@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {AppText, type TextTone} from '../../../components';
 import {useFormat} from '../../../context/format.context';
@@ -15,7 +16,7 @@ const ROW_TONES = {
 } as const;
 
 /** The row's `title` column, over its `subtitle` columns. */
-export function TitleCell({
+export const TitleCell = memo(function TitleCell({
   row,
   columns,
 }: {
@@ -46,7 +47,7 @@ export function TitleCell({
       )}
     </View>
   );
-}
+});
 
 function getValueTone(row: ReportRow, value: unknown): TextTone {
   if (typeof value === 'number' && value < 0 && row.style !== 'detail') {
@@ -55,7 +56,7 @@ function getValueTone(row: ReportRow, value: unknown): TextTone {
   return value === 0 && !row.style ? 'muted' : ROW_TONES[row.style ?? 'plain'];
 }
 
-export function ValueCell({
+export const ValueCell = memo(function ValueCell({
   row,
   column,
 }: {
@@ -78,4 +79,4 @@ export function ValueCell({
       {text}
     </AppText>
   );
-}
+});

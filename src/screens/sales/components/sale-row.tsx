@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Amount, FigureRow, IconTile, type IconName} from '../../../components';
 import {useFormat} from '../../../context/format.context';
 import {getPosition} from '../../../domain/position';
@@ -31,7 +32,7 @@ interface SaleRowProps {
 }
 
 /** A sale or opening debt in a list. It opens the sale's detail. */
-export function SaleRow({
+export const SaleRow = memo(function SaleRow({
   state,
   isUnsent,
   isUnderDayHeader,
@@ -71,4 +72,4 @@ export function SaleRow({
       onPress={openSale}
     />
   );
-}
+});

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, getSignTone, ListRow} from '../../../components';
 import {useFormat} from '../../../context/format.context';
@@ -30,7 +31,11 @@ function useOpenSource(entry: LedgerEntry): (() => void) | undefined {
     : () => navigation.push('StockMovementDetail', {movement: source});
 }
 
-export function LedgerRow({entry}: {entry: LedgerEntry}) {
+export const LedgerRow = memo(function LedgerRow({
+  entry,
+}: {
+  entry: LedgerEntry;
+}) {
   const {t} = useTranslation('stock');
   const {formatDateTime, formatQuantity} = useFormat();
   const getEntryLabel = useEntryLabel();
@@ -61,4 +66,4 @@ export function LedgerRow({entry}: {entry: LedgerEntry}) {
       onPress={openSource}
     />
   );
-}
+});
