@@ -2,10 +2,20 @@ const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 const {withSentryConfig} = require('@sentry/react-native/metro');
 const {withNativeWind} = require('nativewind/metro');
 
-const baseConfig = mergeConfig(getDefaultConfig(__dirname), {
+const rootPattern = __dirname.replace(/\W/g, '\\$&');
+const defaultConfig = getDefaultConfig(__dirname);
+
+const baseConfig = mergeConfig(defaultConfig, {
   // Cached modules hold absolute paths and .env values, so two checkouts must
   // not share entries of the machine-wide cache.
   cacheVersion: __dirname,
+  resolver: {
+    // Metro need not crawl the benchmarks' packages and built shops.
+    blockList: [
+      defaultConfig.resolver.blockList,
+      new RegExp(`^${rootPattern}/(out/)?bench/`),
+    ],
+  },
 });
 
 const styledConfig = withNativeWind(baseConfig, {
