@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import initCanvasKit, {type CanvasKit} from 'canvaskit-wasm/full';
 
 /** SVG paths on a 160 by 100 canvas, painted in this order. */
@@ -71,14 +72,17 @@ export async function drawSamplePhoto([
   palette,
 ]: PhotoStyle): Promise<string> {
   const canvasKit = await (canvasKitPromise ??= initCanvasKit());
-  const surface = canvasKit.MakeSurface(160 * SCALE, 100 * SCALE)!;
+  const surface = canvasKit.MakeSurface(160 * SCALE, 100 * SCALE);
+  assert(surface, 'MakeSurface returned null');
   const canvas = surface.getCanvas();
   const paint = new canvasKit.Paint();
   const [backgroundColor, bodyColor, trimColor] = PALETTES[palette];
 
   function fillPath(svgPath: string, color: string) {
+    const path = canvasKit.Path.MakeFromSVGString(svgPath);
+    assert(path, `svgPath=${svgPath} is invalid`);
     paint.setColor(canvasKit.parseColorString(color));
-    canvas.drawPath(canvasKit.Path.MakeFromSVGString(svgPath)!, paint);
+    canvas.drawPath(path, paint);
   }
 
   paint.setAntiAlias(true);
@@ -89,7 +93,8 @@ export async function drawSamplePhoto([
   fillPath(DRAWINGS[shape].label, '#FFFFFFD9');
   const bytes = surface
     .makeImageSnapshot()
-    .encodeToBytes(canvasKit.ImageFormat.JPEG, JPEG_QUALITY)!;
+    .encodeToBytes(canvasKit.ImageFormat.JPEG, JPEG_QUALITY);
+  assert(bytes, 'encodeToBytes returned null');
   surface.dispose();
   return Buffer.from(bytes).toString('base64');
 }

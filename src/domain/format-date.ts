@@ -32,5 +32,5 @@ export function formatDateTime(
   language: Language,
 ): string {
   const day = formatDay(toBusinessDay(at, utcOffsetMinutes), language);
-  return `${day} ${formatTime(at, utcOffsetMinutes, language)}`;
+  return `${day}, ${formatTime(at, utcOffsetMinutes, language)}`;
 }

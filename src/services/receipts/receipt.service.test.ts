@@ -59,7 +59,7 @@ test('prints every feature of a sale on 58 mm paper', async () => {
     '         0811-2233-4455',
     '--------------------------------',
     'No.                       A-0001',
-    'Tanggal         4 Jan 2027 09.00',
+    'Tanggal        4 Jan 2027, 09.00',
     'Kasir                      owner',
     '--------------------------------',
     'Mi Goreng',
@@ -121,7 +121,7 @@ test('dates a later payment and a return, and shows what is left', async () => {
   await addPayment(context, sale, {methodId: 'qris', amount: 30_000});
   await returnFirstLine(context, sale, 500);
   expect(await readText(context, sale)).toContain(
-    '5 Jan 2027 09:00\nPayment (QRIS): Rp30.000\nReturn 0.5 pcs Roti & Teh: -Rp50.000\nBalance due: Rp20.000',
+    '5 Jan 2027, 09:00\nPayment (QRIS): Rp30.000\nReturn 0.5 pcs Roti & Teh: -Rp50.000\nBalance due: Rp20.000',
   );
 });
 
