@@ -3,7 +3,7 @@ const nodeProject = {
   transform: {'\\.(m?js|ts)$': ['@swc/jest', {jsc: {target: 'es2022'}}]},
   // These packages ship as ES modules only.
   transformIgnorePatterns: [
-    'node_modules/(?!(uuid|@exodus|@noble|@point-of-sale|get-port|postal-mime)/)',
+    'node_modules/(?!(uuid|@exodus|@noble|@point-of-sale|postal-mime)/)',
   ],
 };
 

@@ -47,7 +47,7 @@ export function createPlainSales(records, stock, addFact) {
     });
   }
 
-  function giveRefunds(sale, record) {
+  function applyRefunds(sale, record) {
     for (const {methodId, cashBookId, amount} of record.refunds) {
       sale.refunded += amount;
       addFact(record, {methodId, cashBookId, cash: -amount, received: -amount});
@@ -102,7 +102,7 @@ export function createPlainSales(records, stock, addFact) {
     });
   }
 
-  function sell(record) {
+  function applySale(record) {
     const sale = openSale(record);
     const shares = shareSale(record);
     record.lines.forEach((line, index) => {
@@ -143,18 +143,18 @@ export function createPlainSales(records, stock, addFact) {
   function returnLine(sale, record, {lineIndex, qty, damaged}) {
     const line = sale.lines[lineIndex];
     const untilQty = Math.min(line.qty, line.returned + qty);
-    const measure = getRunningTotal =>
+    const calculateIncrement = getRunningTotal =>
       getRunningTotal(untilQty) - getRunningTotal(line.returned);
-    const measureShare = whole =>
-      measure(returned => scale(whole, returned, line.qty));
-    const tax = measureShare(line.tax);
+    const calculateShare = whole =>
+      calculateIncrement(returned => scale(whole, returned, line.qty));
+    const tax = calculateShare(line.tax);
     const revenue = sale.record.taxIncluded
-      ? measureShare(line.revenue + line.tax) - tax
-      : measureShare(line.revenue);
-    const cost = measure(returned =>
+      ? calculateShare(line.revenue + line.tax) - tax
+      : calculateShare(line.revenue);
+    const cost = calculateIncrement(returned =>
       scale(toBaseQty(line, returned), line.unitCost, 1000),
     );
-    const itemQty = measure(returned => toBaseQty(line, returned));
+    const itemQty = calculateIncrement(returned => toBaseQty(line, returned));
     addRevenueFact(sale, record, {
       productId: line.productId ?? '',
       revenue: -revenue,
@@ -174,7 +174,7 @@ export function createPlainSales(records, stock, addFact) {
   const eventHandlers = {
     payment: (sale, record) =>
       takePayment(sale, record, record.id, record.payment),
-    refund: giveRefunds,
+    refund: applyRefunds,
     writeOff(sale, record) {
       sale.writtenOff += record.amount;
       addFact(record, {expenses: record.amount});
@@ -183,11 +183,11 @@ export function createPlainSales(records, stock, addFact) {
       if (!sale.isVoid) {
         Object.assign(sale, {isVoid: true, charge: 0});
         sale.lines.forEach(line => restoreGoods(record, line, line.qty));
-        giveRefunds(sale, record);
+        applyRefunds(sale, record);
       }
     },
     return(sale, record) {
-      giveRefunds(sale, record);
+      applyRefunds(sale, record);
       const isAllReturned = () =>
         sale.lines.every(line => line.returned === line.qty);
       if (sale.isVoid || isAllReturned()) {
@@ -217,7 +217,7 @@ export function createPlainSales(records, stock, addFact) {
   }
 
   const handlers = {
-    sale: sell,
+    sale: applySale,
     openingDebt: openSale,
     ...Object.fromEntries(
       Object.keys(eventHandlers).map(kind => [kind, applyEvent]),
