@@ -90,8 +90,7 @@ export function findByBarcode(
     TABLES.products,
     createBarcodeIndex,
   );
-  // Most scans are an EAN-13, which is its own key.
-  return index.get(barcode) ?? index.get(normalizeBarcode(barcode)) ?? [];
+  return index.get(normalizeBarcode(barcode)) ?? [];
 }
 
 export function listCategories(context: StoreContext): readonly string[] {
@@ -118,18 +117,24 @@ function createSkuIndex(products: Products): Map<string, Product[]> {
   );
 }
 
+function findBySku(context: StoreContext, sku: string): BarcodeMatch[] {
+  const index = context.view.deriveFromTable(TABLES.products, createSkuIndex);
+  return (index.get(normalizeSku(sku)) ?? []).map(product => ({product}));
+}
+
 /** Falls back to the SKU, which shops print on labels of their own. */
 export function findByCode(
   context: StoreContext,
   code: string,
 ): readonly BarcodeMatch[] {
-  const barcodeMatches = findByBarcode(context, code);
-  if (barcodeMatches.length > 0) {
-    return barcodeMatches;
-  }
-  const skuIndex = context.view.deriveFromTable(
+  const index = context.view.deriveFromTable(
     TABLES.products,
-    createSkuIndex,
+    createBarcodeIndex,
   );
-  return (skuIndex.get(normalizeSku(code)) ?? []).map(product => ({product}));
+  // Most scans are an EAN-13, which is its own key.
+  return (
+    index.get(code) ??
+    index.get(normalizeBarcode(code)) ??
+    findBySku(context, code)
+  );
 }
