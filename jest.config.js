@@ -10,6 +10,8 @@ const nodeProject = {
 module.exports = {
   // The first native render transforms react-native lazily.
   testTimeout: 120000,
+  // The default leaves one core idle, which on two cores is half of them.
+  maxWorkers: '100%',
   projects: [
     {
       ...nodeProject,

@@ -1,3 +1,4 @@
+import {availableParallelism} from 'node:os';
 import {defineConfig} from '@playwright/test';
 import type {DevConfig} from './dev/web/dev-config';
 import {getChromiumOptions} from './test/e2e/support/chromium';
@@ -25,7 +26,7 @@ export default defineConfig({
   testDir: 'test/e2e',
   build: {external: isWorker ? [`${__dirname}/{src,dev}/**`] : []},
   fullyParallel: true,
-  workers: 2,
+  workers: availableParallelism() >= 4 ? 3 : 2,
   forbidOnly: !!process.env.CI,
   reporter: 'list',
   timeout: 120_000,

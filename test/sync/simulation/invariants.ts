@@ -10,10 +10,18 @@ const assertSameJson = (actual, expected) =>
     JSON.parse(JSON.stringify(expected)),
   );
 
+// A delayed sign-in can find its single-use code replaced or consumed by another.
+const INJECTED_ERROR_CODES = [
+  'noConnection',
+  'permissionDenied',
+  'wrongCode',
+  'codeExpired',
+];
+
 /** An error that the simulation itself caused. */
 export function isInjectedError(error): boolean {
   return (
-    ['noConnection', 'permissionDenied'].includes(error.code) ||
+    INJECTED_ERROR_CODES.includes(error.code) ||
     /killed|disk is full/i.test(error.message)
   );
 }
