@@ -47,6 +47,7 @@ function FileHeader({flow, file: {fileName, draft}}: FileProps) {
             label={t('picker.change')}
             accessibilityLabel={t('picker.changeLabel')}
             isDisabled={flow.submitAction.isBusy}
+            isBusy={flow.pickAction.isBusy}
             onPress={flow.pickAction.run}
           />
         }
