@@ -3,12 +3,9 @@ import type {LedgerEntry} from '../domain/stock-entry';
 import type {Day} from '../models/common.model';
 import type {StoreRecord} from '../models/record.model';
 import {getOrInsert, groupBy} from '../utils/collections';
-import {
-  applyListChanges,
-  applyTableChanges,
-  applyTotalsChanges,
-  type TableWrite,
-} from './apply-postings';
+import {applyListChanges} from './apply-list-changes';
+import {applyTableChanges, type TableWrite} from './apply-table-changes';
+import {applyTotalsChanges} from './apply-totals-changes';
 import {COST_INPUTS, STOCK_LEDGER} from './lists';
 import type {Partition} from './partition';
 import {Postings} from './postings';

@@ -1,5 +1,5 @@
 import type {KeyValueStorage} from '../devices/key-value-storage';
-import type {TableWrite} from './apply-postings';
+import type {TableWrite} from './apply-table-changes';
 import {readValues} from './bulk-operations';
 import type {Scope, TableDefinition} from './definitions';
 import type {Partition} from './partition';
