@@ -1,7 +1,7 @@
 import type {Money, Quantity} from '../models/common.model';
 import type {Product} from '../models/product.model';
 import type {Sale, SaleLine} from '../models/sale.model';
-import {sumBy} from '../utils/collections';
+import {sumBy, type Lookup} from '../utils/collections';
 import {calculateQuantityForAmount} from './arithmetic';
 import {
   exceedsLineLimits,
@@ -17,7 +17,7 @@ import {
   resolveDiscount,
 } from './sale-totals';
 
-type Products = ReadonlyMap<string, Product>;
+type Products = Lookup<Product>;
 type TaxSettings = Pick<Sale, 'taxRate' | 'taxIncluded'>;
 
 /** What happened to a line's product after it was added. Only `unavailable` blocks the sale. */

@@ -10,3 +10,12 @@ export function hasOwnStock(
 ): boolean {
   return product.trackStock && !isBundle(product);
 }
+
+/** What a search matches, and what its results are sorted by. */
+export function getProductSearchText({
+  name,
+  sku,
+  barcode,
+}: ProductFields): string {
+  return `${name}  ${sku ?? ''} ${barcode ?? ''}`;
+}

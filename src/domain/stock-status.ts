@@ -1,5 +1,6 @@
 import type {Quantity} from '../models/common.model';
 import type {Product} from '../models/product.model';
+import type {Lookup} from '../utils/collections';
 import {ONE_UNIT} from './arithmetic';
 import {hasOwnStock} from './product';
 
@@ -12,8 +13,8 @@ export interface AvailableStock {
 }
 
 export interface StockTables {
-  products: ReadonlyMap<string, Product>;
-  stockLevels: ReadonlyMap<string, Quantity>;
+  products: Lookup<Product>;
+  stockLevels: Lookup<Quantity>;
 }
 
 export function getStockStatus(qty: Quantity, minStock: Quantity): StockStatus {

@@ -41,7 +41,7 @@ export function priceCart(context: StoreContext, cart: Cart): PricedCart {
   return {
     ...calculateCartTotals(
       cart,
-      context.view.getTable(TABLES.products),
+      context.view.getTableLookup(TABLES.products),
       getSettings(context),
     ),
     cart,
@@ -61,7 +61,7 @@ export function previewLine(
   );
   return priceLines(
     [{...item, id: lineId}, ...siblingLines],
-    context.view.getTable(TABLES.products),
+    context.view.getTableLookup(TABLES.products),
   )[0];
 }
 

@@ -1,125 +1,53 @@
 import {normalizeBarcode, normalizeSku} from '../domain/product-code';
 import {createTextSearch} from '../domain/text-search';
-import type {ExtraUnit, Product} from '../models/product.model';
+import type {Product} from '../models/product.model';
+import {DEFAULT_PAGE_SIZE} from '../storage/read-page';
 import {TABLES} from '../storage/tables';
-import {getOrInsert, groupBy} from '../utils/collections';
+import {
+  ACTIVE_INDEXES,
+  ARCHIVED_INDEXES,
+  type BarcodeMatch,
+} from './catalogue-indexes';
 import type {StoreContext} from './store-context';
 
-// These read memory only. Each index is built at its first use after the catalogue changed.
+// These read memory only.
 
-type Products = ReadonlyMap<string, Product>;
-
-export interface BarcodeMatch {
-  product: Product;
-  /** Set when the code is an extra unit's. */
-  extraUnit?: ExtraUnit;
-}
-
-function listActiveProducts(products: Products): Product[] {
-  return Array.from(products.values()).filter(product => !product.archived);
-}
-
-function getSearchText({name, sku, barcode}: Product): string {
-  return `${name}  ${sku ?? ''} ${barcode ?? ''}`;
-}
-
-function createActiveSearch(products: Products) {
-  return createTextSearch(listActiveProducts(products), getSearchText);
-}
-
-function createArchivedSearch(products: Products) {
-  return createTextSearch(
-    Array.from(products.values()).filter(product => product.archived),
-    getSearchText,
-  );
-}
-
-function createBarcodeIndex(products: Products): Map<string, BarcodeMatch[]> {
-  const index = new Map<string, BarcodeMatch[]>();
-  const addMatch = (barcode: string | null, match: BarcodeMatch) => {
-    if (barcode) {
-      getOrInsert(index, normalizeBarcode(barcode), () => []).push(match);
-    }
-  };
-  for (const product of listActiveProducts(products)) {
-    addMatch(product.barcode, {product});
-    product.extraUnits.forEach(extraUnit =>
-      addMatch(extraUnit.barcode, {product, extraUnit}),
-    );
-  }
-  return index;
-}
-
-function collectCategories(products: Products): string[] {
-  const categories = new Set<string>();
-  products.forEach(({category, archived}) => {
-    if (category !== null && !archived) {
-      categories.add(category);
-    }
-  });
-  return createTextSearch(categories, category => category)('');
-}
+export type {BarcodeMatch};
 
 /** Searches name, SKU and barcode. Results are in name order; an empty query gives all. */
-export function searchProducts(
-  context: StoreContext,
-  query: string,
-): Product[] {
-  return context.view.deriveFromTable(
-    TABLES.products,
-    createActiveSearch,
-  )(query);
+export function searchProducts({view}: StoreContext, query: string): Product[] {
+  return view.getIndex(ACTIVE_INDEXES.search).findItems(query);
 }
 
 export function searchArchivedProducts(
-  context: StoreContext,
+  {view}: StoreContext,
   query: string,
 ): Product[] {
-  return context.view.deriveFromTable(
-    TABLES.products,
-    createArchivedSearch,
-  )(query);
+  return view.getIndex(ARCHIVED_INDEXES.search).findItems(query);
+}
+
+/** Returns the first page of an empty search. After a start, it parses no other product. */
+export function listFirstProducts(context: StoreContext): Product[] {
+  const firstRows = context.view
+    .getLazyTable(TABLES.products)
+    .findFirstRows(DEFAULT_PAGE_SIZE);
+  return firstRows
+    ? firstRows.filter(product => !product.archived)
+    : searchProducts(context, '').slice(0, DEFAULT_PAGE_SIZE);
 }
 
 /** Several products can share a code; the cashier then picks. */
 export function findByBarcode(
-  context: StoreContext,
+  {view}: StoreContext,
   barcode: string,
 ): readonly BarcodeMatch[] {
-  const index = context.view.deriveFromTable(
-    TABLES.products,
-    createBarcodeIndex,
-  );
-  return index.get(normalizeBarcode(barcode)) ?? [];
+  const {matchesByCode} = view.getIndex(ACTIVE_INDEXES.barcode);
+  return matchesByCode.get(normalizeBarcode(barcode)) ?? [];
 }
 
-export function listCategories(context: StoreContext): readonly string[] {
-  return context.view.deriveFromTable(TABLES.products, collectCategories);
-}
-
-function isMostlyPhotographed(products: Products): boolean {
-  const activeProducts = listActiveProducts(products);
-  const photoCount = activeProducts.filter(
-    product => product.photoId !== null,
-  ).length;
-  return photoCount * 2 > activeProducts.length;
-}
-
-/** True when more than half of the active products have a photo. */
-export function isPhotoCatalogue(context: StoreContext): boolean {
-  return context.view.deriveFromTable(TABLES.products, isMostlyPhotographed);
-}
-
-function createSkuIndex(products: Products): Map<string, Product[]> {
-  return groupBy(
-    listActiveProducts(products).filter(product => product.sku),
-    product => normalizeSku(product.sku ?? ''),
-  );
-}
-
-function findBySku(context: StoreContext, sku: string): BarcodeMatch[] {
-  const index = context.view.deriveFromTable(TABLES.products, createSkuIndex);
-  return (index.get(normalizeSku(sku)) ?? []).map(product => ({product}));
+function findBySku({view}: StoreContext, sku: string): readonly BarcodeMatch[] {
+  const {matchesByCode} = view.getIndex(ACTIVE_INDEXES.sku);
+  return matchesByCode.get(normalizeSku(sku)) ?? [];
 }
 
 /** Falls back to the SKU, which shops print on labels of their own. */
@@ -127,14 +55,26 @@ export function findByCode(
   context: StoreContext,
   code: string,
 ): readonly BarcodeMatch[] {
-  const index = context.view.deriveFromTable(
-    TABLES.products,
-    createBarcodeIndex,
-  );
+  const {matchesByCode} = context.view.getIndex(ACTIVE_INDEXES.barcode);
   // Most scans are an EAN-13, which is its own key.
   return (
-    index.get(code) ??
-    index.get(normalizeBarcode(code)) ??
+    matchesByCode.get(code) ??
+    matchesByCode.get(normalizeBarcode(code)) ??
     findBySku(context, code)
   );
+}
+
+function sortCategories(sizes: ReadonlyMap<string, number>): string[] {
+  // The first sort gives names that differ only in case one order on every phone.
+  return createTextSearch(Array.from(sizes.keys()).sort(), name => name)('');
+}
+
+export function listCategories({view}: StoreContext): readonly string[] {
+  return view.deriveFromTable(TABLES.categorySizes, sortCategories);
+}
+
+/** True when more than half of the active products have a photo. */
+export function isPhotoCatalogue({view}: StoreContext): boolean {
+  const counts = view.getTable(TABLES.photoCounts);
+  return (counts.get('withPhoto') ?? 0) > (counts.get('withoutPhoto') ?? 0);
 }

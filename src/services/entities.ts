@@ -9,7 +9,7 @@ export function getEntity<Value>(
   table: TableDefinition<Value>,
   id: string,
 ): Value {
-  const entity = context.view.getTable(table).get(id);
+  const entity = context.view.getTableLookup(table).get(id);
   if (entity === undefined) {
     throw new AppError('notFound', `Table ${table.name} has no id=${id}`);
   }
@@ -40,5 +40,5 @@ export function findEntityName(
   table: TableDefinition<{name: string}>,
   id: string | null | undefined,
 ): string | undefined {
-  return id ? view.getTable(table).get(id)?.name : undefined;
+  return id ? view.getTableLookup(table).get(id)?.name : undefined;
 }

@@ -6,8 +6,7 @@ import {
   type StockTables,
 } from '../domain/stock-status';
 import type {Product} from '../models/product.model';
-import {TABLES} from '../storage/tables';
-import {getOrInsert} from '../utils/collections';
+import {ACTIVE_INDEXES, ARCHIVED_INDEXES} from './catalogue-indexes';
 import {
   findByBarcode,
   searchArchivedProducts,
@@ -78,29 +77,6 @@ export function listProducts(
 
 export type CodeType = 'sku' | 'barcode';
 
-function getCodeKey(type: CodeType, code: string): string {
-  return `${type}:${type === 'sku' ? normalizeSku(code) : normalizeBarcode(code)}`;
-}
-
-function createCodeIndex(
-  products: ReadonlyMap<string, Product>,
-): Map<string, Product[]> {
-  const index = new Map<string, Product[]>();
-  const addCode = (product: Product, type: CodeType, code: string | null) => {
-    if (code) {
-      getOrInsert(index, getCodeKey(type, code), () => []).push(product);
-    }
-  };
-  products.forEach(product => {
-    addCode(product, 'sku', product.sku);
-    addCode(product, 'barcode', product.barcode);
-    product.extraUnits.forEach(unit =>
-      addCode(product, 'barcode', unit.barcode),
-    );
-  });
-  return index;
-}
-
 /** Returns a product other than `ownProductId` that uses `code`, preferring an active one. */
 export function findCodeConflict(
   context: StoreContext,
@@ -111,9 +87,8 @@ export function findCodeConflict(
   if (code === '') {
     return undefined;
   }
-  const index = context.view.deriveFromTable(TABLES.products, createCodeIndex);
-  const conflicts = (index.get(getCodeKey(type, code)) ?? []).filter(
-    product => product.id !== ownProductId,
-  );
-  return conflicts.find(product => !product.archived) ?? conflicts[0];
+  const key = type === 'sku' ? normalizeSku(code) : normalizeBarcode(code);
+  return [ACTIVE_INDEXES[type], ARCHIVED_INDEXES[type]]
+    .flatMap(index => context.view.getIndex(index).matchesByCode.get(key) ?? [])
+    .find(({product}) => product.id !== ownProductId)?.product;
 }

@@ -38,14 +38,14 @@ export function findProduct(
   context: StoreContext,
   productId: string,
 ): Product | undefined {
-  return context.view.getTable(TABLES.products).get(productId);
+  return context.view.getTableLookup(TABLES.products).get(productId);
 }
 
 export function getStockLevel(
   context: StoreContext,
   productId: string,
 ): Quantity {
-  return context.view.getTable(TABLES.stockLevels).get(productId) ?? 0;
+  return context.view.getTableLookup(TABLES.stockLevels).get(productId) ?? 0;
 }
 
 /** Null while the cost is unknown, which on a cashier's phone it always is. */
@@ -54,8 +54,8 @@ export function getAverageCost(
   productId: string,
 ): Money | null {
   return (
-    context.view.getTable(TABLES.productCosts).get(productId)?.averageCost ??
-    null
+    context.view.getTableLookup(TABLES.productCosts).get(productId)
+      ?.averageCost ?? null
   );
 }
 

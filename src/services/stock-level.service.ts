@@ -15,8 +15,8 @@ export interface LowStockProduct extends AvailableStock {
 
 export function getStockTables({view}: StoreContext): StockTables {
   return {
-    products: view.getTable(TABLES.products),
-    stockLevels: view.getTable(TABLES.stockLevels),
+    products: view.getTableLookup(TABLES.products),
+    stockLevels: view.getTableLookup(TABLES.stockLevels),
   };
 }
 
@@ -29,10 +29,10 @@ export function getAvailableStock(
 }
 
 /** Lists the active products whose own stock is under `minStock`, lowest stock first. */
-export function listLowStockProducts(context: StoreContext): LowStockProduct[] {
-  const {products, stockLevels} = getStockTables(context);
+export function listLowStockProducts({view}: StoreContext): LowStockProduct[] {
+  const stockLevels = view.getTable(TABLES.stockLevels);
   const rows: LowStockProduct[] = [];
-  products.forEach(product => {
+  view.getTable(TABLES.products).forEach(product => {
     const qty = stockLevels.get(product.id) ?? 0;
     if (!product.archived && isUnderMinimum(product, qty)) {
       rows.push({product, qty, status: getStockStatus(qty, product.minStock)});

@@ -1,17 +1,16 @@
 import {dequal} from 'dequal/lite';
-import {groupBy} from '../utils/collections';
+import {getOrInsert, groupBy} from '../utils/collections';
 import type {TableDefinition} from './definitions';
 import type {Partition} from './partition';
-import type {Postings} from './postings';
+import type {Postings, TableChange} from './postings';
 import {TableShard} from './table-shard';
 import type {Transaction} from './transaction';
 
 export interface TableWrite {
   partition: Partition;
   table: TableDefinition<unknown>;
-  rowKey: string;
-  /** Undefined for a removed row. */
-  value: unknown;
+  /** By row key. The value of a removed row is undefined. */
+  changedRows: ReadonlyMap<string, unknown>;
 }
 
 export async function applyTableChanges(
@@ -24,24 +23,30 @@ export async function applyTableChanges(
   );
   await transaction.preload(Array.from(changesByKey.keys()));
 
-  const writes: TableWrite[] = [];
+  const rowsByTable = new Map<TableDefinition<unknown>, Map<string, unknown>>();
   for (const [key, changes] of changesByKey) {
-    const shard = await transaction.get(key, text => new TableShard(text));
-    const {rows} = shard;
-    for (const {table, rowKey, update} of changes) {
-      const value = update(rows.get(rowKey));
-      if (dequal(value, rows.get(rowKey))) {
-        continue;
+    const {table} = changes[0] as TableChange;
+    const shard = await transaction.get(
+      key,
+      text => new TableShard(table, text),
+    );
+    groupBy(changes, change => change.rowKey).forEach((rowChanges, rowKey) => {
+      const storedValue = shard.getValue(rowKey);
+      const newValue = rowChanges.reduce(
+        (value, change) => change.update(value),
+        storedValue,
+      );
+      if (!dequal(newValue, storedValue)) {
+        shard.setValue(rowKey, newValue);
+        transaction.set(key, shard);
+        getOrInsert(rowsByTable, table, () => new Map()).set(rowKey, newValue);
       }
-      if (value === undefined) {
-        rows.delete(rowKey);
-      } else {
-        rows.set(rowKey, value);
-      }
-      transaction.set(key, shard);
-      writes.push({partition, table, rowKey, value});
-    }
+    });
     await transaction.yieldIfBusy();
   }
-  return writes;
+  return Array.from(rowsByTable, ([table, changedRows]) => ({
+    partition,
+    table,
+    changedRows,
+  }));
 }

@@ -17,11 +17,20 @@ export interface ListDefinition<Row extends Position> extends PageLayout {
   rowType?: Row;
 }
 
+/** Stores the values of a large table in a compact form, and each shard's rows in order. */
+export interface TableLayout<Value, Packed = unknown> {
+  /** The result must hold no control character. Rows with equal sort keys are in row key order. */
+  getSortKey(value: Value): string;
+  packValue(value: Value): Packed;
+  unpackValue(rowKey: string, packed: Packed): Value;
+}
+
 /** A keyed table that is held in memory. Its size follows the catalogue, never the history. */
 export interface TableDefinition<Value> {
   name: string;
   scope: Scope;
   shardCount: number;
+  layout?: TableLayout<Value>;
   /** Never set; it carries the value type. */
   valueType?: Value;
 }

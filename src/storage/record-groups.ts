@@ -13,6 +13,7 @@ import type {ListDefinition, Scope} from './definitions';
 import type {Postings} from './postings';
 import {projectCashEntry} from './projections/cash-entry.projection';
 import {createEntityProjection} from './projections/entity.projection';
+import {projectProductCounts} from './projections/product.projection';
 import {projectPurchase} from './projections/purchase.projection';
 import {projectSale} from './projections/sale.projection';
 import {projectShift} from './projections/shift.projection';
@@ -89,7 +90,11 @@ export const GROUPS = {
     'products',
     'shared',
     ['product'],
-    createEntityProjection(TABLES.products, DEFAULT_PRODUCT),
+    createEntityProjection(
+      TABLES.products,
+      DEFAULT_PRODUCT,
+      projectProductCounts,
+    ),
   ),
   customers: defineGroup(
     'customers',

@@ -3,7 +3,7 @@ import type {DayRange} from '../models/common.model';
 import type {PendingValuations} from './fold';
 
 /** Raise this when a projection or a derived layout changes: phones then rebuild from their records. */
-export const DERIVED_VERSION = 2;
+export const DERIVED_VERSION = 3;
 
 export interface AttachedUser {
   /** What this person may read. Their private partition holds nothing else. */

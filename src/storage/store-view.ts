@@ -1,5 +1,5 @@
 import type {DayRange, Position} from '../models/common.model';
-import {splitIntoChunks} from '../utils/collections';
+import {splitIntoChunks, type Lookup} from '../utils/collections';
 import {readJson} from './bulk-operations';
 import type {
   ListDefinition,
@@ -7,12 +7,13 @@ import type {
   TableDefinition,
   TotalsDefinition,
 } from './definitions';
+import type {LazyTable} from './lazy-table';
 import {MAX_POSITION} from './paged-list';
 import {readMergedPage, type Page, type PageQuery} from './read-page';
 import {readTotals, type TotalsQuery, type TotalsResult} from './read-totals';
 import type {GroupDefinition, Topic} from './record-groups';
 import type {IngestRequest, StoreDatabase} from './store-database';
-import type {TableCache} from './table-cache';
+import type {IndexDefinition, TableCache, TableIndex} from './table-cache';
 import {Transaction} from './transaction';
 
 /** Bounds the pages that `findLatestRows` holds in memory. */
@@ -46,6 +47,23 @@ export class StoreView {
   /** The map is updated in place; a changed row is a new object. */
   getTable<Value>(table: TableDefinition<Value>): ReadonlyMap<string, Value> {
     return this.tables[table.scope].getRows(table);
+  }
+
+  /** Like `getTable` for reads by key, which need not parse the whole table. */
+  getTableLookup<Value>(table: TableDefinition<Value>): Lookup<Value> {
+    return this.tables[table.scope].getTable(table).getLookup();
+  }
+
+  /** For a table that is parsed in steps, or read before it is parsed. */
+  getLazyTable<Value>(table: TableDefinition<Value>): LazyTable<Value> {
+    return this.tables[table.scope].getTable(table);
+  }
+
+  /** Builds the index at its first use, and keeps it current as its table changes. */
+  getIndex<Value, Index extends TableIndex<Value>>(
+    definition: IndexDefinition<Value, Index>,
+  ): Index {
+    return this.tables[definition.table.scope].getIndex(definition);
   }
 
   /** Memoizes `compute`, which must be a module-level function, until `table` changes. */

@@ -5,14 +5,16 @@ import type {Product} from '../models/product.model';
 import type {PaymentMethod, StoreSettings} from '../models/settings.model';
 import type {ShiftOpen} from '../models/shift.model';
 import type {IntegerRanges} from '../utils/integer-ranges';
-import type {Scope, TableDefinition} from './definitions';
+import type {Scope, TableDefinition, TableLayout} from './definitions';
+import {PRODUCT_LAYOUT} from './product-layout';
 
 function defineTable<Value>(
   name: string,
   scope: Scope,
   shardCount = 1,
+  layout?: TableLayout<Value>,
 ): TableDefinition<Value> {
-  return {name, scope, shardCount};
+  return {name, scope, shardCount, layout};
 }
 
 export interface ProductCost {
@@ -31,7 +33,11 @@ export const TABLES = {
   settings: defineTable<StoreSettings>('settings', 'shared'),
   paymentMethods: defineTable<PaymentMethod>('paymentMethods', 'shared'),
   cashBooks: defineTable<CashBook>('cashBooks', 'shared'),
-  products: defineTable<Product>('products', 'shared', 64),
+  products: defineTable<Product>('products', 'shared', 64, PRODUCT_LAYOUT),
+  /** Per category name: the number of active products. */
+  categorySizes: defineTable<number>('categorySizes', 'shared', 4),
+  /** The numbers of active products under the keys `withPhoto` and `withoutPhoto`. */
+  photoCounts: defineTable<number>('photoCounts', 'shared'),
   customers: defineTable<Customer>('customers', 'shared', 16),
   stockLevels: defineTable<Quantity>('stockLevels', 'shared', 32),
   customerDebts: defineTable<Money>('customerDebts', 'shared', 4),

@@ -1,3 +1,6 @@
+/** A map that can be read only by key. */
+export type Lookup<Value> = Pick<ReadonlyMap<string, Value>, 'get'>;
+
 export function sumBy<Item>(
   items: readonly Item[],
   getValue: (item: Item) => number,

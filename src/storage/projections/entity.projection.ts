@@ -6,6 +6,7 @@ import type {Postings} from '../postings';
 export function createEntityProjection<Fields extends object>(
   table: TableDefinition<Entity<Fields>>,
   defaults: Fields,
+  projectEntity?: (entity: Entity<Fields>, postings: Postings) => void,
 ) {
   return (patches: readonly Patch<Fields>[], postings: Postings): void => {
     const entity = mergePatches(defaults, patches);
@@ -13,6 +14,7 @@ export function createEntityProjection<Fields extends object>(
     const isUnnamed = 'name' in entity && entity.name === '';
     if (!isUnnamed) {
       postings.setValue(table, entity.id, entity);
+      projectEntity?.(entity, postings);
     }
   };
 }

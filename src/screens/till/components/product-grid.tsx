@@ -13,7 +13,10 @@ import {useIsWideLayout} from '../../../hooks/use-layout';
 import {usePermission} from '../../../hooks/use-permission';
 import {useStoreSelector} from '../../../hooks/use-store-selector';
 import type {Product} from '../../../models/product.model';
-import {isPhotoCatalogue} from '../../../services/catalogue.service';
+import {
+  isPhotoCatalogue,
+  listFirstProducts,
+} from '../../../services/catalogue.service';
 import {listProducts} from '../../../services/product-list.service';
 import type {StoreContext} from '../../../services/store-context';
 import {useAddToCart} from '../use-add-to-cart';
@@ -83,14 +86,19 @@ export const ProductGrid = memo(function ProductGrid({
   const columnCount = useColumnCount();
   const hasCover = useStoreSelector(isPhotoCatalogue, ['products']);
   const [optionsProduct, setOptionsProduct] = useState<Product>();
+  const [hasReachedEnd, setHasReachedEnd] = useState(false);
+  // The first page alone needs no search index, so the till opens without one.
+  const isFirstPage = searchText === '' && category === null && !hasReachedEnd;
 
   const selectProducts = useCallback(
     (context: StoreContext) =>
-      listProducts(context, {
-        text: searchText,
-        category: category ?? undefined,
-      }),
-    [searchText, category],
+      isFirstPage
+        ? listFirstProducts(context)
+        : listProducts(context, {
+            text: searchText,
+            category: category ?? undefined,
+          }),
+    [isFirstPage, searchText, category],
   );
   const products = useStoreSelector(selectProducts, ['products']);
   const addProduct = useCallback(
@@ -115,6 +123,7 @@ export const ProductGrid = memo(function ProductGrid({
             onOpenOptions={setOptionsProduct}
           />
         )}
+        onEndReached={isFirstPage ? () => setHasReachedEnd(true) : undefined}
         empty={<EmptyGrid searchText={searchText} onTypeItem={onTypeItem} />}
       />
       {optionsProduct && (
