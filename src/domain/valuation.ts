@@ -71,7 +71,43 @@ function calculateAmounts(
     : {};
 }
 
-/** Replays one product's weighted average cost. Entries with no known cost get no valuation. */
+/** Whether `entry` leaves at the product's own average cost, and so does not change it. */
+export function isPlainSale({type, components}: LedgerEntry): boolean {
+  return type === 'sale' && !components;
+}
+
+/**
+ * Values the plain sales among `entries` from the cost before them and the
+ * product's other valuations. Both lists are in time order.
+ */
+export function valuePlainSales(
+  entries: readonly LedgerEntry[],
+  startCost: Money | null,
+  otherValuations: readonly Valuation[],
+): Valuation[] {
+  const valuations: Valuation[] = [];
+  let averageCost = startCost;
+  let otherIndex = 0;
+  for (const entry of entries) {
+    let other = otherValuations[otherIndex];
+    while (other && comparePositions(other, entry) < 0) {
+      averageCost = other.averageCost;
+      other = otherValuations[++otherIndex];
+    }
+    if (isPlainSale(entry) && averageCost !== null) {
+      const {at, id} = entry;
+      const {employeeId, costOfGoods} = calculateAmounts(entry, averageCost);
+      const unitCost = averageCost;
+      valuations.push({at, id, averageCost, unitCost, employeeId, costOfGoods});
+    }
+  }
+  return valuations;
+}
+
+/**
+ * Replays one product's weighted average cost. Plain sales get no valuation here,
+ * nor do entries with no known cost, except the sale of a bundle.
+ */
 export function valueEntries(request: ValuationRequest): Valuation[] {
   const {entries, inputs, getComponentCost} = request;
   const inputsById = new Map(inputs.map(input => [input.id, input]));
@@ -101,7 +137,17 @@ export function valueEntries(request: ValuationRequest): Valuation[] {
       continue;
     }
     const unitCost = findUnitCost(step);
+    if (step.type === 'sale' && unitCost !== null) {
+      saleCosts.set(id, unitCost);
+    }
+    if (isPlainSale(step)) {
+      continue;
+    }
     if (unitCost === null) {
+      // Without a valuation, the bundle's sale would be taken for a plain one.
+      if (step.components) {
+        valuations.push({at, id, averageCost});
+      }
       continue;
     }
     const balanceBefore = step.balanceAfter - step.qtyChange;
@@ -117,8 +163,6 @@ export function valueEntries(request: ValuationRequest): Valuation[] {
         qty: step.qtyChange,
         unitCost,
       });
-    } else if (step.type === 'sale') {
-      saleCosts.set(id, unitCost);
     }
     valuations.push({
       at,

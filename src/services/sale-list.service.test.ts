@@ -50,11 +50,11 @@ function filterPlainSales(
     .map(record => record.id);
 }
 
-async function readAllIds(context, filter) {
+async function readAllIds(context, filter, limit = 7) {
   const ids = [];
   let cursor = null;
   do {
-    const page = await listSales(context, filter, {cursor, limit: 7});
+    const page = await listSales(context, filter, {cursor, limit});
     ids.push(...page.rows.map(sale => sale.root.id));
     cursor = page.nextCursor;
   } while (cursor);
@@ -208,3 +208,47 @@ test.each([300, 4000])(
     ).toBeLessThanOrEqual(5);
   },
 );
+
+describe('sales of several phones in one millisecond', () => {
+  let context;
+  let sales;
+
+  beforeAll(async () => {
+    const sale = await sellForAmount(await createLocalShop(), 1000);
+    sales = Array.from({length: 20}, (_, index) => ({
+      ...sale,
+      id: `sale${String(99 - index)}`,
+      at: sale.at - Math.floor(index / 5),
+      employeeId: index % 5 === 0 ? 'owner' : 'cashier',
+      sequence: index + 1,
+    }));
+    context = await createLocalShop();
+    await context.view.ingest({records: sales});
+  });
+
+  test.each([1, 2, 7])(
+    'are listed once each by employee, %i to a page',
+    async limit => {
+      expect(await readAllIds(context, {employeeId: 'cashier'}, limit)).toEqual(
+        sales
+          .filter(sale => sale.employeeId === 'cashier')
+          .map(sale => sale.id),
+      );
+    },
+  );
+
+  test('are told apart by receipt number', async () => {
+    const matches = await findSalesByNumber(
+      context,
+      formatReceiptNumber(sales[2]),
+    );
+    expect(matches.map(({root}) => root.id)).toEqual([sales[2].id]);
+  });
+
+  test('stay listed when one of them is retracted', async () => {
+    await context.view.ingest({retractions: [sales[1]]});
+    expect(await readAllIds(context, {methodId: 'cash'})).toEqual(
+      sales.filter(sale => sale !== sales[1]).map(sale => sale.id),
+    );
+  });
+});

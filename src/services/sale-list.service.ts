@@ -1,5 +1,9 @@
 import {assertPermission, hasPermission} from '../domain/permissions';
-import {comparePositions, getPosition} from '../domain/position';
+import {
+  comparePositions,
+  getPosition,
+  ID_UPPER_BOUND,
+} from '../domain/position';
 import {parseReceiptNumber} from '../domain/receipt-number';
 import {
   getSaleFacets,
@@ -14,6 +18,7 @@ import {
   type SaleState,
 } from '../domain/sale-state';
 import type {Day, Money, Position} from '../models/common.model';
+import type {ListDefinition} from '../storage/definitions';
 import {
   CUSTOMER_SALES,
   EMPLOYEE_SALES,
@@ -22,12 +27,14 @@ import {
   RECEIPT_INDEX,
   STATUS_SALES,
 } from '../storage/lists';
+import {MAX_POSITION} from '../storage/paged-list';
 import {
   DEFAULT_PAGE_SIZE,
   type Page,
   type PageRequest,
 } from '../storage/read-page';
 import {GROUPS} from '../storage/record-groups';
+import type {ListQuery} from '../storage/store-view';
 import {TABLES} from '../storage/tables';
 import {TOTALS} from '../storage/totals';
 import type {StoreContext} from './store-context';
@@ -52,12 +59,43 @@ export async function readSales(
   return deriveSales(await view.readGroups(GROUPS.sales, positions));
 }
 
-/** Reads the narrowest index that `filter` selects, if it selects any. */
-function readIndexPage(
+async function readFacetIndex(
+  context: StoreContext,
+  index: ListDefinition<SaleFacets>,
+  query: ListQuery<SaleFacets>,
+): Promise<Page<StoredSale>> {
+  const {rows, nextCursor} = await context.view.readPage(index, query);
+  return {rows: await readSales(context, rows), nextCursor};
+}
+
+/** Returns every sale at the times in one page of `index`, also those of other list keys. */
+async function readTimeIndex(
   {view}: StoreContext,
+  index: ListDefinition<Position>,
+  query: ListQuery<Position>,
+): Promise<Page<StoredSale>> {
+  const {rows, nextCursor} = await view.readPage(index, query);
+  const groups = await view.readGroupsAt(
+    GROUPS.sales,
+    rows.map(row => row.at),
+  );
+  const start = query.cursor ?? MAX_POSITION;
+  return {
+    rows: deriveSales(
+      groups
+        .filter(group => comparePositions(group, start) <= 0)
+        .map(group => group.records),
+    ),
+    nextCursor: nextCursor && {at: nextCursor.at, id: ID_UPPER_BOUND},
+  };
+}
+
+/** Reads the narrowest index that `filter` selects, or else all sales. */
+async function readCandidates(
+  context: StoreContext,
   filter: SaleFilter,
   request: PageRequest,
-): Promise<Page<Position>> | undefined {
+): Promise<Page<StoredSale>> {
   const {range, status, employeeId, customerId, methodId} = filter;
   const query = {...request, range};
   const facetQuery = {
@@ -65,42 +103,30 @@ function readIndexPage(
     filter: (facets: SaleFacets) => matchesSaleFilter(facets, filter),
   };
   if (customerId) {
-    return view.readPage(CUSTOMER_SALES, {
+    return readFacetIndex(context, CUSTOMER_SALES, {
       ...facetQuery,
       listKeys: [customerId],
     });
   }
   if (status && status !== 'paid') {
-    return view.readPage(STATUS_SALES, {
+    return readFacetIndex(context, STATUS_SALES, {
       ...facetQuery,
       listKeys: listConditions(status),
     });
   }
   if (methodId) {
-    return view.readPage(METHOD_SALES, {
+    return readTimeIndex(context, METHOD_SALES, {
       ...query,
       listKeys: [getMethodListKey(methodId, employeeId)],
     });
   }
   if (employeeId) {
-    return view.readPage(EMPLOYEE_SALES, {...query, listKeys: [employeeId]});
+    return readTimeIndex(context, EMPLOYEE_SALES, {
+      ...query,
+      listKeys: [employeeId],
+    });
   }
-  return undefined;
-}
-
-async function readCandidates(
-  context: StoreContext,
-  filter: SaleFilter,
-  request: PageRequest,
-): Promise<Page<StoredSale>> {
-  const indexPage = await readIndexPage(context, filter, request);
-  if (indexPage) {
-    return {...indexPage, rows: await readSales(context, indexPage.rows)};
-  }
-  const page = await context.view.readPage(GROUPS.sales, {
-    ...request,
-    range: filter.range,
-  });
+  const page = await context.view.readPage(GROUPS.sales, query);
   return {...page, rows: deriveSales(page.rows.map(group => group.records))};
 }
 
@@ -155,10 +181,19 @@ export async function findSalesByNumber(
     order: 'oldestFirst',
     limit: Math.max(DEFAULT_PAGE_SIZE, listKeys.length),
   });
-  const positions = rows
-    .filter(row => row.at === sequence)
-    .map(({saleAt, id}) => ({at: saleAt, id}));
-  return readSales(context, positions.sort(comparePositions).reverse());
+  const times = new Set(
+    rows.filter(row => row.at === sequence).map(row => Number(row.id)),
+  );
+  const groups = await view.readGroupsAt(
+    GROUPS.sales,
+    [...times].sort((a, b) => b - a),
+  );
+  return deriveSales(groups.map(group => group.records)).filter(
+    ({root}) =>
+      root.kind === 'sale' &&
+      root.sequence === sequence &&
+      listKeys.includes(root.deviceCode),
+  );
 }
 
 export async function getDayRevenue(

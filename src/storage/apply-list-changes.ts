@@ -1,16 +1,23 @@
 import type {Position} from '../models/common.model';
 import type {ListDefinition} from './definitions';
+import type {PagedList} from './paged-list';
 import type {Partition} from './partition';
-import type {Postings} from './postings';
+import type {ListChange, Postings} from './postings';
 import type {Transaction} from './transaction';
 
-export interface AppliedListChange {
-  list: ListDefinition<Position>;
-  listKey: string | undefined;
+export interface AppliedListChange<Row extends Position = Position> {
+  list: ListDefinition<Row>;
+  listKey: string;
+  pages: PagedList<Row>;
   /** The rows as they were stored. */
-  removedRows: Position[];
+  removedRows: Row[];
+  addedRows: Row[];
   /** The time of the earliest row that changed. */
   fromAt: number;
+}
+
+function findEarliestTime(rows: readonly Position[]): number {
+  return rows.reduce((earliest, row) => Math.min(earliest, row.at), Infinity);
 }
 
 export async function applyListChanges(
@@ -18,30 +25,30 @@ export async function applyListChanges(
   partition: Partition,
   postings: Postings,
 ): Promise<AppliedListChange[]> {
-  const changes = Array.from(postings.listChanges)
-    .flatMap(([list, changesByKey]) =>
-      Array.from(changesByKey, ([listKey, change]) => ({
-        ...change,
-        list,
-        listKey,
-        pages: partition.openList(transaction, list, listKey),
-      })),
-    )
-    .filter(({removed, added}) => removed.size + added.length > 0);
+  const changes: (Pick<AppliedListChange, 'list' | 'listKey' | 'pages'> &
+    ListChange<Position>)[] = [];
+  postings.listChanges.forEach((changesByKey, list) =>
+    changesByKey.forEach(({removed, added}, listKey) => {
+      if (removed.size + added.length > 0) {
+        const pages = partition.openList(transaction, list, listKey);
+        changes.push({list, listKey, pages, removed, added});
+      }
+    }),
+  );
   await transaction.preload(changes.map(({pages}) => pages.key));
 
   const applied: AppliedListChange[] = [];
   for (const {list, listKey, pages, removed, added} of changes) {
-    const removedRows = await pages.remove(Array.from(removed.values()));
+    const removedRows =
+      removed.size === 0 || list.isAppendOnly
+        ? []
+        : await pages.remove(Array.from(removed.values()));
     await pages.put(added);
     if (removedRows.length > 0) {
       await pages.unlinkEmptyPages(removedRows);
     }
-    const fromAt = [...removedRows, ...added].reduce(
-      (earliest, row) => Math.min(earliest, row.at),
-      Infinity,
-    );
-    applied.push({list, listKey, removedRows, fromAt});
+    const fromAt = findEarliestTime(removedRows.concat(added));
+    applied.push({list, listKey, pages, removedRows, addedRows: added, fromAt});
     await transaction.yieldIfBusy();
   }
   return applied;

@@ -1,39 +1,42 @@
 import {getMonth, getYear} from '../domain/day';
 import {getOrInsert, groupBy} from '../utils/collections';
-import {ALL_EMPLOYEES, getShardIndex, type Partition} from './partition';
+import {ALL_EMPLOYEES, getProductsPerShard, type Partition} from './partition';
 import type {Postings, TotalsChange} from './postings';
-import {TotalsTable} from './totals-table';
+import {TotalsTable, type RowKey} from './totals-table';
 import type {Transaction} from './transaction';
 
 /** The rows of `deltas` that belong in the value under `key`. */
 interface ShardDeltas {
   key: string;
   columns: readonly string[];
-  deltas: TotalsTable<string>;
-  rowKeys: readonly string[];
+  deltas: TotalsTable<string, string>;
+  /** The stored key of each row of `deltas`. */
+  rowKeys: readonly RowKey[];
   rowIndexes: number[];
 }
 
 function listShardDeltas(
   partition: Partition,
   {totals, day, employeeId, deltas}: TotalsChange,
+  getProductNumber: (productId: string) => number,
 ): ShardDeltas[] {
-  const {columns} = totals;
+  const {columns, keyedBy} = totals;
   const month = getMonth(day);
   const year = getYear(day);
-  const rowKeys = deltas.listKeys();
-  const groupingsByShardCount = new Map<number, Map<number, number[]>>();
+  const productNumbers =
+    keyedBy === 'product' ? deltas.listKeys().map(getProductNumber) : undefined;
+  const rowKeys: readonly RowKey[] = productNumbers ?? deltas.listKeys();
+  const groupingsByShardSize = new Map<number, Map<number, number[]>>();
   const shardDeltas: ShardDeltas[] = [];
 
   function addPeriod(employee: string, period: string, targetKeys = rowKeys) {
-    const shards = partition.getTotalsShards(totals, employee, period);
-    const {shardCount} = shards;
-    getOrInsert(groupingsByShardCount, shardCount, () =>
+    const shardSize = getProductsPerShard(period);
+    getOrInsert(groupingsByShardSize, shardSize, () =>
       groupBy(rowKeys.keys(), index =>
-        getShardIndex(rowKeys[index] as string, shardCount),
+        Math.floor((productNumbers?.[index] ?? 0) / shardSize),
       ),
     ).forEach((rowIndexes, shardIndex) => {
-      const key = shards.getKeyAt(shardIndex);
+      const key = partition.getTotalsKey(totals, employee, period, shardIndex);
       shardDeltas.push({key, columns, deltas, rowKeys: targetKeys, rowIndexes});
     });
   }
@@ -41,7 +44,7 @@ function listShardDeltas(
   addPeriod(employeeId, month);
   addPeriod(ALL_EMPLOYEES, day);
   addPeriod(ALL_EMPLOYEES, month);
-  addPeriod(ALL_EMPLOYEES, year, totals.isDaily ? [year] : rowKeys);
+  addPeriod(ALL_EMPLOYEES, year, keyedBy === 'day' ? [year] : rowKeys);
   return shardDeltas;
 }
 
@@ -49,9 +52,10 @@ export async function applyTotalsChanges(
   transaction: Transaction,
   partition: Partition,
   postings: Postings,
+  getProductNumber: (productId: string) => number,
 ): Promise<void> {
-  const changes = Array.from(postings.totalsChanges.values()).flatMap(change =>
-    listShardDeltas(partition, change),
+  const changes = postings.totalsChanges.flatMap(change =>
+    listShardDeltas(partition, change, getProductNumber),
   );
   const changesByKey = groupBy(changes, change => change.key);
   await transaction.preload(Array.from(changesByKey.keys()));
@@ -63,7 +67,7 @@ export async function applyTotalsChanges(
     );
     shardChanges.forEach(({deltas, rowKeys, rowIndexes}) =>
       rowIndexes.forEach(index =>
-        table.addTableRow(rowKeys[index] as string, deltas, index),
+        table.addTableRow(rowKeys[index] as RowKey, deltas, index),
       ),
     );
     transaction.set(key, table);

@@ -3,30 +3,42 @@ import {
   type KeyValueStorage,
 } from '../devices/key-value-storage';
 import {splitIntoChunks} from '../utils/collections';
+import {
+  listPartKeys,
+  MAX_PART_LENGTH,
+  splitEntry,
+  type StorageEntry,
+} from './value-parts';
 
 // The phone's storage takes at most MAX_KEYS_PER_CALL keys a call. These take any number.
 
-const REDO_CHUNK_LENGTH = 400_000;
-
+/** Joins the values that `writeAtomically` stored in parts. */
 export async function readValues(
   storage: KeyValueStorage,
   keys: readonly string[],
 ): Promise<Record<string, string | null>> {
-  let values: Record<string, string | null> | undefined;
+  let values: Record<string, string | null> = {};
   for (let start = 0; start < keys.length; start += MAX_KEYS_PER_CALL) {
     const chunkValues = await storage.getMany(
       keys.slice(start, start + MAX_KEYS_PER_CALL),
     );
-    values = values ? Object.assign(values, chunkValues) : chunkValues;
+    values = start === 0 ? chunkValues : Object.assign(values, chunkValues);
   }
-  return values ?? {};
+  for (const key of keys) {
+    const partKeys = listPartKeys(key, values[key]);
+    if (partKeys) {
+      const parts = await storage.getMany(partKeys);
+      values[key] = partKeys.map(partKey => parts[partKey]).join('');
+    }
+  }
+  return values;
 }
 
 export async function readJson<Value>(
   storage: KeyValueStorage,
   key: string,
 ): Promise<Value | undefined> {
-  const text = (await storage.getMany([key]))[key];
+  const text = (await readValues(storage, [key]))[key];
   return text ? JSON.parse(text) : undefined;
 }
 
@@ -41,8 +53,6 @@ export async function removeByPrefix(
     await storage.removeMany(chunk);
   }
 }
-
-export type StorageEntry = [key: string, text: string];
 
 async function applyRedoLog(
   storage: KeyValueStorage,
@@ -62,15 +72,16 @@ async function applyRedoLog(
 export async function writeAtomically(
   storage: KeyValueStorage,
   logKey: string,
-  entries: readonly StorageEntry[],
+  wholeEntries: readonly StorageEntry[],
 ): Promise<void> {
+  const entries = wholeEntries.flatMap(splitEntry);
   if (entries.length <= MAX_KEYS_PER_CALL) {
     return storage.setMany(Object.fromEntries(entries));
   }
   // Neither keys nor texts hold a raw tab or newline.
   const chunks = splitIntoChunks(
     entries,
-    REDO_CHUNK_LENGTH,
+    MAX_PART_LENGTH,
     ([key, text]) => key.length + text.length,
   ).map((chunk, index): StorageEntry => [
     `${logKey}/${index}`,

@@ -7,12 +7,17 @@ import type {PageLayout} from './list-page';
  */
 export type Scope = 'shared' | 'private';
 
-export interface ListDefinition<Row extends Position> extends PageLayout {
+export interface ListDefinition<Row extends Position> extends PageLayout<Row> {
   name: string;
   /** A list in both scopes is merged when read. */
   scopes: readonly Scope[];
   /** Records are the truth; everything else can be rebuilt from them. */
   holdsRecords?: boolean;
+  /**
+   * Rows are never removed, because several records can post the same row. A
+   * reader must check the records that a row leads to.
+   */
+  isAppendOnly?: boolean;
   /** Never set; it carries the row type. */
   rowType?: Row;
 }
@@ -40,12 +45,8 @@ export interface TotalsDefinition<Column extends string> {
   name: string;
   scopes: readonly Scope[];
   columns: readonly Column[];
-  /** The row keys are days. A year holds only their sum. */
-  isDaily?: boolean;
-  /** Of a month's or a year's rows. */
-  shardCount: number;
-  /** Of a day's rows; 1 when absent. */
-  dayShardCount?: number;
+  /** Of rows keyed by day, a year holds only the sum. Rows keyed by product are stored by its number, in shards. */
+  keyedBy?: 'day' | 'product';
 }
 
 export type Amounts<Column extends string> = Record<Column, number>;

@@ -1,14 +1,15 @@
-import {comparePositions} from '../domain/position';
-import type {LedgerEntry} from '../domain/stock-entry';
-import type {Day} from '../models/common.model';
+import {comparePositions, getPositionKey} from '../domain/position';
+import type {Day, Position} from '../models/common.model';
 import type {StoreRecord} from '../models/record.model';
 import {getOrInsert, groupBy} from '../utils/collections';
-import {applyListChanges} from './apply-list-changes';
+import {applyListChanges, type AppliedListChange} from './apply-list-changes';
 import {applyTableChanges, type TableWrite} from './apply-table-changes';
 import {applyTotalsChanges} from './apply-totals-changes';
+import type {ListDefinition} from './definitions';
 import {COST_INPUTS, STOCK_LEDGER} from './lists';
 import type {Partition} from './partition';
 import {Postings} from './postings';
+import {createNumberAllocator} from './product-numbers';
 import {projectActivity} from './projections/activity.projection';
 import {
   getGroupPosition,
@@ -16,7 +17,7 @@ import {
   type RecordGroup,
 } from './record-groups';
 import {replayLedger} from './stock-ledger';
-import {StockValuation} from './stock-valuation';
+import {StockValuation, type PendingValuations} from './stock-valuation';
 import type {ProductCost} from './tables';
 import type {Transaction} from './transaction';
 
@@ -25,24 +26,27 @@ export interface RecordChange {
   isRetraction: boolean;
 }
 
-export type PendingValuations = [productId: string, fromAt: number][];
-
+/** Returns `records` itself if `changes` hold no news. */
 function applyRecordChanges(
   records: readonly StoreRecord[],
   changes: readonly RecordChange[],
 ): readonly StoreRecord[] {
-  let result = records;
-  for (const {record, isRetraction} of changes) {
-    const stored = result.find(
-      ({id, kind}) => id === record.id && kind === record.kind,
-    );
-    if (stored && isRetraction) {
-      result = result.filter(other => other !== stored);
-    } else if (!stored && !isRetraction) {
-      result = [...result, record].sort(comparePositions);
+  const getKey = ({kind, id}: StoreRecord) => `${kind}/${id}`;
+  const recordsByKey = new Map<string, StoreRecord>();
+  records.forEach(record => recordsByKey.set(getKey(record), record));
+  let hasChanged = false;
+  changes.forEach(({record, isRetraction}) => {
+    const key = getKey(record);
+    if (isRetraction) {
+      hasChanged = recordsByKey.delete(key) || hasChanged;
+    } else if (!recordsByKey.has(key)) {
+      recordsByKey.set(key, record);
+      hasChanged = true;
     }
-  }
-  return result;
+  });
+  return hasChanged
+    ? Array.from(recordsByKey.values()).sort(comparePositions)
+    : records;
 }
 
 /**
@@ -51,7 +55,7 @@ function applyRecordChanges(
  */
 export class Fold {
   private readonly postingsByPartition = new Map<Partition, Postings>();
-  private readonly changedProducts = new Map<Partition, PendingValuations>();
+  private readonly listChanges = new Map<Partition, AppliedListChange[]>();
 
   constructor(
     readonly transaction: Transaction,
@@ -66,15 +70,13 @@ export class Fold {
     changes: readonly RecordChange[],
   ): Promise<boolean> {
     const list = partition.openList(this.transaction, definition);
-    const positioned = changes.map(change => ({
-      ...change,
-      ...getGroupPosition(change.record),
-    }));
     const changesByGroup = Array.from(
-      groupBy(positioned, ({at, id}) => `${at}/${id}`).values(),
+      groupBy(changes, ({record}) =>
+        getPositionKey(getGroupPosition(record)),
+      ).values(),
     );
-    const positions = changesByGroup.flatMap(groupChanges =>
-      groupChanges.slice(0, 1),
+    const positions = changesByGroup.map(groupChanges =>
+      getGroupPosition((groupChanges[0] as RecordChange).record),
     );
     const storedGroups = await list.findRows(positions);
 
@@ -115,66 +117,76 @@ export class Fold {
   /** Writes the posted rows and replays the stock ledgers among them. */
   async updateLists(): Promise<void> {
     for (const [partition, postings] of this.postingsByPartition) {
-      const changedProducts = getOrInsert(
-        this.changedProducts,
+      this.listChanges.set(
         partition,
-        () => [],
+        await applyListChanges(this.transaction, partition, postings),
       );
-      for (const {
-        list,
-        listKey: productId = '',
-        fromAt,
-        removedRows,
-      } of await applyListChanges(this.transaction, partition, postings)) {
-        if (list === STOCK_LEDGER) {
-          const ledger = partition.openList(
-            this.transaction,
-            STOCK_LEDGER,
-            productId,
-          );
-          await replayLedger(
-            ledger,
-            {productId, fromAt, removedEntries: removedRows as LedgerEntry[]},
-            postings,
-          );
-        }
-        if (list === STOCK_LEDGER || list === COST_INPUTS) {
-          changedProducts.push([productId, fromAt]);
-        }
-      }
+    }
+    for (const change of this.getListChanges(this.shared, STOCK_LEDGER)) {
+      await replayLedger(change, this.getPostings(this.shared));
+      await this.transaction.yieldIfBusy();
     }
   }
 
   /** Values what changed, and `backlog`, for one owner. Returns the new backlog. */
-  updateCosts(
+  async updateCosts(
     owner: Partition,
     storedCosts: ReadonlyMap<string, ProductCost>,
     backlog: PendingValuations,
   ): Promise<PendingValuations> {
     const {shared} = this;
-    const changedProducts = [shared, owner].flatMap(
-      partition => this.changedProducts.get(partition) ?? [],
-    );
-    return new StockValuation(
+    const valuation = new StockValuation(
       this.transaction,
       {shared, owner},
       storedCosts,
       this.getPostings(owner),
-    ).revalueProducts([...backlog, ...changedProducts]);
+    );
+    await valuation.postLedgerChanges(
+      this.getListChanges(shared, STOCK_LEDGER),
+    );
+    const changedInputs: PendingValuations = this.getListChanges(
+      owner,
+      COST_INPUTS,
+    ).map(({listKey, fromAt}) => [listKey, fromAt]);
+    return valuation.revalueProducts(backlog.concat(changedInputs));
   }
 
   /** Writes totals and tables. Returns the table rows written and the days posted to. */
-  async updateTotals(): Promise<{tableWrites: TableWrite[]; days: Day[]}> {
-    const tableWrites: TableWrite[][] = [];
+  async updateTotals(
+    productNumbers: ReadonlyMap<string, number>,
+  ): Promise<{tableWrites: TableWrite[]; days: Day[]}> {
+    const {transaction} = this;
+    const getProductNumber = createNumberAllocator(
+      productNumbers,
+      this.getPostings(this.shared),
+    );
     const days: Day[] = [];
     for (const [partition, postings] of this.postingsByPartition) {
-      await applyTotalsChanges(this.transaction, partition, postings);
-      tableWrites.push(
-        await applyTableChanges(this.transaction, partition, postings),
+      await applyTotalsChanges(
+        transaction,
+        partition,
+        postings,
+        getProductNumber,
       );
       postings.totalsChanges.forEach(change => days.push(change.day));
     }
+    const tableWrites: TableWrite[][] = [];
+    for (const [partition, postings] of this.postingsByPartition) {
+      tableWrites.push(
+        await applyTableChanges(transaction, partition, postings),
+      );
+    }
     return {tableWrites: tableWrites.flat(), days};
+  }
+
+  private getListChanges<Row extends Position>(
+    partition: Partition,
+    list: ListDefinition<Row>,
+  ): AppliedListChange<Row>[] {
+    const changes = this.listChanges.get(partition) ?? [];
+    return changes.filter(
+      change => change.list === list,
+    ) as AppliedListChange<Row>[];
   }
 
   private getPostings(partition: Partition): Postings {

@@ -1,74 +1,114 @@
-import {comparePositions} from '../domain/position';
 import type {Position} from '../models/common.model';
-import {splitIntoChunks, sumBy} from '../utils/collections';
-import {packRow, unpackRow, type RowFormat} from './row-format';
+import {splitIntoChunks} from '../utils/collections';
+import type {RowCodec} from './codecs/row.codec';
+import {PageDictionary} from './page-dictionary';
 import type {Serializable} from './transaction';
 
-export interface PageLayout {
-  /** A page splits when it has more rows than this. */
+export interface PageLayout<Row> {
+  /** A page splits when its rows weigh more than this. */
   capacity: number;
-  format: RowFormat;
+  codec: RowCodec<Row>;
+  /** Each row weighs 1 when absent. */
+  getWeight?(row: Row): number;
 }
+
+type StoredHeader = [
+  dictionarySize: number,
+  baseTime: number,
+  weight: number,
+  droppedRowCount: number,
+  lowerBound: Position | null,
+];
 
 /** ASCII's record separator, which JSON text never holds unescaped. */
-const ROW_SEPARATOR = '\x1e';
-/** A row counts towards a page's capacity once per this many characters. */
-const ROW_UNIT_LENGTH = 1000;
+const SEPARATOR = '\x1e';
 /** The share of its capacity that a page keeps when it splits. */
-const RETAINED_SHARE = 0.4;
-
-function getTextWeight(text: string): number {
-  return Math.ceil(text.length / ROW_UNIT_LENGTH);
-}
+const RETAINED_SHARE = 0.32;
 
 /**
- * One page of a `PagedList`. Each row is a JSON text of its own and is parsed
- * only when it is read, so adding a row does not cost the whole page.
+ * One page of a `PagedList`: a header, a dictionary's values and rows. Each is a
+ * text of its own and is parsed only when it is read, so adding a row does not cost
+ * the whole page. A row is its time since `baseTime` followed by its codec's array.
  */
 export class ListPage<Row extends Position> implements Serializable {
-  private readonly parsedRows: (Row | undefined)[];
+  /** The upper bound of the page before this one. */
+  lowerBound: Position | null = null;
+  private dictionary = new PageDictionary();
+  private baseTime = 0;
+  private weight = 0;
+  /** Stored rows that were removed or replaced; `dictionary` still has their values. */
+  private droppedRowCount = 0;
+  /** At each index, at least one of these two has the row. */
+  private texts: (string | undefined)[] = [];
+  private rows: (Row | undefined)[] = [];
 
-  private constructor(
-    private readonly layout: PageLayout,
-    private readonly texts: string[],
-    /** The upper bound of the page before this one. */
-    public lowerBound: Position | null,
-  ) {
-    this.parsedRows = new Array(texts.length).fill(undefined);
-  }
+  private constructor(private readonly layout: PageLayout<Row>) {}
 
   /** A null `text` gives an empty page. */
   static parse<Row extends Position>(
     text: string | null,
-    layout: PageLayout,
+    layout: PageLayout<Row>,
   ): ListPage<Row> {
-    const texts = text?.split(ROW_SEPARATOR) ?? [];
-    return new ListPage(layout, texts, JSON.parse(texts.pop() ?? 'null'));
+    const page = new ListPage(layout);
+    if (text) {
+      const texts = text.split(SEPARATOR);
+      const header: StoredHeader = JSON.parse(texts[0] as string);
+      const firstRowIndex = 1 + header[0];
+      page.baseTime = header[1];
+      page.weight = header[2];
+      page.droppedRowCount = header[3];
+      page.lowerBound = header[4];
+      page.dictionary = new PageDictionary(texts.slice(1, firstRowIndex));
+      page.texts = texts.slice(firstRowIndex);
+      page.rows = new Array(page.texts.length).fill(undefined);
+    }
+    return page;
   }
 
   serialize(): string {
-    return this.texts
-      .concat(JSON.stringify(this.lowerBound))
-      .join(ROW_SEPARATOR);
+    if (this.droppedRowCount > this.rowCount) {
+      this.setRows(this.listRows());
+    }
+    for (
+      let index = this.texts.indexOf(undefined);
+      index !== -1;
+      index = this.texts.indexOf(undefined, index)
+    ) {
+      this.texts[index] = this.serializeRow(this.getRow(index));
+    }
+    const header: StoredHeader = [
+      this.dictionary.texts.length,
+      this.baseTime,
+      this.weight,
+      this.droppedRowCount,
+      this.lowerBound,
+    ];
+    return [JSON.stringify(header)]
+      .concat(this.dictionary.texts, this.texts as string[])
+      .join(SEPARATOR);
   }
 
   get rowCount(): number {
-    return this.texts.length;
+    return this.rows.length;
   }
 
   getRow(index: number): Row {
-    return (this.parsedRows[index] ??= this.parseRow(
-      this.texts[index] as string,
-    ));
+    return (this.rows[index] ??= this.parseRow(this.texts[index] as string));
+  }
+
+  /** Returns a row's `at` without parsing the row. */
+  getTime(index: number): number {
+    return this.rows[index]?.at ?? this.parseTime(this.texts[index] as string);
   }
 
   /** Returns the index of the first row that is not before `position`. */
-  findInsertionIndex(position: Position): number {
+  findInsertionIndex({at, id}: Position): number {
     let low = 0;
-    let high = this.texts.length;
+    let high = this.rowCount;
     // Most positions are new, so the last row is probed first.
     for (let probe = high - 1; low < high; probe = (low + high) >>> 1) {
-      if (comparePositions(this.getRow(probe), position) < 0) {
+      const time = this.getTime(probe);
+      if (time === at ? this.getRow(probe).id < id : time < at) {
         low = probe + 1;
       } else {
         high = probe;
@@ -77,41 +117,90 @@ export class ListPage<Row extends Position> implements Serializable {
     return low;
   }
 
-  putRow(index: number, row: Row, mode: 'insert' | 'replace'): void {
-    const deleteCount = mode === 'replace' ? 1 : 0;
-    const text = JSON.stringify(packRow(row, this.layout.format));
-    this.texts.splice(index, deleteCount, text);
-    this.parsedRows.splice(index, deleteCount, row);
+  insertRow(index: number, row: Row): void {
+    if (this.rows.length === 0) {
+      this.baseTime = row.at;
+    }
+    this.weight += this.getWeight(row);
+    this.texts.splice(index, 0, undefined);
+    this.rows.splice(index, 0, row);
+  }
+
+  replaceRow(index: number, row: Row): void {
+    this.dropRow(index);
+    this.weight += this.getWeight(row);
+    this.texts[index] = undefined;
+    this.rows[index] = row;
   }
 
   removeRow(index: number): void {
+    this.dropRow(index);
     this.texts.splice(index, 1);
-    this.parsedRows.splice(index, 1);
+    this.rows.splice(index, 1);
   }
 
   /** A page over capacity keeps its newest rows. Returns the new pages that hold the others. */
   split(): {page: ListPage<Row>; upperBound: Position}[] {
-    const {capacity} = this.layout;
-    if (sumBy(this.texts, getTextWeight) <= capacity) {
+    const {capacity, getWeight} = this.layout;
+    if (this.weight <= capacity) {
       return [];
     }
-    const [retainedTexts = []] = splitIntoChunks(
-      [...this.texts].reverse(),
+    const rows = this.listRows();
+    const [retainedRows = []] = splitIntoChunks(
+      [...rows].reverse(),
       capacity * RETAINED_SHARE,
-      getTextWeight,
+      getWeight,
     );
-    const movedCount = this.texts.length - retainedTexts.length;
-    const movedTexts = this.texts.splice(0, movedCount);
-    this.parsedRows.splice(0, movedCount);
-    return splitIntoChunks(movedTexts, capacity, getTextWeight).map(texts => {
-      const page = new ListPage<Row>(this.layout, texts, this.lowerBound);
-      const {at, id} = page.getRow(texts.length - 1);
+    this.setRows(rows.splice(rows.length - retainedRows.length));
+    return splitIntoChunks(rows, capacity, getWeight).map(movedRows => {
+      const page = new ListPage(this.layout);
+      page.setRows(movedRows);
+      page.lowerBound = this.lowerBound;
+      const {at, id} = movedRows[movedRows.length - 1] as Row;
       this.lowerBound = {at, id};
       return {page, upperBound: {at, id}};
     });
   }
 
+  private getWeight(row: Row): number {
+    return this.layout.getWeight?.(row) ?? 1;
+  }
+
+  private dropRow(index: number): void {
+    this.weight -= this.getWeight(this.getRow(index));
+    if (this.texts[index] !== undefined) {
+      this.droppedRowCount++;
+    }
+  }
+
+  private listRows(): Row[] {
+    return this.rows.map((_, index) => this.getRow(index));
+  }
+
+  /** Starts a new dictionary. */
+  private setRows(rows: readonly Row[]): void {
+    this.dictionary = new PageDictionary();
+    this.droppedRowCount = 0;
+    this.weight = 0;
+    this.texts = [];
+    this.rows = [];
+    rows.forEach((row, index) => this.insertRow(index, row));
+  }
+
+  private serializeRow(row: Row): string {
+    const stored = this.layout.codec.encode(row, this.dictionary);
+    return `${row.at - this.baseTime}${JSON.stringify(stored)}`;
+  }
+
   private parseRow(text: string): Row {
-    return unpackRow(JSON.parse(text), this.layout.format) as Row;
+    return this.layout.codec.decode(
+      this.parseTime(text),
+      JSON.parse(text.slice(text.indexOf('['))),
+      this.dictionary,
+    );
+  }
+
+  private parseTime(text: string): number {
+    return this.baseTime + parseInt(text, 10);
   }
 }

@@ -6,63 +6,60 @@ import type {LedgerEntry} from '../domain/stock-entry';
 import type {Valuation} from '../domain/valuation';
 import type {Day, Envelope, Money, Position} from '../models/common.model';
 import type {MethodSnapshot} from '../models/sale.model';
+import {BOOK_ROW_CODEC, DRAWER_ROW_CODEC} from './codecs/money.codec';
+import {
+  createDefaultCodec,
+  POSITION_CODEC,
+  TIME_CODEC,
+  type RowCodec,
+} from './codecs/row.codec';
+import {LEDGER_CODEC, VALUATION_CODEC} from './codecs/stock.codec';
 import type {ListDefinition, Scope} from './definitions';
+import type {PageLayout} from './list-page';
 
-/** With a capacity of 80, a head page holds at least 32 rows: one screenful. */
 function defineList<Row extends Position>(
   name: string,
   scopes: readonly Scope[],
-  capacity = 80,
-  /** Fields that most rows have; their names are not stored. */
-  fields: readonly (keyof Row & string)[] = [],
+  {
+    capacity = 200,
+    codec = createDefaultCodec<Row>(),
+  }: Partial<PageLayout<Row>> = {},
 ): ListDefinition<Row> {
-  const format = {
-    fields: ['at', 'id', ...fields],
-    nested: {source: {fields: ['at', 'id', 'group']}},
-  };
-  return {name, scopes, capacity, format};
+  return {name, scopes, capacity, codec};
+}
+
+/** An index that names sales by time alone, which is a fifth of the size of a position. */
+function defineSaleIndex(
+  name: string,
+  codec: RowCodec<Position>,
+): ListDefinition<Position> {
+  return {name, scopes: ['shared'], capacity: 1000, codec, isAppendOnly: true};
 }
 
 /** Per product. */
-export const STOCK_LEDGER = defineList<LedgerEntry>(
-  'stockLedger',
-  ['shared'],
-  80,
-  ['type', 'employeeId', 'qty', 'qtyChange', 'balanceAfter'],
-);
+export const STOCK_LEDGER = defineList<LedgerEntry>('stockLedger', ['shared'], {
+  // The smallest at which a head page keeps 32 rows: one screenful.
+  capacity: 100,
+  codec: LEDGER_CODEC,
+});
 /** Per product. */
-export const COST_INPUTS = defineList<CostInput>(
-  'costInputs',
-  ['private'],
-  20,
-  ['type', 'unitCost'],
-);
-/** Per product. */
-export const VALUATIONS = defineList<Valuation>('valuations', ['private'], 40, [
-  'averageCost',
-  'unitCost',
-  'employeeId',
-  'costOfGoods',
-]);
+export const COST_INPUTS = defineList<CostInput>('costInputs', ['private'], {
+  capacity: 50,
+});
+/** Per product: its valuations, except those of plain sales, which follow from the others. */
+export const VALUATIONS = defineList<Valuation>('valuations', ['private'], {
+  capacity: 50,
+  codec: VALUATION_CODEC,
+});
 
 /** Per customer: their sales and opening debts. */
-export const CUSTOMER_SALES = defineList<SaleFacets>(
-  'customerSales',
-  ['shared'],
-  200,
-);
-/** Per employee: the positions of their sales. */
-export const EMPLOYEE_SALES = defineList<Position>(
-  'employeeSales',
-  ['shared'],
-  200,
-);
-/** Per `getMethodListKey`: the positions of the sales with a payment by the method. */
-export const METHOD_SALES = defineList<Position>(
-  'methodSales',
-  ['shared'],
-  200,
-);
+export const CUSTOMER_SALES = defineList<SaleFacets>('customerSales', [
+  'shared',
+]);
+/** Per employee: the times of their sales, with an empty `id`. */
+export const EMPLOYEE_SALES = defineSaleIndex('employeeSales', TIME_CODEC);
+/** Per `getMethodListKey`: the times of the sales that had a payment by the method, with an empty `id`. */
+export const METHOD_SALES = defineSaleIndex('methodSales', TIME_CODEC);
 export function getMethodListKey(
   methodId: string,
   employeeId?: string,
@@ -70,11 +67,7 @@ export function getMethodListKey(
   return employeeId ? `${methodId}:${employeeId}` : methodId;
 }
 /** Per `SaleCondition` other than `paid`: sales and opening debts. */
-export const STATUS_SALES = defineList<SaleFacets>(
-  'statusSales',
-  ['shared'],
-  200,
-);
+export const STATUS_SALES = defineList<SaleFacets>('statusSales', ['shared']);
 export interface ReturnRow extends Position {
   sale: Position;
   /** Who took the goods back. */
@@ -86,26 +79,17 @@ export interface ReturnRow extends Position {
 export const RETURN_ROWS = defineList<ReturnRow>('returnRows', ['shared']);
 
 /** Per supplier: the positions of their purchases. */
-export const SUPPLIER_PURCHASES = defineList<Position>(
-  'supplierPurchases',
-  ['private'],
-  200,
-);
+export const SUPPLIER_PURCHASES = defineList<Position>('supplierPurchases', [
+  'private',
+]);
 
 /** The positions of the purchases with money owed. */
-export const UNPAID_PURCHASES = defineList<Position>(
-  'unpaidPurchases',
-  ['private'],
-  200,
-);
+export const UNPAID_PURCHASES = defineList<Position>('unpaidPurchases', [
+  'private',
+]);
 
-/** Per device code. Here `at` is the receipt's sequence number. */
-export const RECEIPT_INDEX = defineList<Position & {saleAt: number}>(
-  'receiptIndex',
-  ['shared'],
-  200,
-  ['saleAt'],
-);
+/** Per device code. Here `at` is the receipt's sequence number, and `id` the sale's time. */
+export const RECEIPT_INDEX = defineSaleIndex('receiptIndex', POSITION_CODEC);
 
 export interface UnsettledSale extends Position, SaleBalance {
   status: SaleStatus;
@@ -114,18 +98,12 @@ export interface UnsettledSale extends Position, SaleBalance {
   dueDay?: Day;
 }
 /** Sales and opening debts with money owed, due back or over-refunded. */
-export const UNSETTLED_SALES = defineList<UnsettledSale>(
-  'unsettledSales',
-  ['shared'],
-  200,
-);
+export const UNSETTLED_SALES = defineList<UnsettledSale>('unsettledSales', [
+  'shared',
+]);
 
 /** Per customer: the sales and opening debts on which they owe. */
-export const OPEN_DEBTS = defineList<UnsettledSale>(
-  'openDebts',
-  ['shared'],
-  200,
-);
+export const OPEN_DEBTS = defineList<UnsettledSale>('openDebts', ['shared']);
 
 export interface CustomerPaymentRow
   extends Position, Pick<MethodSnapshot, 'methodName' | 'methodType'> {
@@ -171,17 +149,7 @@ export interface BookRow
 export const BOOK_ROWS = defineList<BookRow>(
   'bookRows',
   ['shared', 'private'],
-  80,
-  [
-    'type',
-    'cashBookId',
-    'amount',
-    'employeeId',
-    'methodId',
-    'methodType',
-    'label',
-    'source',
-  ],
+  {codec: BOOK_ROW_CODEC},
 );
 
 export type EntryType = 'income' | 'expense';
@@ -210,8 +178,7 @@ export interface DrawerRow extends Position {
 export const DRAWER_ROWS = defineList<DrawerRow>(
   'drawerRows',
   ['shared', 'private'],
-  80,
-  ['figures'],
+  {codec: DRAWER_ROW_CODEC},
 );
 /** What voids, payment corrections and cancellations changed, at the position of each changed row. */
 export const DRAWER_CORRECTIONS = defineList<DrawerRow & {drawerKey: string}>(

@@ -1,17 +1,18 @@
 import fc from 'fast-check';
 import {createMemoryStorage} from '../../dev/stand-ins/memory-storage';
 import {writeAtomically} from './bulk-operations';
+import {createDefaultCodec} from './codecs/row.codec';
 import {MAX_POSITION, MIN_POSITION, PagedList} from './paged-list';
 import {Transaction} from './transaction';
 
-const format = {fields: ['at', 'id']};
-const createRow = at => ({at, id: `row${at}`});
+const codec = createDefaultCodec();
+const createRow = at => ({at, id: `row${at}`, parity: at % 2});
 const openList = (storage, capacity = 5) =>
-  new PagedList(new Transaction(storage), 'list', {capacity, format});
+  new PagedList(new Transaction(storage), 'list', {capacity, codec});
 
 async function changeList(storage, change, capacity = 5) {
   const transaction = new Transaction(storage);
-  await change(new PagedList(transaction, 'list', {capacity, format}));
+  await change(new PagedList(transaction, 'list', {capacity, codec}));
   await writeAtomically(storage, 'redo', await transaction.serializeChanges());
 }
 

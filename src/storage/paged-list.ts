@@ -1,5 +1,6 @@
 import {comparePositions} from '../domain/position';
 import type {Position} from '../models/common.model';
+import {POSITION_CODEC} from './codecs/row.codec';
 import {ListPage, type PageLayout} from './list-page';
 import type {Transaction} from './transaction';
 
@@ -15,9 +16,9 @@ interface PageHandle<Row extends Position> {
   upperBound: Position | null;
 }
 
-const INDEX_LAYOUT: PageLayout = {
+const INDEX_LAYOUT: PageLayout<Position> = {
   capacity: 200,
-  format: {fields: ['at', 'id']},
+  codec: POSITION_CODEC,
 };
 
 function getSuccessor({at, id}: Position): Position {
@@ -42,18 +43,21 @@ function coversPosition(
  */
 export class PagedList<Row extends Position> {
   private head: PageHandle<Row> | undefined;
+  /** The page that `findPage` last returned; consecutive look-ups mostly need it again. */
+  private recentPage: PageHandle<Row> | undefined;
 
   constructor(
     private readonly transaction: Transaction,
     readonly key: string,
-    private readonly layout: PageLayout,
+    private readonly layout: PageLayout<Row>,
   ) {}
 
-  /** Visits rows from `start`, inclusive, until `visit` returns false. */
+  /** Visits rows from `start` through the time `endAt`, until `visit` returns false. */
   async scan(
     start: Position,
     order: SortOrder,
     visit: (row: Row) => boolean,
+    endAt?: number,
   ): Promise<void> {
     const step = order === 'oldestFirst' ? 1 : -1;
     let handle: PageHandle<Row> | null = await this.findPage(start);
@@ -65,7 +69,9 @@ export class PagedList<Row extends Position> {
           ? page.findInsertionIndex(start)
           : page.findInsertionIndex(getSuccessor(start)) - 1;
       for (; index >= 0 && index < rowCount; index += step) {
-        if (!visit(page.getRow(index))) {
+        const isPastEnd =
+          endAt !== undefined && step * (page.getTime(index) - endAt) > 0;
+        if (isPastEnd || !visit(page.getRow(index))) {
           return;
         }
       }
@@ -83,14 +89,30 @@ export class PagedList<Row extends Position> {
     return first;
   }
 
-  /** Returns every row from `start` on, oldest first. */
-  async readFrom(start: Position): Promise<Row[]> {
+  /** Returns every row from `start` through the time `endAt`, oldest first. */
+  async readFrom(start: Position, endAt?: number): Promise<Row[]> {
     const rows: Row[] = [];
-    await this.scan(start, 'oldestFirst', row => {
+    const collectRow = (row: Row) => {
       rows.push(row);
       return true;
-    });
+    };
+    await this.scan(start, 'oldestFirst', collectRow, endAt);
     return rows;
+  }
+
+  /** Returns the rows from the time `fromAt` on, oldest first, and the row before them. */
+  async readTail(fromAt: number): Promise<{previous?: Row; rows: Row[]}> {
+    const rows: Row[] = [];
+    let previous: Row | undefined;
+    await this.scan(MAX_POSITION, 'newestFirst', row => {
+      if (row.at < fromAt) {
+        previous = row;
+      } else {
+        rows.push(row);
+      }
+      return !previous;
+    });
+    return {previous, rows: rows.reverse()};
   }
 
   /** Returns the row at each of `positions`, or undefined where there is none. */
@@ -124,7 +146,11 @@ export class PagedList<Row extends Position> {
     await this.visitSlots(
       [...rows].sort(comparePositions),
       (row, handle, index, existingRow) => {
-        handle.page.putRow(index, row, existingRow ? 'replace' : 'insert');
+        if (existingRow) {
+          handle.page.replaceRow(index, row);
+        } else {
+          handle.page.insertRow(index, row);
+        }
         changedPages.add(handle);
       },
     );
@@ -159,20 +185,18 @@ export class PagedList<Row extends Position> {
       existingRow: Row | undefined,
     ) => void,
   ): Promise<void> {
-    let handle = this.head;
+    let handle = this.recentPage;
     for (const item of items) {
       if (!handle || !coversPosition(handle, item)) {
         handle = await this.findPage(item);
       }
       const {page} = handle;
       const index = page.findInsertionIndex(item);
-      const row = index < page.rowCount ? page.getRow(index) : undefined;
-      visit(
-        item,
-        handle,
-        index,
-        row && comparePositions(row, item) === 0 ? row : undefined,
-      );
+      const isOccupied =
+        index < page.rowCount &&
+        page.getTime(index) === item.at &&
+        page.getRow(index).id === item.id;
+      visit(item, handle, index, isOccupied ? page.getRow(index) : undefined);
     }
   }
 
@@ -188,6 +212,13 @@ export class PagedList<Row extends Position> {
   }
 
   private async findPage(position: Position): Promise<PageHandle<Row>> {
+    if (!this.recentPage || !coversPosition(this.recentPage, position)) {
+      this.recentPage = await this.lookUpPage(position);
+    }
+    return this.recentPage;
+  }
+
+  private async lookUpPage(position: Position): Promise<PageHandle<Row>> {
     const head = (this.head ??= await this.getPage(null));
     if (coversPosition(head, position)) {
       return head;

@@ -10,6 +10,9 @@ import type {Transaction} from './transaction';
 /** The employee segment of totals that cover everyone; no id can equal it. */
 export const ALL_EMPLOYEES = '*';
 
+/** The key of a list that is not one of a family. */
+export const DEFAULT_LIST_KEY = 'all';
+
 /** Part of the stored format. Ids end in their random digits. */
 export function getShardIndex(rowKey: string, shardCount: number): number {
   if (shardCount === 1) {
@@ -24,6 +27,11 @@ export function getShardIndex(rowKey: string, shardCount: number): number {
     hash = hash * 37 + rowKey.charCodeAt(index);
   }
   return hash % shardCount;
+}
+
+/** How many consecutive product numbers a value of totals covers. A day has rows for few of them. */
+export function getProductsPerShard(period: string): number {
+  return period.length === 'YYYY-MM-DD'.length ? 4096 : 256;
 }
 
 /** The storage keys of one sharded map. */
@@ -62,10 +70,10 @@ export class Partition {
   openList<Row extends Position>(
     transaction: Transaction,
     list: ListDefinition<Row>,
-    listKey = 'all',
+    listKey = DEFAULT_LIST_KEY,
   ): PagedList<Row> {
     const prefix = list.holdsRecords
-      ? `${this.prefix}records/`
+      ? `${this.prefix}groups/`
       : this.derivedPrefix;
     return new PagedList(transaction, `${prefix}${list.name}/${listKey}`, list);
   }
@@ -75,16 +83,13 @@ export class Partition {
   }
 
   /** `period` is `YYYY`, `YYYY-MM` or `YYYY-MM-DD`. */
-  getTotalsShards(
+  getTotalsKey(
     totals: TotalsDefinition<string>,
     employeeId: string,
     period: string,
-  ): Shards {
-    const isDay = period.length === 'YYYY-MM-DD'.length;
-    return new Shards(
-      `${this.derivedPrefix}${totals.name}/${employeeId}/${period}`,
-      isDay ? (totals.dayShardCount ?? 1) : totals.shardCount,
-    );
+    shardIndex: number,
+  ): string {
+    return `${this.derivedPrefix}${totals.name}/${employeeId}/${period}/${shardIndex}`;
   }
 
   getStateKey(name: string): string {

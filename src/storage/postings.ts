@@ -1,5 +1,6 @@
 import {dequal} from 'dequal/lite';
 import {DAY_MS, getDayStart, toBusinessDay} from '../domain/day';
+import {getPositionKey} from '../domain/position';
 import type {Day, Position} from '../models/common.model';
 import {getOrInsert} from '../utils/collections';
 import type {
@@ -8,6 +9,7 @@ import type {
   TableDefinition,
   TotalsDefinition,
 } from './definitions';
+import {DEFAULT_LIST_KEY} from './partition';
 import {TotalsTable} from './totals-table';
 
 export interface ListChange<Row extends Position> {
@@ -19,7 +21,7 @@ export interface TotalsChange {
   totals: TotalsDefinition<string>;
   day: Day;
   employeeId: string;
-  deltas: TotalsTable<string>;
+  deltas: TotalsTable<string, string>;
 }
 
 export interface TableChange {
@@ -37,10 +39,15 @@ export interface TableChange {
 export class Postings {
   readonly listChanges = new Map<
     ListDefinition<Position>,
-    Map<string | undefined, ListChange<Position>>
+    Map<string, ListChange<Position>>
   >();
-  readonly totalsChanges = new Map<string, TotalsChange>();
+  readonly totalsChanges: TotalsChange[] = [];
   readonly tableChanges: TableChange[] = [];
+  /** Indexes `totalsChanges` by day and employee. */
+  private readonly totalsChangesByDay = new Map<
+    Day,
+    Map<string, TotalsChange[]>
+  >();
   private sign: 1 | -1 = 1;
   private lastDay = {startAt: -Infinity, day: ''};
 
@@ -64,23 +71,25 @@ export class Postings {
   addRow<Row extends Position>(
     list: ListDefinition<Row>,
     row: Row,
-    listKey?: string,
+    listKey = DEFAULT_LIST_KEY,
   ): void {
     const changes = getOrInsert(
       this.listChanges,
       list,
-      () => new Map<string | undefined, ListChange<Position>>(),
+      () => new Map<string, ListChange<Position>>(),
     );
     const {removed, added} = getOrInsert(changes, listKey, () => ({
       removed: new Map(),
       added: [],
     }));
-    const positionKey = `${row.at}/${row.id}`;
     if (this.sign === -1) {
-      removed.set(positionKey, row);
-    } else if (removed.size > 0 && dequal(removed.get(positionKey), row)) {
+      removed.set(getPositionKey(row), row);
+    } else if (
+      removed.size > 0 &&
+      dequal(removed.get(getPositionKey(row)), row)
+    ) {
       // A payment on an old sale must not replay the ledgers of its products.
-      removed.delete(positionKey);
+      removed.delete(getPositionKey(row));
     } else {
       added.push(row);
     }
@@ -92,17 +101,7 @@ export class Postings {
     rowKey: string,
     amounts: Partial<Amounts<NoInfer<Column>>>,
   ): void {
-    const day = this.getDay(at);
-    const {deltas} = getOrInsert(
-      this.totalsChanges,
-      `${totals.name}/${day}/${employeeId}`,
-      () => ({
-        totals,
-        day,
-        employeeId,
-        deltas: new TotalsTable<string>(totals.columns),
-      }),
-    );
+    const {deltas} = this.getTotalsChange(totals, this.getDay(at), employeeId);
     deltas.addRow(rowKey, amounts, this.sign);
   }
 
@@ -151,5 +150,26 @@ export class Postings {
         (balance = 0, sign) => balance + sign * amount || undefined,
       );
     }
+  }
+
+  private getTotalsChange(
+    totals: TotalsDefinition<string>,
+    day: Day,
+    employeeId: string,
+  ): TotalsChange {
+    const changes = this.totalsChangesByDay.get(day)?.get(employeeId) ?? [];
+    for (let index = 0; index < changes.length; index++) {
+      if (changes[index]?.totals === totals) {
+        return changes[index] as TotalsChange;
+      }
+    }
+    const deltas = new TotalsTable<string, string>(totals.columns);
+    const change = {totals, day, employeeId, deltas};
+    getOrInsert(this.totalsChangesByDay, day, () => new Map()).set(employeeId, [
+      ...changes,
+      change,
+    ]);
+    this.totalsChanges.push(change);
+    return change;
   }
 }

@@ -1,9 +1,11 @@
 import {splitIntoPeriods} from '../domain/day';
 import type {DayRange} from '../models/common.model';
 import {readValues} from './bulk-operations';
-import type {TotalsDefinition} from './definitions';
-import {ALL_EMPLOYEES} from './partition';
+import type {Amounts, TotalsDefinition} from './definitions';
+import {ALL_EMPLOYEES, getProductsPerShard} from './partition';
+import {listIdsByNumber} from './product-numbers';
 import type {StoreEngine} from './store-engine';
+import {TABLES} from './tables';
 import {TotalsTable} from './totals-table';
 
 export interface TotalsQuery {
@@ -14,54 +16,90 @@ export interface TotalsQuery {
 }
 
 /** Totals over a range. A row whose amounts are all 0 may be absent. */
-export type TotalsResult<Column extends string> = Pick<
-  TotalsTable<Column>,
-  'listKeys' | 'listAmounts' | 'hasRow' | 'getRow' | 'sumRows'
->;
-
-export interface TotalsRequest extends TotalsQuery {
-  definitions: readonly TotalsDefinition<string>[];
-  /** Whether daily totals must have a row per day, rather than a row per whole year. */
-  needsDays: boolean;
+export interface TotalsResult<Column extends string> {
+  listKeys(): string[];
+  /** Returns one column, in the order of `listKeys`. */
+  listAmounts(column: Column): readonly number[];
+  hasRow(rowKey: string): boolean;
+  getRow(rowKey: string): Amounts<Column>;
+  sumRows(): Amounts<Column>;
 }
 
-/** Returns a table for each of `definitions`, from one storage call. */
+export interface TotalsRequest<Column extends string> extends TotalsQuery {
+  totals: TotalsDefinition<Column>;
+  /** Lets totals that are keyed by day have one row for a whole year. */
+  isSummary?: boolean;
+}
+
+/** Returns the storage keys of a request, grouped so that no row key repeats within a group. */
+function listKeyGroups(
+  engine: StoreEngine,
+  userId: string,
+  {totals, range, employeeId = ALL_EMPLOYEES, isSummary}: TotalsRequest<string>,
+): string[][] {
+  const {postedDays} = engine.metadata;
+  if (!postedDays) {
+    return [];
+  }
+  const isDaily = totals.keyedBy === 'day';
+  const hasYears = employeeId === ALL_EMPLOYEES && (isSummary || !isDaily);
+  const periods = splitIntoPeriods(
+    range ?? postedDays,
+    postedDays,
+    hasYears ? 'year' : 'month',
+  );
+  const productCount =
+    totals.keyedBy === 'product'
+      ? engine.getTables(engine.shared).getRows(TABLES.productNumbers).size
+      : 1;
+
+  const keyGroups: string[][] = [];
+  totals.scopes.forEach(scope => {
+    const partition = engine.getPartition(scope, userId);
+    periods.forEach(period => {
+      const keys: string[] = [];
+      while (keys.length * getProductsPerShard(period) < productCount) {
+        keys.push(
+          partition.getTotalsKey(totals, employeeId, period, keys.length),
+        );
+      }
+      keyGroups.push(keys);
+    });
+  });
+  // Periods share no day.
+  return isDaily ? [keyGroups.flat()] : keyGroups;
+}
+
+function keyByProductId(
+  engine: StoreEngine,
+  table: TotalsTable<string, number>,
+): TotalsResult<string> {
+  const tables = engine.getTables(engine.shared);
+  const numbers = tables.getRows(TABLES.productNumbers);
+  const ids = tables.derive(TABLES.productNumbers, listIdsByNumber);
+  const getNumber = (productId: string) => numbers.get(productId) ?? -1;
+  return {
+    listKeys: () => table.listKeys().map(number => ids[number] as string),
+    listAmounts: column => table.listAmounts(column),
+    hasRow: productId => table.hasRow(getNumber(productId)),
+    getRow: productId => table.getRow(getNumber(productId)),
+    sumRows: () => table.sumRows(),
+  };
+}
+
+/** Returns a result for each of `requests`, from one storage call. */
 export async function readTotals(
   engine: StoreEngine,
   userId: string,
-  {definitions, needsDays, range, employeeId = ALL_EMPLOYEES}: TotalsRequest,
-): Promise<TotalsTable<string>[]> {
-  const {postedDays} = engine.metadata;
-  const periods = postedDays
-    ? splitIntoPeriods(
-        range ?? postedDays,
-        postedDays,
-        employeeId === ALL_EMPLOYEES && !needsDays ? 'year' : 'month',
-      )
-    : [];
-  const allKeys: string[] = [];
-  const reads = definitions.map(totals => {
-    const keysByPeriod: string[][] = [];
-    totals.scopes.forEach(scope => {
-      const partition = engine.getPartition(scope, userId);
-      periods.forEach(period => {
-        const keys = partition
-          .getTotalsShards(totals, employeeId, period)
-          .listKeys();
-        keysByPeriod.push(keys);
-        allKeys.push(...keys);
-      });
-    });
-    // Periods share no day, so daily totals are joined like shards.
-    return {
-      columns: totals.columns,
-      keyGroups: totals.isDaily ? [keysByPeriod.flat()] : keysByPeriod,
-    };
-  });
-  const texts = await readValues(engine.storage, allKeys);
+  requests: readonly TotalsRequest<string>[],
+): Promise<TotalsResult<string>[]> {
+  const keyGroups = requests.map(request =>
+    listKeyGroups(engine, userId, request),
+  );
+  const texts = await readValues(engine.storage, keyGroups.flat(2));
 
-  return reads.map(({columns, keyGroups}) => {
-    const tables = keyGroups.map(keys =>
+  return requests.map(({totals: {columns, keyedBy}}, index) => {
+    const tables = (keyGroups[index] as string[][]).map(keys =>
       TotalsTable.parse(
         columns,
         keys.map(key => texts[key]),
@@ -69,6 +107,8 @@ export async function readTotals(
     );
     const sum = tables.pop() ?? new TotalsTable(columns);
     tables.forEach(table => sum.addTable(table));
-    return sum;
+    return keyedBy === 'product'
+      ? keyByProductId(engine, sum as TotalsTable<string, number>)
+      : (sum as TotalsTable<string, string>);
   });
 }

@@ -1,6 +1,8 @@
+import {DAY_MS} from '../domain/day';
 import type {Position} from '../models/common.model';
 import type {StoreRecord} from '../models/record.model';
 import {sumBy} from '../utils/collections';
+import {migrateUncodedPages} from './migrations/uncoded-pages.migration';
 import {MIN_POSITION} from './paged-list';
 import type {Partition} from './partition';
 import {getRecordWeight, GROUPS, type GroupDefinition} from './record-groups';
@@ -10,22 +12,33 @@ import {DERIVED_VERSION} from './store-metadata';
 /** The weight of records that one transaction folds: about 1,000 three-line sales. */
 export const TRANSACTION_WEIGHT = 6000;
 
+/** All lists advance by this period in turn, so that a sale replays few later purchases. */
+const WINDOW_MS = 30 * DAY_MS;
+
+interface ListCursor {
+  partition: Partition;
+  definition: GroupDefinition<StoreRecord>;
+  /** Null once every group is posted. */
+  next: Position | null;
+}
+
+/** Posts the groups before `endAt`, and advances `cursor`. */
 async function repostGroups(
   engine: StoreEngine,
-  partition: Partition,
-  definition: GroupDefinition<StoreRecord>,
+  cursor: ListCursor,
+  endAt: number,
 ): Promise<void> {
-  let next: Position | null = MIN_POSITION;
-  while (next) {
-    const start: Position = next;
-    next = null;
+  const {partition, definition} = cursor;
+  while (cursor.next && cursor.next.at < endAt) {
+    const start = cursor.next;
+    cursor.next = null;
     await engine.write(fold => {
       let weight = 0;
       return partition
         .openList(fold.transaction, definition)
         .scan(start, 'oldestFirst', group => {
-          if (weight >= TRANSACTION_WEIGHT) {
-            next = group;
+          if (weight >= TRANSACTION_WEIGHT || group.at >= endAt) {
+            cursor.next = group;
             return false;
           }
           weight += sumBy(group.records, getRecordWeight);
@@ -36,20 +49,33 @@ async function repostGroups(
   }
 }
 
-/** Drops every index and total, and derives them again. An interrupted rebuild restarts at the next load. */
-export async function rebuildDerivedData(engine: StoreEngine): Promise<void> {
-  const partitions = engine.listPartitions();
-  await engine.purge(
-    partitions.map(({partition}) => partition.derivedPrefix),
-    {derivedVersion: 0, postedDays: null},
-  );
+function createCursors(engine: StoreEngine): ListCursor[] {
   // With sales last, ledgers are appended to instead of replayed.
   const {sales, ...otherGroups} = GROUPS;
-  for (const definition of [...Object.values(otherGroups), sales]) {
-    for (const {scope, partition} of partitions) {
-      if (scope === definition.scope) {
-        await repostGroups(engine, partition, definition);
-      }
+  return [...Object.values(otherGroups), sales].flatMap(definition =>
+    engine
+      .listPartitions()
+      .filter(({scope}) => scope === definition.scope)
+      .map(({partition}) => ({partition, definition, next: MIN_POSITION})),
+  );
+}
+
+/** Drops every index and total, and derives them again. An interrupted rebuild restarts at the next load. */
+export async function rebuildDerivedData(engine: StoreEngine): Promise<void> {
+  const users = Object.entries(engine.metadata.users).map(([userId, user]) => [
+    userId,
+    {...user, valuationBacklog: []},
+  ]);
+  await engine.purge(
+    engine.listPartitions().map(({partition}) => partition.derivedPrefix),
+    {derivedVersion: 0, postedDays: null, users: Object.fromEntries(users)},
+  );
+  await migrateUncodedPages(engine);
+  const cursors = createCursors(engine);
+  while (cursors.some(({next}) => next)) {
+    const startAt = Math.min(...cursors.map(({next}) => next?.at ?? Infinity));
+    for (const cursor of cursors) {
+      await repostGroups(engine, cursor, startAt + WINDOW_MS);
     }
   }
   await engine.updateMetadata({derivedVersion: DERIVED_VERSION});

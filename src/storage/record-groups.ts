@@ -9,6 +9,8 @@ import {
   DEFAULT_SETTINGS,
 } from '../models/settings.model';
 import {sumBy} from '../utils/collections';
+import {RECORD_GROUP_CODEC} from './codecs/record-group.codec';
+import type {RowCodec} from './codecs/row.codec';
 import type {ListDefinition, Scope} from './definitions';
 import type {Postings} from './postings';
 import {projectCashEntry} from './projections/cash-entry.projection';
@@ -18,7 +20,6 @@ import {projectPurchase} from './projections/purchase.projection';
 import {projectSale} from './projections/sale.projection';
 import {projectShift} from './projections/shift.projection';
 import {projectCosts, projectMovement} from './projections/stock.projection';
-import {getRecordFormat} from './record-formats';
 import {TABLES} from './tables';
 
 /** A record with those that name it, or all patches of one entity, in time order. */
@@ -42,6 +43,9 @@ export function getRecordWeight(record: StoreRecord): number {
   return 3 + ('lines' in record ? record.lines.length : 0);
 }
 
+/** In the unit of `getRecordWeight`: 150 three-line sales. */
+const PAGE_CAPACITY = 900;
+
 function defineGroup<const Kind extends RecordKind>(
   name: string,
   scope: Scope,
@@ -58,11 +62,11 @@ function defineGroup<const Kind extends RecordKind>(
     kinds,
     project,
     holdsRecords: true,
-    capacity: 50,
-    format: {
-      fields: ['at', 'id', 'records'],
-      nested: {records: {...getRecordFormat(name), isList: true}},
-    },
+    capacity: PAGE_CAPACITY,
+    codec: RECORD_GROUP_CODEC as RowCodec<Position> as RowCodec<
+      RecordGroup<RecordOf<Kind>>
+    >,
+    getWeight: ({records}) => sumBy(records, getRecordWeight),
   };
 }
 

@@ -4,7 +4,7 @@ import {
   type StockEntryType,
 } from '../domain/stock-entry';
 import type {Quantity} from '../models/common.model';
-import type {PagedList} from './paged-list';
+import type {AppliedListChange} from './apply-list-changes';
 import type {Postings} from './postings';
 import {TABLES} from './tables';
 import {TOTALS} from './totals';
@@ -24,16 +24,14 @@ const FLOW_COLUMNS: Record<
   transfer_out: 'transferred',
 };
 
-interface LedgerChange {
-  productId: string;
-  fromAt: number;
-  removedEntries: readonly LedgerEntry[];
-}
-
 /** Recomputes one product's balances from `fromAt` on, and posts the differences. */
 export async function replayLedger(
-  ledger: PagedList<LedgerEntry>,
-  {productId, fromAt, removedEntries}: LedgerChange,
+  {
+    listKey: productId,
+    pages: ledger,
+    fromAt,
+    removedRows,
+  }: AppliedListChange<LedgerEntry>,
   postings: Postings,
 ): Promise<void> {
   const postFlow = (
@@ -49,13 +47,12 @@ export async function replayLedger(
       );
     }
   };
-  removedEntries.forEach(entry => postFlow(entry, -entry.qtyChange));
+  removedRows.forEach(entry => postFlow(entry, -entry.qtyChange));
 
-  const start = {at: fromAt, id: ''};
-  let balance =
-    (await ledger.findFirst(start, 'newestFirst'))?.balanceAfter ?? 0;
+  const {previous, rows} = await ledger.readTail(fromAt);
+  let balance = previous?.balanceAfter ?? 0;
   const changedEntries: LedgerEntry[] = [];
-  for (const entry of await ledger.readFrom(start)) {
+  for (const entry of rows) {
     const qtyChange = calculateQtyChange(entry, balance);
     balance += qtyChange;
     if (entry.qtyChange !== qtyChange || entry.balanceAfter !== balance) {

@@ -1,35 +1,35 @@
 import {getBaseUnitCost} from '../domain/average-cost';
+import {comparePositions} from '../domain/position';
 import {OPENING_AT, type LedgerEntry} from '../domain/stock-entry';
-import {valueEntries, type Valuation} from '../domain/valuation';
+import {
+  isPlainSale,
+  valueEntries,
+  valuePlainSales,
+  type Valuation,
+} from '../domain/valuation';
 import type {Money, Position} from '../models/common.model';
 import {groupBy} from '../utils/collections';
+import type {AppliedListChange} from './apply-list-changes';
 import {COST_INPUTS, STOCK_LEDGER, VALUATIONS} from './lists';
 import type {Partition} from './partition';
 import type {Postings} from './postings';
+import {
+  diffValuations,
+  postValuations,
+} from './projections/valuation.projection';
 import {TABLES, type ProductCost} from './tables';
-import {TOTALS} from './totals';
 import type {Transaction} from './transaction';
 
-/** Characters that one transaction loads for revaluation before it leaves the rest to the next. */
-const LOAD_BUDGET = 12_000_000;
+export type PendingValuations = [productId: string, fromAt: number][];
 
-function isSameValuation(
-  a: Valuation | undefined,
-  b: Valuation | undefined,
-): boolean {
-  return (
-    a?.at === b?.at &&
-    a?.averageCost === b?.averageCost &&
-    a?.unitCost === b?.unitCost &&
-    a?.costOfGoods === b?.costOfGoods &&
-    a?.stockLoss === b?.stockLoss
-  );
-}
+/** Characters that one transaction loads for revaluation before it leaves the rest to the next. */
+const LOAD_BUDGET = 6_000_000;
 
 /**
- * Keeps an owner's costs in step with the shared ledgers. An empty partition is
- * the right valuation of any ledger, since it knows no cost; so an owner who
- * signs in on a cashier's phone needs no special case.
+ * Keeps an owner's costs in step with the shared ledgers. The posted totals are
+ * always those of the stored valuations plus those of the ledgers' plain sales at
+ * the stored costs. An empty partition is the right valuation of any ledger, since
+ * it knows no cost; so an owner who signs in on a cashier's phone needs no special case.
  */
 export class StockValuation {
   /** Per product, the time from which it must be valued again. */
@@ -43,17 +43,56 @@ export class StockValuation {
     private readonly postings: Postings,
   ) {}
 
-  /** Values `products` from the given times, and returns those left for another transaction. */
+  /**
+   * Posts added and removed plain sales at the stored costs, and schedules the
+   * products whose costs can change. It must precede `revalueProducts`.
+   */
+  async postLedgerChanges(
+    changes: readonly AppliedListChange<LedgerEntry>[],
+  ): Promise<void> {
+    await this.transaction.preload(
+      changes.map(({listKey}) => this.openValuations(listKey).key),
+    );
+    for (const {
+      listKey: productId,
+      fromAt,
+      removedRows,
+      addedRows,
+    } of changes) {
+      const {startCost, valuations} = await this.readStored(productId, fromAt);
+      const valueSales = (entries: readonly LedgerEntry[]) =>
+        valuePlainSales(
+          [...entries].sort(comparePositions),
+          startCost,
+          valuations,
+        );
+      postValuations(this.postings, productId, {
+        removed: valueSales(removedRows),
+        added: valueSales(addedRows),
+      });
+      if (
+        valuations.length > 0 ||
+        !removedRows.concat(addedRows).every(isPlainSale)
+      ) {
+        this.schedule(productId, fromAt);
+      }
+      await this.transaction.yieldIfBusy();
+    }
+  }
+
+  /** Values the scheduled products and `products`. Returns those left for another transaction. */
   async revalueProducts(
-    products: Iterable<[productId: string, fromAt: number]>,
-  ): Promise<[string, number][]> {
+    products: PendingValuations,
+  ): Promise<PendingValuations> {
     for (const [productId, fromAt] of products) {
       this.schedule(productId, fromAt);
     }
     await this.transaction.preload(
-      Array.from(this.pending.keys()).flatMap(productId =>
-        Object.values(this.openLists(productId)).map(list => list.key),
-      ),
+      Array.from(this.pending.keys()).flatMap(productId => [
+        this.openLedger(productId).key,
+        this.openInputs(productId).key,
+        this.openValuations(productId).key,
+      ]),
     );
     const loadLimit = this.transaction.loadedLength + LOAD_BUDGET;
     // A Map's iterator also visits the bundles that get scheduled on the way.
@@ -75,130 +114,124 @@ export class StockValuation {
     );
   }
 
-  private openLists(productId: string) {
-    const {transaction, partitions} = this;
+  private openLedger(productId: string) {
+    return this.partitions.shared.openList(
+      this.transaction,
+      STOCK_LEDGER,
+      productId,
+    );
+  }
+
+  private openInputs(productId: string) {
+    return this.partitions.owner.openList(
+      this.transaction,
+      COST_INPUTS,
+      productId,
+    );
+  }
+
+  private openValuations(productId: string) {
+    return this.partitions.owner.openList(
+      this.transaction,
+      VALUATIONS,
+      productId,
+    );
+  }
+
+  private getCost(productId: string): ProductCost | undefined {
+    return this.updatedCosts.has(productId)
+      ? this.updatedCosts.get(productId)
+      : this.storedCosts.get(productId);
+  }
+
+  /** Everything sold before the first known cost is valued at it. */
+  private getCostAfter(
+    productId: string,
+    valuation: Valuation | undefined,
+  ): Money | null {
+    return valuation?.averageCost ?? this.getCost(productId)?.firstCost ?? null;
+  }
+
+  /** Returns the stored cost just before `fromAt`, and the stored valuations from then on. */
+  private async readStored(productId: string, fromAt: number) {
+    const {previous, rows} =
+      await this.openValuations(productId).readTail(fromAt);
     return {
-      ledger: partitions.shared.openList(transaction, STOCK_LEDGER, productId),
-      inputs: partitions.owner.openList(transaction, COST_INPUTS, productId),
-      valuations: partitions.owner.openList(transaction, VALUATIONS, productId),
+      startCost: this.getCostAfter(productId, previous),
+      valuations: rows,
     };
   }
 
   private async revalueProduct(
     productId: string,
-    fromAt: number,
+    changedAt: number,
   ): Promise<void> {
-    const lists = this.openLists(productId);
-    const knownCost = this.updatedCosts.has(productId)
-      ? this.updatedCosts.get(productId)
-      : this.storedCosts.get(productId);
-    const firstCost = await this.findFirstCost(productId, fromAt, knownCost);
-    // Everything sold before the first known cost is valued at it.
-    const start = {
-      at: firstCost === knownCost?.firstCost ? fromAt : OPENING_AT,
-      id: '',
-    };
-    const startCost =
-      (await lists.valuations.findFirst(start, 'newestFirst'))?.averageCost ??
-      firstCost ??
-      null;
+    const firstCost = await this.findFirstCost(productId, changedAt);
+    const isFirstCostNew = firstCost !== this.getCost(productId)?.firstCost;
+    const start = {at: isFirstCostNew ? OPENING_AT : changedAt, id: ''};
+    const stored = await this.readStored(productId, start.at);
+    const startCost = isFirstCostNew ? (firstCost ?? null) : stored.startCost;
 
-    const entries = await lists.ledger.readFrom(start);
+    const entries = await this.openLedger(productId).readFrom(start);
     const componentCosts = await this.readComponentCosts(entries);
     const earlierOrigins = entries.flatMap(({origin}) =>
       origin && origin.at < start.at ? origin : [],
     );
     const valuations = valueEntries({
       entries,
-      inputs: await lists.inputs.readFrom(start),
+      inputs: await this.openInputs(productId).readFrom(start),
       averageCost: startCost,
       originCosts: await this.readUnitCosts(productId, earlierOrigins),
       getComponentCost: (componentId, entryId) =>
         componentCosts.get(componentId)?.get(entryId) ?? null,
     });
-    await this.replaceValuations(
-      productId,
-      await lists.valuations.readFrom(start),
-      valuations,
+
+    const change = diffValuations(stored.valuations, valuations);
+    await this.openValuations(productId).remove(change.removed);
+    await this.openValuations(productId).put(change.added);
+    postValuations(this.postings, productId, change);
+    const salesChange = diffValuations(
+      valuePlainSales(entries, stored.startCost, stored.valuations),
+      valuePlainSales(entries, startCost, valuations),
+    );
+    postValuations(this.postings, productId, salesChange);
+    this.scheduleBundles(
       entries,
+      salesChange.removed.concat(salesChange.added),
     );
 
-    const averageCost =
-      valuations[valuations.length - 1]?.averageCost ?? startCost;
+    const averageCost = valuations.at(-1)?.averageCost ?? startCost;
     const cost =
       averageCost === null || firstCost === undefined
         ? undefined
         : {averageCost, firstCost};
     this.updatedCosts.set(productId, cost);
-    if (
-      cost?.averageCost !== knownCost?.averageCost ||
-      firstCost !== knownCost?.firstCost
-    ) {
-      this.postings.setValue(TABLES.productCosts, productId, cost);
+    this.postings.setValue(TABLES.productCosts, productId, cost);
+  }
+
+  private scheduleBundles(
+    entries: readonly LedgerEntry[],
+    changedValuations: readonly Valuation[],
+  ): void {
+    const changedIds = new Set(changedValuations.map(({id}) => id));
+    for (const {at, id, bundleId} of entries) {
+      if (bundleId && changedIds.has(id)) {
+        this.schedule(bundleId, at);
+      }
     }
   }
 
   private async findFirstCost(
     productId: string,
     fromAt: number,
-    knownCost: ProductCost | undefined,
   ): Promise<Money | undefined> {
-    const {inputs} = this.openLists(productId);
+    const inputs = this.openInputs(productId);
     const start = {at: fromAt, id: ''};
     if (await inputs.findFirst(start, 'newestFirst')) {
-      return knownCost?.firstCost;
+      return this.getCost(productId)?.firstCost;
     }
     const firstInput = await inputs.findFirst(start, 'oldestFirst');
     return firstInput && getBaseUnitCost(firstInput);
-  }
-
-  private async replaceValuations(
-    productId: string,
-    oldRows: Valuation[],
-    newRows: Valuation[],
-    entries: readonly LedgerEntry[],
-  ): Promise<void> {
-    const oldById = new Map(oldRows.map(row => [row.id, row]));
-    const newById = new Map(newRows.map(row => [row.id, row]));
-    const removed = oldRows.filter(
-      row => !isSameValuation(row, newById.get(row.id)),
-    );
-    const added = newRows.filter(
-      row => !isSameValuation(row, oldById.get(row.id)),
-    );
-    const {valuations} = this.openLists(productId);
-    await valuations.remove(removed);
-    await valuations.put(added);
-    this.postings.reverse(() =>
-      removed.forEach(row => this.postValuation(productId, row)),
-    );
-    added.forEach(row => this.postValuation(productId, row));
-
-    for (const {at, id, bundleId} of entries) {
-      if (bundleId && oldById.get(id)?.unitCost !== newById.get(id)?.unitCost) {
-        this.schedule(bundleId, at);
-      }
-    }
-  }
-
-  private postValuation(
-    productId: string,
-    {at, employeeId, unitCost, costOfGoods, stockLoss}: Valuation,
-  ): void {
-    if (employeeId) {
-      const costedLineCount = unitCost === undefined ? 0 : 1;
-      this.postings.addDailyTotals(
-        TOTALS.dailyCosts,
-        {at, employeeId},
-        {costOfGoods, costedLineCount, stockLoss},
-      );
-      this.postings.addTotals(
-        TOTALS.productCostOfGoods,
-        {at, employeeId},
-        productId,
-        {costOfGoods},
-      );
-    }
   }
 
   /** Returns, by entry id, the cost with which `productId` was sold at each of `positions`. */
@@ -206,12 +239,19 @@ export class StockValuation {
     productId: string,
     positions: readonly Position[],
   ): Promise<Map<string, Money>> {
-    const rows = await this.openLists(productId).valuations.findRows(positions);
-    return new Map(
-      rows.flatMap(row =>
-        row?.unitCost === undefined ? [] : [[row.id, row.unitCost] as const],
-      ),
-    );
+    const valuations = this.openValuations(productId);
+    const costs = new Map<string, Money>();
+    for (const position of positions) {
+      const latest = await valuations.findFirst(position, 'newestFirst');
+      const cost =
+        latest?.id === position.id
+          ? (latest.unitCost ?? null)
+          : this.getCostAfter(productId, latest);
+      if (cost !== null) {
+        costs.set(position.id, cost);
+      }
+    }
+    return costs;
   }
 
   private async readComponentCosts(

@@ -11,7 +11,11 @@ import {
 import type {Scope} from './definitions';
 import {Fold} from './fold';
 import {Partition} from './partition';
-import {EMPTY_METADATA, type StoreMetadata} from './store-metadata';
+import {
+  DERIVED_VERSION,
+  EMPTY_METADATA,
+  type StoreMetadata,
+} from './store-metadata';
 import {TableCache} from './table-cache';
 import {TABLES} from './tables';
 import {Transaction} from './transaction';
@@ -81,7 +85,9 @@ export class StoreEngine {
     for (const {scope, partition} of this.listPartitions()) {
       await this.getTables(partition).load(this.storage, partition, scope);
     }
-    await this.drainValuationBacklog();
+    if (this.metadata.derivedVersion === DERIVED_VERSION) {
+      await this.drainValuationBacklog();
+    }
   }
 
   async updateMetadata(changes: Partial<StoreMetadata>): Promise<void> {
@@ -134,7 +140,9 @@ export class StoreEngine {
         };
       }
     }
-    const {tableWrites, days} = await fold.updateTotals();
+    const {tableWrites, days} = await fold.updateTotals(
+      this.getTables(this.shared).getRows(TABLES.productNumbers),
+    );
     const metadata = {
       ...this.metadata,
       users,

@@ -1,6 +1,6 @@
 import type {CollectionName} from '../models/collection.model';
 import type {DayRange} from '../models/common.model';
-import type {PendingValuations} from './fold';
+import type {PendingValuations} from './stock-valuation';
 
 /** Raise this when a projection or a derived layout changes: phones then rebuild from their records. */
 export const DERIVED_VERSION = 3;

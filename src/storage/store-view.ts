@@ -10,8 +10,13 @@ import type {
 import type {LazyTable} from './lazy-table';
 import {MAX_POSITION} from './paged-list';
 import {readMergedPage, type Page, type PageQuery} from './read-page';
-import {readTotals, type TotalsQuery, type TotalsResult} from './read-totals';
-import type {GroupDefinition, Topic} from './record-groups';
+import {
+  readTotals,
+  type TotalsQuery,
+  type TotalsRequest,
+  type TotalsResult,
+} from './read-totals';
+import type {GroupDefinition, RecordGroup, Topic} from './record-groups';
 import type {IngestRequest, StoreDatabase} from './store-database';
 import type {IndexDefinition, TableCache, TableIndex} from './table-cache';
 import {Transaction} from './transaction';
@@ -23,6 +28,10 @@ export interface ListQuery<Row> extends PageQuery<Row> {
   /** The lists of a family to merge, such as one product's ledger or several books. */
   listKeys?: readonly string[];
 }
+
+type TotalsResults<Columns extends readonly string[]> = {
+  [Index in keyof Columns]: TotalsResult<Columns[Index]>;
+};
 
 /** One person's access to a store's database: the shared partition and their own. */
 export class StoreView {
@@ -138,14 +147,24 @@ export class StoreView {
     definition: GroupDefinition<GroupRecord>,
     positions: readonly Position[],
   ): Promise<GroupRecord[][]> {
-    const {engine} = this.database;
     return this.read(async () => {
-      const list = engine
-        .getPartition(definition.scope, this.userId)
-        .openList(new Transaction(engine.storage), definition);
-      return (await list.findRows(positions)).map(
-        group => group?.records ?? [],
-      );
+      const groups = await this.openGroups(definition).findRows(positions);
+      return groups.map(group => group?.records ?? []);
+    });
+  }
+
+  /** Returns the groups at each of `times`, in that order; those of one time newest first. */
+  readGroupsAt<GroupRecord>(
+    definition: GroupDefinition<GroupRecord>,
+    times: readonly number[],
+  ): Promise<RecordGroup<GroupRecord>[]> {
+    return this.read(async () => {
+      const list = this.openGroups(definition);
+      const groups: RecordGroup<GroupRecord>[] = [];
+      for (const at of times) {
+        groups.push(...(await list.readFrom({at, id: ''}, at)).reverse());
+      }
+      return groups;
     });
   }
 
@@ -153,18 +172,27 @@ export class StoreView {
     totals: TotalsDefinition<Column>,
     query: TotalsQuery = {},
   ): Promise<TotalsResult<Column>> {
-    const tables = await this.readTables([totals], query, !!totals.isDaily);
-    return tables[0] as TotalsResult<Column>;
+    const [result] = await this.readManyTotals([{...query, totals}]);
+    return result;
   }
 
-  /** Reads several totals in one storage call. Of daily totals, only `sumRows` is meaningful. */
+  /** Reads several totals in one storage call. */
+  readManyTotals<const Columns extends readonly string[]>(requests: {
+    [Index in keyof Columns]: TotalsRequest<Columns[Index]>;
+  }) {
+    return this.read(() =>
+      readTotals(this.database.engine, this.userId, requests),
+    ) as Promise<TotalsResults<Columns>>;
+  }
+
+  /** Like `readManyTotals`, for one query. Of daily totals, only `sumRows` is meaningful. */
   readSummary<const Columns extends readonly string[]>(
     definitions: {[Index in keyof Columns]: TotalsDefinition<Columns[Index]>},
-    query: TotalsQuery = {},
+    {range, employeeId}: TotalsQuery = {},
   ) {
-    return this.readTables(definitions, query, false) as Promise<{
-      [Index in keyof Columns]: TotalsResult<Columns[Index]>;
-    }>;
+    return this.readManyTotals(
+      definitions.map(totals => ({totals, range, employeeId, isSummary: true})),
+    ) as Promise<TotalsResults<Columns>>;
   }
 
   readState<Value>(scope: Scope, name: string): Promise<Value | undefined> {
@@ -185,19 +213,11 @@ export class StoreView {
     return this.database.changes.subscribe(listener);
   }
 
-  private readTables(
-    definitions: readonly TotalsDefinition<string>[],
-    {range, employeeId}: TotalsQuery,
-    needsDays: boolean,
-  ): Promise<readonly TotalsResult<string>[]> {
-    return this.read(() =>
-      readTotals(this.database.engine, this.userId, {
-        definitions,
-        needsDays,
-        range,
-        employeeId,
-      }),
-    );
+  private openGroups<GroupRecord>(definition: GroupDefinition<GroupRecord>) {
+    const {engine} = this.database;
+    return engine
+      .getPartition(definition.scope, this.userId)
+      .openList(new Transaction(engine.storage), definition);
   }
 
   private async read<Result>(task: () => Promise<Result>): Promise<Result> {

@@ -40,6 +40,8 @@ export const TABLES = {
   photoCounts: defineTable<number>('photoCounts', 'shared'),
   customers: defineTable<Customer>('customers', 'shared', 16),
   stockLevels: defineTable<Quantity>('stockLevels', 'shared', 32),
+  /** Per product: the number by which totals name it. */
+  productNumbers: defineTable<number>('productNumbers', 'shared', 8),
   customerDebts: defineTable<Money>('customerDebts', 'shared', 4),
   /** Per customer: how many of their open debts fall due on each day. */
   customerDueDays: defineTable<Record<Day, number>>(

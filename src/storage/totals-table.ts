@@ -1,11 +1,12 @@
 import type {Amounts} from './definitions';
-import {getShardIndex} from './partition';
 import type {Serializable} from './transaction';
 
-type StoredTable = [rowKeys: string[], amounts: number[][]];
+export type RowKey = string | number;
+
+type StoredTable = [rowKeys: RowKey[], amounts: number[][]];
 
 /** Indexing the row keys costs about as much as this many scans of them. */
-const MAX_SCAN_COUNT = 6;
+const MAX_SCAN_COUNT = 64;
 
 /** Unlike `flat`, `concat` copies whole arrays at once. */
 function concatArrays<Item>(arrays: readonly Item[][]): Item[] {
@@ -24,15 +25,16 @@ function sumAmounts(amounts: readonly number[]): number {
  * Additive amounts by row key. A row whose amounts are all 0 may be absent. It is
  * stored by column, so that JSON.parse alone gives the form that is read.
  */
-export class TotalsTable<Column extends string> implements Serializable {
-  private rowIndexes: Map<string, number> | undefined;
-  private scannedRowCount = 0;
-  /** Where the rows of each parsed shard began. It only shortens scans. */
-  private readonly shardStarts = [0];
+export class TotalsTable<
+  Column extends string,
+  Key extends RowKey = RowKey,
+> implements Serializable {
+  private rowIndexes: Map<Key, number> | undefined;
+  private scanCount = 0;
 
   constructor(
     private readonly columns: readonly Column[],
-    private readonly rowKeys: string[] = [],
+    private readonly rowKeys: Key[] = [],
     /** One array per column, in the order of `rowKeys`. */
     private readonly amounts: number[][] = columns.map(() => []),
   ) {}
@@ -48,26 +50,20 @@ export class TotalsTable<Column extends string> implements Serializable {
     if (shards.length <= 1) {
       return new TotalsTable(columns, shards[0]?.[0], shards[0]?.[1]);
     }
-    const table = new TotalsTable(
+    return new TotalsTable(
       columns,
       concatArrays(shards.map(shard => shard?.[0] ?? [])),
       columns.map((_, index) =>
         concatArrays(shards.map(shard => shard?.[1][index] ?? [])),
       ),
     );
-    let start = 0;
-    shards.forEach((shard, index) => {
-      table.shardStarts[index] = start;
-      start += shard?.[0].length ?? 0;
-    });
-    return table;
   }
 
   serialize(): string {
     return JSON.stringify([this.rowKeys, this.amounts]);
   }
 
-  listKeys(): string[] {
+  listKeys(): Key[] {
     return this.rowKeys.slice();
   }
 
@@ -76,11 +72,11 @@ export class TotalsTable<Column extends string> implements Serializable {
     return this.amounts[this.columns.indexOf(column)] as number[];
   }
 
-  hasRow(rowKey: string): boolean {
+  hasRow(rowKey: Key): boolean {
     return this.findRowIndex(rowKey) !== -1;
   }
 
-  getRow(rowKey: string): Amounts<Column> {
+  getRow(rowKey: Key): Amounts<Column> {
     const rowIndex = this.findRowIndex(rowKey);
     return this.mapColumns(amounts =>
       rowIndex === -1 ? 0 : (amounts[rowIndex] as number),
@@ -93,7 +89,7 @@ export class TotalsTable<Column extends string> implements Serializable {
 
   /** Ignores the keys of `amounts` that are not columns. */
   addRow(
-    rowKey: string,
+    rowKey: Key,
     amounts: Partial<Amounts<Column>>,
     sign: 1 | -1 = 1,
   ): void {
@@ -107,7 +103,7 @@ export class TotalsTable<Column extends string> implements Serializable {
     }
   }
 
-  addTable(source: TotalsTable<Column>): void {
+  addTable(source: TotalsTable<Column, Key>): void {
     source.rowKeys.forEach((rowKey, index) =>
       this.addTableRow(rowKey, source, index),
     );
@@ -115,7 +111,7 @@ export class TotalsTable<Column extends string> implements Serializable {
 
   /** Adds the row of `source` at `sourceIndex` to that of `rowKey`, and removes a row that becomes all 0. */
   addTableRow(
-    rowKey: string,
+    rowKey: Key,
     source: TotalsTable<Column>,
     sourceIndex: number,
   ): void {
@@ -134,15 +130,15 @@ export class TotalsTable<Column extends string> implements Serializable {
   }
 
   /** The last row moves to `rowIndex`. */
-  private removeRow(rowKey: string, rowIndex: number): void {
-    this.rowIndexes?.set(this.rowKeys.at(-1) as string, rowIndex);
+  private removeRow(rowKey: Key, rowIndex: number): void {
+    this.rowIndexes?.set(this.rowKeys.at(-1) as Key, rowIndex);
     this.rowIndexes?.delete(rowKey);
     for (const values of [this.rowKeys, ...this.amounts]) {
       values.copyWithin(rowIndex, -1).pop();
     }
   }
 
-  private getOrInsertRow(rowKey: string): number {
+  private getOrInsertRow(rowKey: Key): number {
     let rowIndex = this.findRowIndex(rowKey);
     if (rowIndex === -1) {
       rowIndex = this.rowKeys.length;
@@ -154,26 +150,18 @@ export class TotalsTable<Column extends string> implements Serializable {
   }
 
   /** Returns -1 if there is no such row. */
-  private findRowIndex(rowKey: string): number {
+  private findRowIndex(rowKey: Key): number {
     if (!this.rowIndexes) {
       const {rowKeys} = this;
-      if (this.scannedRowCount <= MAX_SCAN_COUNT * rowKeys.length) {
-        return this.scanRowKeys(rowKey);
+      if (this.scanCount++ < MAX_SCAN_COUNT) {
+        return rowKeys.indexOf(rowKey);
       }
       this.rowIndexes = new Map();
       for (let index = 0; index < rowKeys.length; index++) {
-        this.rowIndexes.set(rowKeys[index] as string, index);
+        this.rowIndexes.set(rowKeys[index] as Key, index);
       }
     }
     return this.rowIndexes.get(rowKey) ?? -1;
-  }
-
-  private scanRowKeys(rowKey: string): number {
-    const {rowKeys, shardStarts} = this;
-    const start = shardStarts[getShardIndex(rowKey, shardStarts.length)] ?? 0;
-    const index = rowKeys.indexOf(rowKey, start);
-    this.scannedRowCount += index === -1 ? rowKeys.length : index - start;
-    return index === -1 ? rowKeys.lastIndexOf(rowKey, start) : index;
   }
 
   private mapColumns(

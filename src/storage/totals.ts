@@ -5,9 +5,9 @@ function defineTotals<const Column extends string>(
   name: string,
   scopes: readonly Scope[],
   columns: readonly Column[],
-  shardCount = 1,
+  keyedBy?: TotalsDefinition<Column>['keyedBy'],
 ): TotalsDefinition<Column> {
-  return {name, scopes, columns, shardCount};
+  return {name, scopes, columns, keyedBy};
 }
 
 function defineDailyTotals<const Column extends string>(
@@ -15,10 +15,8 @@ function defineDailyTotals<const Column extends string>(
   scope: Scope,
   columns: readonly Column[],
 ): TotalsDefinition<Column> {
-  return {...defineTotals(name, [scope], columns), isDaily: true};
+  return defineTotals(name, [scope], columns, 'day');
 }
-
-const PRODUCT_SHARD_COUNT = 32;
 
 /** The row key of typed lines in `productSales`, and of purchases with no supplier. */
 export const NO_ID = '';
@@ -57,26 +55,22 @@ export const TOTALS = {
     'productSales',
     ['shared'],
     ['qty', 'revenue', 'lineCount'],
-    PRODUCT_SHARD_COUNT,
+    'product',
   ),
   /** Keyed by product; a bundle carries the cost of its components. */
   productCostOfGoods: defineTotals(
     'productCostOfGoods',
     ['private'],
     ['costOfGoods'],
-    PRODUCT_SHARD_COUNT,
+    'product',
   ),
   /** Keyed by product; signed changes of stock. */
-  stockFlows: {
-    ...defineTotals(
-      'stockFlows',
-      ['shared'],
-      ['sold', 'purchased', 'adjusted', 'transferred'],
-      PRODUCT_SHARD_COUNT,
-    ),
-    // An import or a full count can move every product on one day.
-    dayShardCount: 8,
-  },
+  stockFlows: defineTotals(
+    'stockFlows',
+    ['shared'],
+    ['sold', 'purchased', 'adjusted', 'transferred'],
+    'product',
+  ),
   /**
    * Keyed by payment method. The columns from `saleCount` on are those of
    * `dailySales`, over the sales with any payment by the method.

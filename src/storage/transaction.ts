@@ -1,6 +1,7 @@
 import type {KeyValueStorage} from '../devices/key-value-storage';
 import {createTimeSlicer} from '../utils/time-slicing';
-import {readValues, type StorageEntry} from './bulk-operations';
+import {readValues} from './bulk-operations';
+import type {StorageEntry} from './value-parts';
 
 export interface Serializable {
   /** The text must hold no tab or newline. */

@@ -56,18 +56,18 @@ test.each([
   'expenses',
 ])('the %s report reads no sale', async reportId => {
   expect(
-    await listReadKeys('records/sales', () => readReport(context, reportId)),
+    await listReadKeys('groups/sales', () => readReport(context, reportId)),
   ).toEqual([]);
 });
 
 test('the dashboard reads no record', async () => {
   expect(
-    await listReadKeys('records/', () => readDashboard(context, 'thisMonth')),
+    await listReadKeys('groups/', () => readDashboard(context, 'thisMonth')),
   ).toEqual([]);
 });
 
 test('the first page of transactions reads at most two pages of sales', async () => {
-  const keys = await listReadKeys('records/sales', () =>
+  const keys = await listReadKeys('groups/sales', () =>
     readFirstPage('transactions', {}),
   );
 

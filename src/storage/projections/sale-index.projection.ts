@@ -109,17 +109,18 @@ export function postSaleIndexes(
   sale: Sale,
   state: SaleState,
 ): void {
-  const {at, id, employeeId, deviceCode, sequence} = sale;
-  postings.addRow(EMPLOYEE_SALES, {at, id}, employeeId);
+  const {at, employeeId, deviceCode, sequence} = sale;
+  const timeRow = {at, id: ''};
+  postings.addRow(EMPLOYEE_SALES, timeRow, employeeId);
   for (const methodId of listMethodIds(state)) {
-    postings.addRow(METHOD_SALES, {at, id}, getMethodListKey(methodId));
+    postings.addRow(METHOD_SALES, timeRow, getMethodListKey(methodId));
     postings.addRow(
       METHOD_SALES,
-      {at, id},
+      timeRow,
       getMethodListKey(methodId, employeeId),
     );
   }
-  postings.addRow(RECEIPT_INDEX, {at: sequence, id, saleAt: at}, deviceCode);
+  postings.addRow(RECEIPT_INDEX, {at: sequence, id: String(at)}, deviceCode);
   postings.updateValue(TABLES.receiptRanges, deviceCode, (ranges = [], sign) =>
     sign === 1
       ? addToRanges(ranges, sequence)
