@@ -1,5 +1,12 @@
+import {concatBytes} from '@noble/hashes/utils.js';
 import type {View} from 'react-native';
-import type {Share, SharedFile, ShareOutcome} from '../../src/devices/share';
+import type {
+  FileMetadata,
+  Share,
+  SharedFile,
+  ShareOutcome,
+  TemporaryFile,
+} from '../../src/devices/share';
 import {createObservableState} from './observable-state';
 
 export interface ViewCapture {
@@ -26,6 +33,7 @@ export function createShareStandIn(
   const {getState, setState, subscribe} = createObservableState<
     ShareConditions & {log: ShareLogEntry[]}
   >({isWhatsAppInstalled: true, sheetOutcome: 'shared', log: []});
+  const temporaryFileNames = new Set<string>();
 
   function appendToLog(entry: ShareLogEntry) {
     setState({log: [...getState().log, entry]});
@@ -40,9 +48,45 @@ export function createShareStandIn(
     return sheetOutcome;
   }
 
+  async function createTemporaryFile(
+    metadata: FileMetadata,
+  ): Promise<TemporaryFile> {
+    let buffer = new Uint8Array();
+    let length = 0;
+    temporaryFileNames.add(metadata.fileName);
+    return {
+      async appendBytes(bytes) {
+        if (length + bytes.length > buffer.length) {
+          buffer = concatBytes(buffer, new Uint8Array(length + bytes.length));
+        }
+        buffer.set(bytes, length);
+        length += bytes.length;
+      },
+      async readBytes(offset, byteCount) {
+        if (offset + byteCount > length) {
+          throw new RangeError(
+            `offset=${offset} + byteCount=${byteCount} exceeds length=${length}`,
+          );
+        }
+        return buffer.slice(offset, offset + byteCount);
+      },
+      openShareSheet: () =>
+        openShareSheet({
+          type: 'file',
+          ...metadata,
+          bytes: buffer.slice(0, length),
+        }),
+      async removeFile() {
+        temporaryFileNames.delete(metadata.fileName);
+        length = 0;
+      },
+    };
+  }
+
   const device: Share = {
     shareText: text => openShareSheet({type: 'text', text}),
     shareFile: file => openShareSheet({type: 'file', ...file}),
+    createTemporaryFile,
     async shareViewAsImage(viewRef, fileName) {
       if (!viewRef.current) {
         throw new Error('viewRef.current is null');
@@ -59,6 +103,7 @@ export function createShareStandIn(
     subscribe,
     setConditions: (changes: Partial<ShareConditions>) => setState(changes),
     getLog: () => getState().log,
+    listTemporaryFiles: () => [...temporaryFileNames],
     clearLog: () => setState({log: []}),
   };
 

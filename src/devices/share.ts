@@ -4,16 +4,33 @@ import type {View} from 'react-native';
 /** `shared` means that a target was chosen, not that anything was sent. */
 export type ShareOutcome = 'shared' | 'cancelled';
 
-export interface SharedFile {
+export interface FileMetadata {
   /** Includes the extension. */
   fileName: string;
   mimeType: string;
+}
+
+export interface SharedFile extends FileMetadata {
   bytes: Uint8Array;
+}
+
+/** A file in the cache directory. It is written in parts, so it is never whole in memory. */
+export interface TemporaryFile {
+  appendBytes(bytes: Uint8Array): Promise<void>;
+  /** `offset + byteCount` must not exceed the file's length. */
+  readBytes(
+    offset: number,
+    byteCount: number,
+  ): Promise<Uint8Array<ArrayBuffer>>;
+  openShareSheet(): Promise<ShareOutcome>;
+  removeFile(): Promise<void>;
 }
 
 export interface Share {
   shareText(text: string): Promise<ShareOutcome>;
   shareFile(file: SharedFile): Promise<ShareOutcome>;
+  /** Creates an empty file, which replaces any earlier one of that name. */
+  createTemporaryFile(metadata: FileMetadata): Promise<TemporaryFile>;
   /**
    * Shares a PNG of a mounted `<View collapsable={false}>` that has an opaque
    * background. `fileName` includes the extension.

@@ -19,9 +19,10 @@ export function toBusinessDay(at: number, utcOffsetMinutes: number): Day {
 
 /** Returns `HH:mm` in the store's offset. */
 export function toTimeOfDay(at: number, utcOffsetMinutes: number): string {
-  return new Date(at + utcOffsetMinutes * MINUTE_MS)
-    .toISOString()
-    .slice(11, 16);
+  const time = new Date(at + utcOffsetMinutes * MINUTE_MS);
+  const hours = String(time.getUTCHours()).padStart(2, '0');
+  const minutes = String(time.getUTCMinutes()).padStart(2, '0');
+  return `${hours}:${minutes}`;
 }
 
 export function getDayStart(day: Day, utcOffsetMinutes: number): number {

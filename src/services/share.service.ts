@@ -1,6 +1,11 @@
 import {utf8fromStringLoose, utf8toString} from '@exodus/bytes/utf8.js';
 import type {Devices} from '../devices/devices';
-import type {ShareOutcome} from '../devices/share';
+import type {
+  FileMetadata,
+  Share,
+  ShareOutcome,
+  TemporaryFile,
+} from '../devices/share';
 import type {PrintDocument} from '../domain/print-document';
 import {layOutDocument} from '../domain/print-layout';
 import {formatShareText} from '../domain/share-text';
@@ -60,6 +65,22 @@ export function shareDocumentAsText(
   document: PrintDocument,
 ): Promise<ShareOutcome> {
   return share.shareText(formatShareText(document));
+}
+
+/** Creates a file and fills it with `writeContent`. If that rejects, the partial file is removed. */
+export async function writeTemporaryFile(
+  share: Share,
+  metadata: FileMetadata,
+  writeContent: (file: TemporaryFile) => Promise<void>,
+): Promise<TemporaryFile> {
+  const file = await share.createTemporaryFile(metadata);
+  try {
+    await writeContent(file);
+    return file;
+  } catch (error) {
+    await file.removeFile();
+    throw error;
+  }
 }
 
 /** False if capturing the document could exhaust a cheap phone's memory. */

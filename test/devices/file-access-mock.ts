@@ -30,6 +30,18 @@ export const FileSystem = {
     }
     files.set(path, base64);
   },
+  async appendFile(path: string, base64: string) {
+    const parts = [files.get(path) ?? '', base64].map(part =>
+      Buffer.from(part, 'base64'),
+    );
+    files.set(path, Buffer.concat(parts).toString('base64'));
+  },
+  readFileChunk: async (path: string, offset: number, length: number) =>
+    Buffer.from(getFile(path), 'base64').toString(
+      'base64',
+      offset,
+      offset + length,
+    ),
   async mv(sourcePath: string, targetPath: string) {
     files.set(targetPath, getFile(sourcePath));
     files.delete(sourcePath);

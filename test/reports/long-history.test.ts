@@ -1,3 +1,4 @@
+import {createShareStandIn} from '../../dev/stand-ins/share';
 import {DAY_MS} from '../../src/domain/day';
 import {readDashboard} from '../../src/services/dashboard.service';
 import {REPORTS} from '../../src/services/reports/report-catalogue';
@@ -7,6 +8,7 @@ import {createLocalPhone} from '../support/local-shop';
 import {createStockedProduct} from '../support/products';
 import {sellProducts} from '../support/sell';
 import {readReport} from './read-report';
+import {captureSharedFile} from '../support/shared-file';
 
 const SALE_COUNT = 900;
 const SALES_PER_DAY = 15;
@@ -85,7 +87,9 @@ test('a rare payment method is found without scanning the other rows', async () 
 });
 
 test('an export holds every sale once', async () => {
-  const {bytes} = await createReportCsv(context, EXPORT);
+  const {bytes} = await captureSharedFile(share =>
+    createReportCsv(context, share, EXPORT),
+  );
 
   const receiptNumbers = Buffer.from(bytes)
     .toString()
@@ -97,7 +101,7 @@ test('an export holds every sale once', async () => {
 test('the progress of an export rises to 1', async () => {
   const steps = [];
 
-  await createReportCsv(context, {
+  await createReportCsv(context, createShareStandIn().device, {
     ...EXPORT,
     onProgress: progress => steps.push(progress),
   });
@@ -108,15 +112,17 @@ test('the progress of an export rises to 1', async () => {
 });
 
 test('an aborted export stops after the current page and gives no file', async () => {
+  const share = createShareStandIn();
   const controller = new AbortController();
   const onProgress = jest.fn(() => controller.abort());
 
-  const file = await createReportCsv(context, {
+  const file = await createReportCsv(context, share.device, {
     ...EXPORT,
     signal: controller.signal,
     onProgress,
   });
 
   expect(file).toBeNull();
+  expect(share.controls.listTemporaryFiles()).toEqual([]);
   expect(onProgress).toHaveBeenCalledTimes(1);
 });

@@ -13,6 +13,7 @@ import {readStoreOverview} from '../../src/services/store-overview.service';
 import {createLocalPhone} from '../support/local-shop';
 import {createStockedProduct} from '../support/products';
 import {sellProducts} from '../support/sell';
+import {captureSharedFile} from '../support/shared-file';
 
 const OWNER_REPORT_IDS = [
   'purchases',
@@ -43,11 +44,13 @@ async function createCashier(grants = GRANTS) {
 }
 
 function exportCsv(context, reportId) {
-  return createReportCsv(context, {
-    definition: REPORTS[reportId],
-    query: {},
-    language: 'en',
-  });
+  return captureSharedFile(share =>
+    createReportCsv(context, share, {
+      definition: REPORTS[reportId],
+      query: {},
+      language: 'en',
+    }),
+  );
 }
 
 describe('a cashier with every grant', () => {

@@ -4,6 +4,7 @@ import {createReportCsv} from '../../src/services/reports/report-csv.service';
 import {createLocalShop} from '../support/local-shop';
 import {createStockedProduct} from '../support/products';
 import {sellProducts} from '../support/sell';
+import {captureSharedFile} from '../support/shared-file';
 
 const JANUARY = {from: '2027-01-01', to: '2027-01-31'};
 
@@ -17,11 +18,13 @@ async function exportProductSales(language, {settings, product} = {}) {
     ...product,
   });
   await sellProducts(context, [[productId, 250]]);
-  const file = await createReportCsv(context, {
-    definition: REPORTS.productSales,
-    query: {range: JANUARY},
-    language,
-  });
+  const file = await captureSharedFile(share =>
+    createReportCsv(context, share, {
+      definition: REPORTS.productSales,
+      query: {range: JANUARY},
+      language,
+    }),
+  );
   return {
     file,
     lines: Buffer.from(file.bytes).toString().slice(1).split('\r\n'),

@@ -46,6 +46,8 @@ export function createNativeDevices(sentryDsn?: string): Devices {
     share: {
       shareText: async text => (await loadShare()).shareText(text),
       shareFile: async file => (await loadShare()).shareFile(file),
+      createTemporaryFile: async metadata =>
+        (await loadShare()).createTemporaryFile(metadata),
       shareViewAsImage: async (viewRef, fileName) =>
         (await loadShare()).shareViewAsImage(viewRef, fileName),
       isWhatsAppInstalled: async () =>

@@ -53,6 +53,39 @@ test('shares a file from the cache under a safe name', async () => {
   });
 });
 
+describe('a temporary file', () => {
+  const METADATA = {fileName: 'Toko A/B.csv', mimeType: 'text/csv'};
+  let file;
+
+  beforeEach(async () => {
+    file = await share.createTemporaryFile(METADATA);
+    await file.appendBytes(Uint8Array.of(1, 2));
+    await file.appendBytes(Uint8Array.of(3, 4));
+  });
+
+  test('reads a range across appended parts', async () => {
+    expect(Array.from(await file.readBytes(1, 2))).toEqual([2, 3]);
+  });
+
+  test('is shared from the cache under a safe name', async () => {
+    await file.openShareSheet();
+    expect(NativeShare.open.mock.lastCall[0]).toMatchObject({
+      url: 'file:///cache/shared/Toko-A-B.csv',
+      type: 'text/csv',
+    });
+  });
+
+  test('replaces an earlier file of the same name', async () => {
+    await share.createTemporaryFile(METADATA);
+    expect([...files.values()]).toEqual(['']);
+  });
+
+  test('can be removed', async () => {
+    await file.removeFile();
+    expect(files.size).toBe(0);
+  });
+});
+
 test('shares a captured view as a PNG file', async () => {
   captureRef.mockResolvedValue('iVBO');
   await share.shareViewAsImage({current: {}}, 'A1-0042.png');

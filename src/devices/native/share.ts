@@ -1,10 +1,10 @@
-import {toBase64} from '@exodus/bytes/base64.js';
+import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
 import {Linking, Platform} from 'react-native';
 import {Dirs, FileSystem} from 'react-native-file-access';
 import NativeShare, {type ShareOptions} from 'react-native-share';
 import {captureRef} from 'react-native-view-shot';
 import type {Share, ShareOutcome} from '../share';
-import {ensureDirectory} from './file-system';
+import {ensureDirectory, removeFile} from './file-system';
 
 // On Android, react-native-share serves files only from the internal cache.
 const SHARE_DIRECTORY = `${Dirs.CacheDir}/shared`;
@@ -18,15 +18,19 @@ async function openShareSheet(options: ShareOptions): Promise<ShareOutcome> {
   return success ? 'shared' : 'cancelled';
 }
 
-async function shareBase64File(
+/** Returns the file's path. */
+async function writeCacheFile(
   fileName: string,
-  mimeType: string,
   base64: string,
-): Promise<ShareOutcome> {
+): Promise<string> {
   // A name can hold a store's name, and must be valid in a path and a URL.
   const path = `${SHARE_DIRECTORY}/${fileName.replace(/[^\w.-]+/g, '-')}`;
   await ensureDirectory(SHARE_DIRECTORY);
   await FileSystem.writeFile(path, base64, 'base64');
+  return path;
+}
+
+function sharePath(path: string, mimeType: string): Promise<ShareOutcome> {
   return openShareSheet({url: `file://${path}`, type: mimeType});
 }
 
@@ -37,8 +41,21 @@ async function isPackageInstalled(packageName: string): Promise<boolean> {
 
 export const share: Share = {
   shareText: text => openShareSheet({message: text}),
-  shareFile: ({fileName, mimeType, bytes}) =>
-    shareBase64File(fileName, mimeType, toBase64(bytes)),
+  shareFile: async ({fileName, mimeType, bytes}) =>
+    sharePath(await writeCacheFile(fileName, toBase64(bytes)), mimeType),
+  async createTemporaryFile({fileName, mimeType}) {
+    const path = await writeCacheFile(fileName, '');
+    return {
+      appendBytes: bytes =>
+        FileSystem.appendFile(path, toBase64(bytes), 'base64'),
+      readBytes: async (offset, byteCount) =>
+        fromBase64(
+          await FileSystem.readFileChunk(path, offset, byteCount, 'base64'),
+        ),
+      openShareSheet: () => sharePath(path, mimeType),
+      removeFile: () => removeFile(path),
+    };
+  },
   async shareViewAsImage(viewRef, fileName) {
     const base64 = await captureRef(viewRef, {
       format: 'png',
@@ -46,7 +63,7 @@ export const share: Share = {
       // Without this, iOS captures a view taller than the screen as blank.
       useRenderInContext: true,
     });
-    return shareBase64File(fileName, 'image/png', base64);
+    return sharePath(await writeCacheFile(fileName, base64), 'image/png');
   },
   async isWhatsAppInstalled() {
     const results = await Promise.all(

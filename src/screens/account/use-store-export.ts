@@ -2,7 +2,7 @@ import {useEffect, useRef, useState} from 'react';
 import {useDevices} from '../../context/devices.context';
 import {useFormat} from '../../context/format.context';
 import {useStoreContext} from '../../context/store.context';
-import type {SharedFile} from '../../devices/share';
+import type {TemporaryFile} from '../../devices/share';
 import {exportStore} from '../../services/store-export/store-export.service';
 
 /** Runs one export and opens the share sheet on it. Unmounting cancels the export. */
@@ -13,21 +13,23 @@ export function useStoreExport() {
   const controllerRef = useRef<AbortController>(null);
   const [percent, setPercent] = useState<number>();
   // Kept until it is shared, so that a dismissed share sheet costs no second export.
-  const [unsharedFile, setUnsharedFile] = useState<SharedFile>();
+  const [unsharedFile, setUnsharedFile] = useState<TemporaryFile>();
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  async function shareFile(file: SharedFile) {
+  async function shareFile(file: TemporaryFile) {
     setUnsharedFile(file);
-    if ((await share.shareFile(file)) === 'shared') {
+    if ((await file.openShareSheet()) === 'shared') {
       setUnsharedFile(undefined);
     }
   }
 
-  async function createFile(signal: AbortSignal): Promise<SharedFile | null> {
+  async function createFile(
+    signal: AbortSignal,
+  ): Promise<TemporaryFile | null> {
     setPercent(0);
     try {
-      return await exportStore(context, {
+      return await exportStore(context, share, {
         language,
         signal,
         onProgress: progress => setPercent(Math.floor(progress * 100)),

@@ -23,16 +23,14 @@ export function useReportExport(
 
   const shareCsv = useCallback(async () => {
     controllerRef.current = new AbortController();
-    const file = await createReportCsv(context, {
+    const file = await createReportCsv(context, share, {
       definition,
       query,
       language,
       signal: controllerRef.current.signal,
       onProgress: progress => setPercent(Math.floor(progress * 100)),
     }).finally(() => setPercent(null));
-    if (file) {
-      await share.shareFile(file);
-    }
+    await file?.openShareSheet();
   }, [context, definition, query, language, share]);
 
   return {

@@ -1,6 +1,6 @@
 import {utf8fromStringLoose} from '@exodus/bytes/utf8.js';
-import {concatBytes} from '@noble/hashes/utils.js';
-import type {SharedFile} from '../../devices/share';
+import type {Share, TemporaryFile} from '../../devices/share';
+import {writeTemporaryFile} from '../share.service';
 import {BYTE_ORDER_MARK, formatCsvRows} from '../spreadsheet/csv';
 import {getToday, type StoreContext} from '../store-context';
 import {exportReport, type ReportExport} from './report-export.service';
@@ -22,18 +22,22 @@ function createFileName(
 /** Returns null if `request.signal` aborted the export. */
 export async function createReportCsv(
   context: StoreContext,
+  share: Share,
   request: ReportExport,
-): Promise<SharedFile | null> {
-  const chunks = [utf8fromStringLoose(BYTE_ORDER_MARK)];
-  await exportReport(context, request, rows =>
-    chunks.push(utf8fromStringLoose(formatCsvRows(rows, request.language))),
+): Promise<TemporaryFile | null> {
+  const file = await writeTemporaryFile(
+    share,
+    {fileName: createFileName(context, request), mimeType: 'text/csv'},
+    async ({appendBytes}) => {
+      await appendBytes(utf8fromStringLoose(BYTE_ORDER_MARK));
+      await exportReport(context, request, rows =>
+        appendBytes(utf8fromStringLoose(formatCsvRows(rows, request.language))),
+      );
+    },
   );
   if (request.signal?.aborted) {
+    await file.removeFile();
     return null;
   }
-  return {
-    fileName: createFileName(context, request),
-    mimeType: 'text/csv',
-    bytes: concatBytes(...chunks),
-  };
+  return file;
 }

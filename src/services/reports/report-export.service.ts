@@ -70,14 +70,14 @@ function describeQuery(
 export async function exportReport(
   context: StoreContext,
   request: ReportExport,
-  writeRows: (rows: SpreadsheetCell[][]) => void,
+  writeRows: (rows: SpreadsheetCell[][]) => Promise<void>,
 ): Promise<void> {
   const {definition, query, language, ...options} = request;
   const report = await openReport(context, definition, query, language);
   const {columns, figures, notes = []} = report;
   const convertCell = createCellConverter(context);
 
-  writeRows([columns.map(column => column.label)]);
+  await writeRows([columns.map(column => column.label)]);
   await readAllPages(context, report, {...options, range: query.range}, rows =>
     writeRows(
       rows.map(({cells}) =>
@@ -87,11 +87,11 @@ export async function exportReport(
   );
   if (columns.some(column => column.total !== undefined)) {
     const totals = columns.map(({type, total}) => convertCell(type, total));
-    writeRows([
+    await writeRows([
       [getReportTranslator(language)('fields.total'), ...totals.slice(1)],
     ]);
   }
-  writeRows([
+  await writeRows([
     [],
     ...figures.map(({label, type, value}) => [label, convertCell(type, value)]),
     ...notes.map(note => [note]),

@@ -55,14 +55,14 @@ export async function readAllPages(
   context: StoreContext,
   report: Report,
   {range, onProgress, signal}: ExportOptions & Pick<ReportQuery, 'range'>,
-  onRows: (rows: ReportRow[]) => void,
+  onRows: (rows: ReportRow[]) => unknown,
 ): Promise<void> {
   const yieldIfBusy = createTimeSlicer();
   let readRowCount = 0;
   let cursor: Position | null = null;
   while (!signal?.aborted) {
     const page = await report.readRows({cursor, limit: EXPORT_PAGE_SIZE});
-    onRows(page.rows);
+    await onRows(page.rows);
     readRowCount += page.rows.length;
     cursor = page.nextCursor;
     if (!cursor) {

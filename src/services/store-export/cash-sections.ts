@@ -88,7 +88,7 @@ export function createCashSections(
     defineSection(
       createListsReader(context, BOOK_ROWS, bookIds),
       defineFile => [
-        defineFile('cashBookRows', record => [{record}]).withColumns({
+        defineFile('cashBookRows', ({row}) => [{record: row}]).withColumns({
           cashBook: ({record}) => getBookName(record.cashBookId),
           ...format.attributionColumns,
           type: ({record}) => t(BOOK_ROW_TYPE_KEYS[record.type]),

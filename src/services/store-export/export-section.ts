@@ -13,10 +13,16 @@ type Columns<Row> = Partial<
   Record<ColumnName, (row: Row) => SpreadsheetCell | undefined>
 >;
 
+export interface ExportOutput {
+  appendRows(name: FileName, rows: SpreadsheetCell[][]): Promise<void>;
+  /** `progress` is the share of the section written so far. */
+  reportProgress(progress: number): void;
+}
+
 interface ExportFile<Item> {
   name: FileName;
   columnNames: ColumnName[];
-  createRows(item: Item): SpreadsheetCell[][];
+  writeItems(items: Item[], output: ExportOutput): Promise<void>;
 }
 
 /** `selectRows` turns one item of the source into any number of rows. */
@@ -30,21 +36,20 @@ export type SliceReader<Item> = (
   onSlice: (items: Item[], progress: number) => Promise<void>,
 ) => Promise<void>;
 
-interface FileRows {
-  name: FileName;
-  rows: SpreadsheetCell[][];
-}
-
 /** The files that one pass over one source fills. */
 export interface ExportSection {
   /** Its share of the progress bar, relative to the other sections. */
   weight: number;
   files: Pick<ExportFile<never>, 'name' | 'columnNames'>[];
-  readSlices: SliceReader<FileRows>;
+  writeFiles(output: ExportOutput): Promise<void>;
 }
 
-/** Bounds the items in memory, and the work between two yields to the event loop. */
-export const SLICE_SIZE = 200;
+/** The items that are read and parsed at once. */
+export const SLICE_SIZE = 100;
+/** For records that often have hundreds of lines, such as purchases. */
+export const LARGE_RECORD_SLICE_SIZE = 10;
+/** The rows that are formatted and compressed without a yield to the event loop. */
+const ROW_BATCH_SIZE = 100;
 
 function defineFile<Item, Row>(
   name: FileName,
@@ -53,13 +58,17 @@ function defineFile<Item, Row>(
   return {
     withColumns(columns: Columns<Row>): ExportFile<Item> {
       const cellGetters = Object.values(columns);
+      const getCells = (row: Row) =>
+        cellGetters.map(getCell => getCell(row) ?? null);
       return {
         name,
         columnNames: Object.keys(columns) as ColumnName[],
-        createRows: item =>
-          selectRows(item).map(row =>
-            cellGetters.map(getCell => getCell(row) ?? null),
-          ),
+        async writeItems(items, output) {
+          const rows = items.flatMap(selectRows);
+          for (const batch of splitIntoChunks(rows, ROW_BATCH_SIZE)) {
+            await output.appendRows(name, batch.map(getCells));
+          }
+        },
       };
     },
   };
@@ -74,16 +83,13 @@ export function defineSection<Item>(
   return {
     weight,
     files,
-    readSlices: onSlice =>
-      readItems((items, progress) =>
-        onSlice(
-          files.map(({name, createRows}) => ({
-            name,
-            rows: items.flatMap(createRows),
-          })),
-          progress,
-        ),
-      ),
+    writeFiles: output =>
+      readItems(async (items, progress) => {
+        for (const file of files) {
+          await file.writeItems(items, output);
+        }
+        output.reportProgress(progress);
+      }),
   };
 }
 
@@ -119,12 +125,17 @@ export function createGroupReader<GroupRecord, Item>(
   context: StoreContext,
   group: GroupDefinition<GroupRecord>,
   toItem: (records: GroupRecord[]) => Item | null | undefined,
+  sliceSize = SLICE_SIZE,
 ): SliceReader<Item> {
   return onSlice => {
     const endTime = context.clock.now();
     let startTime: number | undefined;
-    const readPage = (request: PageRequest) =>
-      context.view.readPage(group, {...request, order: 'oldestFirst'});
+    const readPage = ({cursor}: PageRequest) =>
+      context.view.readPage(group, {
+        cursor,
+        limit: sliceSize,
+        order: 'oldestFirst',
+      });
     return forEachPage(readPage, ({rows, nextCursor}) => {
       // A list does not know its length, so progress is measured in record time.
       startTime ??= rows[0]?.at ?? 0;
@@ -142,7 +153,7 @@ export function createListsReader<Row extends Position>(
   context: StoreContext,
   list: ListDefinition<Row>,
   listKeys: readonly string[],
-): SliceReader<Row & {listKey: string}> {
+): SliceReader<{listKey: string; row: Row}> {
   return async onSlice => {
     for (const [index, listKey] of listKeys.entries()) {
       const readPage = (request: PageRequest) =>
@@ -153,7 +164,7 @@ export function createListsReader<Row extends Position>(
         });
       await forEachPage(readPage, ({rows}) =>
         onSlice(
-          rows.map(row => ({...row, listKey})),
+          rows.map(row => ({listKey, row})),
           index / listKeys.length,
         ),
       );

@@ -10,6 +10,7 @@ import {
   createGroupReader,
   createListsReader,
   defineSection,
+  LARGE_RECORD_SLICE_SIZE,
   type ExportSection,
 } from './export-section';
 
@@ -28,12 +29,18 @@ function listMovementRows(
   );
 }
 
-function listStockCardRows(entry: LedgerEntry & {listKey: string}) {
+function listStockCardRows({
+  listKey: productId,
+  row: entry,
+}: {
+  listKey: string;
+  row: LedgerEntry;
+}) {
   const record = {
     at: entry.recordedAt ?? entry.at,
     employeeId: entry.employeeId,
   };
-  return entry.untracked ? [] : [{...entry, productId: entry.listKey, record}];
+  return entry.untracked ? [] : [{entry, productId, record}];
 }
 
 function createPurchaseSection(
@@ -42,7 +49,12 @@ function createPurchaseSection(
 ): ExportSection {
   const {t, toMoney, toQuantity} = format;
   return defineSection(
-    createGroupReader(context, GROUPS.purchases, derivePurchaseState),
+    createGroupReader(
+      context,
+      GROUPS.purchases,
+      derivePurchaseState,
+      LARGE_RECORD_SLICE_SIZE,
+    ),
     defineFile => [
       defineFile('purchases', state => [
         {...state, record: state.purchase},
@@ -92,7 +104,12 @@ export function createStockSections(
   const productIds = Array.from(context.view.getTable(TABLES.products).keys());
   return [
     defineSection(
-      createGroupReader(context, GROUPS.stockMovements, records => ({records})),
+      createGroupReader(
+        context,
+        GROUPS.stockMovements,
+        records => ({records}),
+        LARGE_RECORD_SLICE_SIZE,
+      ),
       defineFile => [
         defineFile('stockMovements', ({records}) =>
           listMovementRows(records),
@@ -118,15 +135,20 @@ export function createStockSections(
         defineFile('stockCards', listStockCardRows).withColumns({
           ...format.productColumns,
           ...format.attributionColumns,
-          type: entry => t(`stock:types.${entry.type}`),
-          stockChange: entry => toQuantity(entry.qtyChange),
-          stock: entry => toQuantity(entry.balanceAfter),
+          type: ({entry}) => t(`stock:types.${entry.type}`),
+          stockChange: ({entry}) => toQuantity(entry.qtyChange),
+          stock: ({entry}) => toQuantity(entry.balanceAfter),
         }),
       ],
       STOCK_CARD_WEIGHT,
     ),
     defineSection(
-      createGroupReader(context, GROUPS.costs, ([record]) => record),
+      createGroupReader(
+        context,
+        GROUPS.costs,
+        ([record]) => record,
+        LARGE_RECORD_SLICE_SIZE,
+      ),
       defineFile => [
         defineFile('costChanges', record =>
           record.lines.map(line => ({...line, record})),

@@ -1,9 +1,11 @@
+import {createShareStandIn} from '../../../dev/stand-ins/share';
 import {createLocalShop} from '../../../test/support/local-shop';
 import {
   CARTON_OF_40,
   createStockedProduct,
 } from '../../../test/support/products';
 import {sellProducts} from '../../../test/support/sell';
+import {captureSharedFile} from '../../../test/support/shared-file';
 import {readStoreArchive} from '../../../test/support/store-archive';
 import {accountMessages} from '../../locales/en/account';
 import {sumBy} from '../../utils/collections';
@@ -21,18 +23,24 @@ import {exportStore} from './store-export.service';
 
 let context;
 let productId;
+let share;
 
 beforeEach(async () => {
+  share = createShareStandIn();
   context = await createLocalShop({settings: {name: 'Toko A/B & Co.'}});
   productId = await createStockedProduct(context, {extraUnits: [CARTON_OF_40]});
 });
 
+function exportArchive(language) {
+  return captureSharedFile(device => exportStore(context, device, {language}));
+}
+
 async function exportFiles() {
-  return readStoreArchive((await exportStore(context, {language: 'en'})).bytes);
+  return readStoreArchive((await exportArchive('en')).bytes);
 }
 
 test('the archive has a safe name and every file, empty ones included', async () => {
-  const {fileName, bytes} = await exportStore(context, {language: 'en'});
+  const {fileName, bytes} = await exportArchive('en');
 
   expect(fileName).toBe('lacinota-toko-a-b-co-2027-01-04.zip');
   expect(Object.keys(readStoreArchive(bytes)).sort()).toEqual(
@@ -183,7 +191,7 @@ test('a name cannot run as a formula or split its row', async () => {
 
 test('Indonesian files use semicolons and decimal commas', async () => {
   await sellProducts(context, [[productId, 250]]);
-  const {bytes} = await exportStore(context, {language: 'id'});
+  const {bytes} = await exportArchive('id');
 
   expect(readStoreArchive(bytes, ';')['rincian-penjualan.csv']).toMatchObject([
     {Jumlah: '0,25', Nominal: '625'},
@@ -214,7 +222,7 @@ describe('with more than two slices of sales', () => {
 
   test('progress rises to 1', async () => {
     const values = [];
-    await exportStore(context, {
+    await exportStore(context, share.device, {
       language: 'en',
       onProgress: value => values.push(value),
     });
@@ -229,7 +237,7 @@ test('an abort stops the export at the next slice', async () => {
   const onProgress = jest.fn(() => controller.abort());
 
   await expect(
-    exportStore(context, {
+    exportStore(context, share.device, {
       language: 'en',
       signal: controller.signal,
       onProgress,
@@ -238,8 +246,31 @@ test('an abort stops the export at the next slice', async () => {
   expect(onProgress).toHaveBeenCalledTimes(1);
 });
 
+test('a finished export leaves only the archive in the cache', async () => {
+  await exportStore(context, share.device, {language: 'en'});
+
+  expect(share.controls.listTemporaryFiles()).toEqual([
+    'lacinota-toko-a-b-co-2027-01-04.zip',
+  ]);
+});
+
+test('an aborted export leaves no file in the cache', async () => {
+  const controller = new AbortController();
+
+  await expect(
+    exportStore(context, share.device, {
+      language: 'en',
+      signal: controller.signal,
+      onProgress: progress => progress === 1 && controller.abort(),
+    }),
+  ).rejects.toMatchObject({code: 'exportAborted'});
+  expect(share.controls.listTemporaryFiles()).toEqual([]);
+});
+
 test('a cashier cannot export', async () => {
   await expect(
-    exportStore(await createLocalShop({role: 'cashier'}), {language: 'en'}),
+    exportStore(await createLocalShop({role: 'cashier'}), share.device, {
+      language: 'en',
+    }),
   ).rejects.toMatchObject({code: 'permissionDenied'});
 });

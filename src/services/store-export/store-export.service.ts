@@ -1,10 +1,11 @@
-import type {SharedFile} from '../../devices/share';
+import type {Share, TemporaryFile} from '../../devices/share';
 import {assertPermission} from '../../domain/permissions';
 import type {Language} from '../../models/common.model';
 import {AppError} from '../../utils/app-error';
 import {sumBy} from '../../utils/collections';
 import {createTimeSlicer} from '../../utils/time-slicing';
 import {getSettings} from '../settings.service';
+import {writeTemporaryFile} from '../share.service';
 import {BYTE_ORDER_MARK, formatCsvRows} from '../spreadsheet/csv';
 import {getToday, type StoreContext} from '../store-context';
 import {createCashSections} from './cash-sections';
@@ -30,13 +31,11 @@ function createArchiveName(context: StoreContext): string {
   return `${['lacinota', ...nameWords, getToday(context)].join('-')}.zip`;
 }
 
-/** Writes all of the store's data on this phone as a ZIP of CSV files. Rejects once `signal` aborts. */
-export async function exportStore(
+async function writeCsvFiles(
   context: StoreContext,
-  {language, signal, onProgress}: StoreExportOptions,
-): Promise<SharedFile> {
-  assertPermission(context.access, 'owner');
-  await context.view.flush();
+  writer: ZipWriter,
+  {language, onProgress}: StoreExportOptions,
+): Promise<void> {
   const format = createExportFormat(context, language);
   const sections = [
     ...createCatalogueSections(context, format),
@@ -44,7 +43,6 @@ export async function exportStore(
     ...createStockSections(context, format),
     ...createCashSections(context, format),
   ];
-  const writer = new ZipWriter();
   const appendText = (name: FileName, text: string) =>
     writer.appendText(`${format.t(`export.files.${name}`)}.csv`, text);
 
@@ -52,28 +50,51 @@ export async function exportStore(
     const headers = columnNames.map(column =>
       format.t(`export.columns.${column}`),
     );
-    appendText(name, BYTE_ORDER_MARK + formatCsvRows([headers], language));
+    await appendText(
+      name,
+      BYTE_ORDER_MARK + formatCsvRows([headers], language),
+    );
   }
 
-  const yieldIfBusy = createTimeSlicer();
   const totalWeight = sumBy(sections, section => section.weight);
   let finishedWeight = 0;
-  for (const {weight, readSlices} of sections) {
-    await readSlices(async (files, progress) => {
-      if (signal?.aborted) {
-        throw new AppError('exportAborted', 'signal aborted the export');
-      }
-      for (const {name, rows} of files) {
-        appendText(name, formatCsvRows(rows, language));
-        await yieldIfBusy();
-      }
-      onProgress?.((finishedWeight + weight * progress) / totalWeight);
+  for (const {weight, writeFiles} of sections) {
+    await writeFiles({
+      appendRows: (name, rows) =>
+        appendText(name, formatCsvRows(rows, language)),
+      reportProgress: progress =>
+        onProgress?.((finishedWeight + weight * progress) / totalWeight),
     });
     finishedWeight += weight;
   }
-  return {
-    fileName: createArchiveName(context),
-    mimeType: 'application/zip',
-    bytes: await writer.finishArchive(),
-  };
+}
+
+/**
+ * Writes all of the store's data on this phone as a ZIP of CSV files. Rejects
+ * once `options.signal` aborts. A rejected export leaves no file behind.
+ */
+export async function exportStore(
+  context: StoreContext,
+  share: Share,
+  options: StoreExportOptions,
+): Promise<TemporaryFile> {
+  assertPermission(context.access, 'owner');
+  await context.view.flush();
+  const yieldIfBusy = createTimeSlicer();
+  const writer = new ZipWriter(share, async () => {
+    await yieldIfBusy();
+    if (options.signal?.aborted) {
+      throw new AppError('exportAborted', 'signal aborted the export');
+    }
+  });
+  try {
+    await writeCsvFiles(context, writer, options);
+    return await writeTemporaryFile(
+      share,
+      {fileName: createArchiveName(context), mimeType: 'application/zip'},
+      file => writer.writeArchive(file),
+    );
+  } finally {
+    await writer.removeSpoolFiles();
+  }
 }

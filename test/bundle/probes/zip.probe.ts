@@ -1,13 +1,22 @@
 import {utf8toString} from '@exodus/bytes/utf8.js';
 import {unzipSync} from 'fflate';
 import {ZipWriter} from '../../../src/services/store-export/zip-writer';
+import {captureSharedFile} from '../../support/shared-file';
 
 export async function runProbe() {
-  const writer = new ZipWriter();
-  writer.appendText('a.csv', 'Roti ');
-  writer.appendText('b.csv', 'Café');
-  writer.appendText('a.csv', '🍞');
-  const files = unzipSync(await writer.finishArchive());
+  const {bytes: archive} = await captureSharedFile(async share => {
+    const writer = new ZipWriter(share, async () => {});
+    await writer.appendText('a.csv', 'Roti ');
+    await writer.appendText('b.csv', 'Café');
+    await writer.appendText('a.csv', '🍞');
+    const file = await share.createTemporaryFile({
+      fileName: 'probe.zip',
+      mimeType: 'application/zip',
+    });
+    await writer.writeArchive(file);
+    return file;
+  });
+  const files = unzipSync(archive);
   return Object.entries(files).map(([name, bytes]) => [
     name,
     utf8toString(bytes),

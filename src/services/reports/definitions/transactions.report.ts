@@ -40,11 +40,11 @@ function createRow(
     id,
     link: {type: 'record', source: {...getPosition(sale), group: 'sales'}},
     cells: {
-      ...cells,
       time: at,
       receipt: formatReceiptNumber(sale),
       customer: sale.customerName,
       employee: employeeName,
+      ...cells,
     },
   };
 }
