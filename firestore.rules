@@ -76,14 +76,20 @@ service cloud.firestore {
         return getRecord().jpeg is bytes && getRecord().jpeg.size() <= 200000;
       }
 
-      function hasSaleHeader() {
-        let sale = getRecord();
-        let addedTax = sale.taxIncluded ? 0 : sale.tax;
-        return sale.lines.size() >= 1
-          && sale.lines.size() <= 1000
-          && sale.total is int
+      function hasSaleTotal(sale) {
+        return sale.total is int
           && sale.total >= 0
-          && sale.total == sale.subtotal - sale.discount + addedTax;
+          && sale.total == sale.subtotal - sale.discount + (sale.taxIncluded ? 0 : sale.tax);
+      }
+
+      // `details` is the JSON text of the sale's other fields. Every reader validates it.
+      function isSale(sale) {
+        return sale.keys().toSet() == ['kind', 'id', 'version', 'employeeId', 'subtotal', 'discount',
+            'taxIncluded', 'tax', 'total', 'details', 'ownerId', 'syncedAt'].toSet()
+          && sale.kind == 'sale'
+          && sale.details is string
+          && sale.details.size() <= 400000
+          && hasSaleTotal(sale);
       }
 
       match /settings/{id} {
@@ -189,10 +195,7 @@ service cloud.firestore {
 
       match /sales/{id} {
         allow read: if isMember();
-        allow create: if isMember() && hasEnvelope(id) && hasSaleHeader()
-          && isKind('sale', ['sequence', 'store', 'customerId', 'customerName', 'lines', 'subtotal',
-            'discount', 'taxRate', 'taxName', 'taxIncluded', 'tax', 'total', 'rounding', 'payments',
-            'tendered'], ['dueDay', 'customerBalance']);
+        allow create: if isMember() && hasEnvelope(id) && isSale(getRecord());
       }
 
       match /payments/{id} {

@@ -12,6 +12,7 @@ import {
 import {FORMAT_VERSION, type Envelope} from '../../src/models/common.model';
 import type {RecordKey} from '../../src/models/handover.model';
 import type {Member} from '../../src/models/member.model';
+import {encodeRecord} from '../../src/models/record-document';
 import type {StoreRecord} from '../../src/models/record.model';
 import {firestore} from './firebase';
 
@@ -33,12 +34,11 @@ export function toRecordDocument(
   record: StoreRecord,
   ownerId: string,
 ): DocumentData {
-  return {...record, ownerId, syncedAt: FieldValue.serverTimestamp()};
-}
-
-export function fromRecordDocument(document: DocumentData): unknown {
-  const {ownerId, syncedAt, ...record} = document;
-  return record;
+  return {
+    ...encodeRecord(record),
+    ownerId,
+    syncedAt: FieldValue.serverTimestamp(),
+  };
 }
 
 /** The envelope of a record that a Function writes now on behalf of `member`. */

@@ -32,7 +32,7 @@ export type PackManifest = z.infer<typeof packManifestSchema>;
 
 export interface PackEntry {
   cursor: SyncCursor;
-  /** The document without `ownerId` and `syncedAt`. It has not been validated. */
+  /** The result of `decodeRecord`. It has not been validated. */
   record: unknown;
 }
 

@@ -26,7 +26,7 @@ export interface OutgoingDocument {
 }
 
 export interface IncomingDocument {
-  /** Without `ownerId`, `syncedAt` and `jpeg`. It has not been validated. */
+  /** The result of `decodeRecord`. It has not been validated. */
   record: unknown;
   jpegBase64?: string;
 }

@@ -8,6 +8,7 @@ import {
   type Firestore,
 } from 'firebase-admin/firestore';
 import {COLLECTION_BY_KIND} from '../../src/models/collection.model';
+import {encodeRecord} from '../../src/models/record-document';
 import type {StoreRecord} from '../../src/models/record.model';
 import {splitIntoChunks} from '../../src/utils/collections';
 import {getProjectId} from './config';
@@ -50,7 +51,7 @@ export async function seedRecords(
     const batch = firestore.batch();
     for (const record of chunk) {
       batch.create(firestore.doc(getRecordPath(storeId, record)), {
-        ...record,
+        ...encodeRecord(record),
         ownerId: record.employeeId,
         syncedAt: syncedAt
           ? Timestamp.fromMillis(syncedAt)

@@ -1,4 +1,5 @@
 import {HANDOVER_LIMITS} from '../../src/models/handover.model';
+import {encodeRecord} from '../../src/models/record-document';
 import {getAdminFirestore, getRecordPath, seedRecords} from '../emulator/admin';
 import {
   addEmployee,
@@ -96,7 +97,7 @@ test('an accepted record belongs to the owner and still names the cashier', asyn
   await resolveHandovers('accepted');
   expect(await getStatus(sale)).toBe('accepted');
   expect(await getStoredDocument(sale)).toEqual({
-    ...sale,
+    ...encodeRecord(sale),
     ownerId: owner.userId,
     syncedAt: expect.anything(),
   });
@@ -135,7 +136,7 @@ test("a handover cannot replace another person's record", async () => {
   await submitRecords([sale]);
   await resolveHandovers('accepted');
   expect(await getStatus(sale)).toBe('rejected');
-  expect(await getStoredDocument(sale)).toMatchObject(ownerSale);
+  expect(await getStoredDocument(sale)).toMatchObject(encodeRecord(ownerSale));
 });
 
 test('a status is visible only to the submitter', async () => {

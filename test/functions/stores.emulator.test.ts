@@ -3,6 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {JAKARTA_UTC_OFFSET_MINUTES} from '../../dev/backend/test-accounts';
 import {checkIn} from '../../functions/src/stores/device.service';
 import {validateRecord} from '../../src/domain/record-validation';
+import {decodeRecord} from '../../src/models/record-document';
 import {MAX_STORE_COUNT} from '../../src/models/api.model';
 import {getAdminAuth, getAdminFirestore, seedRecords} from '../emulator/admin';
 import {
@@ -58,8 +59,9 @@ describe('createStore', () => {
     ['paymentMethods', 4],
   ])('writes valid initial %s', async (collection, expectedCount) => {
     const statuses = (await listDocuments(collection)).map(
-      ({ownerId, syncedAt, ...record}) =>
-        validateRecord(record, JAKARTA_UTC_OFFSET_MINUTES).status,
+      document =>
+        validateRecord(decodeRecord(document), JAKARTA_UTC_OFFSET_MINUTES)
+          .status,
     );
     expect(statuses).toEqual(Array(expectedCount).fill('valid'));
   });

@@ -1,7 +1,9 @@
 import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {envelopeSchema} from '../../src/models/common.model';
+import {encodeRecord} from '../../src/models/record-document';
 import {RECORD_SCHEMAS} from '../../src/models/record.model';
+import {createSampleRecord} from '../emulator/sample-records';
 
 const RULES = readFileSync(join(__dirname, '../../firestore.rules'), 'utf8');
 const COMMON_FIELDS = [...Object.keys(envelopeSchema.shape), 'kind'];
@@ -32,7 +34,17 @@ test.each(SCHEMAS.filter(([, {shape}]) => 'set' in shape))(
   },
 );
 
-test.each(SCHEMAS.filter(([, {shape}]) => !('set' in shape)))(
+test("the rules list the fields of a sale's document", () => {
+  const document = encodeRecord(createSampleRecord('sale', 'cashier'));
+
+  expect(getListArguments("== ['kind'")).toEqual([
+    [...Object.keys(document), 'ownerId', 'syncedAt'].sort(),
+  ]);
+});
+
+test.each(
+  SCHEMAS.filter(([kind, {shape}]) => kind !== 'sale' && !('set' in shape)),
+)(
   'the rules list the required and optional fields of a %s',
   (kind, {shape}) => {
     const fields = Object.keys(shape).filter(

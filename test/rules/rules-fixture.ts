@@ -15,6 +15,7 @@ import {join} from 'node:path';
 import {GRANTS, type Grant} from '../../src/models/access.model';
 import {COLLECTION_BY_KIND} from '../../src/models/collection.model';
 import {getMemberPath, type Member} from '../../src/models/member.model';
+import {encodeRecord} from '../../src/models/record-document';
 import type {RecordKind, StoreRecord} from '../../src/models/record.model';
 import {getAdminFirestore, getRecordPath} from '../emulator/admin';
 import {
@@ -168,7 +169,7 @@ export function toDocument(actor: Actor, record: StoreRecord) {
     ownerId: actor.userId,
     syncedAt: serverTimestamp(),
     ...(hasJpeg && {jpeg: createJpeg(10)}),
-    ...record,
+    ...encodeRecord(record),
   };
 }
 

@@ -4,6 +4,7 @@ import {createSeededRandom} from '../../dev/seeded-random';
 import {GRANTS} from '../../src/models/access.model';
 import {COLLECTIONS} from '../../src/models/collection.model';
 import {SETTLE_DELAY_MS} from '../../src/models/pack.model';
+import {decodeRecord} from '../../src/models/record-document';
 import {recordCashEntry} from '../../src/services/cash-entry.service';
 import {savePhoto} from '../../src/services/photo.service';
 import {sleep} from '../../src/utils/timeout';
@@ -29,7 +30,9 @@ async function readServerRecords(storeId) {
       getAdminFirestore().collection(`stores/${storeId}/${name}`).get(),
     ),
   );
-  return snapshots.flatMap(({docs}) => docs.map(document => document.data()));
+  return snapshots.flatMap(({docs}) =>
+    docs.map(document => decodeRecord(document.data())),
+  );
 }
 
 /** The test's own timeout bounds the wait. */
@@ -135,7 +138,7 @@ test('a sale that the rules refuse blocks no other', async () => {
   const {owner, storeId} = shop;
   const [sale] = await shop.sellUnits(owner, 4);
   await owner.context.outbox.append([
-    {storeId, record: {...sale, id: 'bad', unknownField: 1}},
+    {storeId, record: {...sale, id: 'bad', total: 1}},
   ]);
   await shop.sellUnits(owner, 4);
   await owner.push();

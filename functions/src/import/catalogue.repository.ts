@@ -12,9 +12,10 @@ import {
   type Product,
   type ProductFields,
 } from '../../../src/models/product.model';
+import {decodeRecord} from '../../../src/models/record-document';
 import {groupBy} from '../../../src/utils/collections';
 import {firestore, getCollection} from '../firebase';
-import {fromRecordDocument, getRecordCollection} from '../records';
+import {getRecordCollection} from '../records';
 import {compactPatches} from './compact-patches';
 
 /** Below Firestore's limit of 1 MiB a document. */
@@ -75,7 +76,7 @@ function queryPatchesAfter(storeId: string, syncedAt: number) {
 function listValidPatches({docs}: QuerySnapshot, utcOffsetMinutes: number) {
   return docs.flatMap(snapshot => {
     const result = validateRecord(
-      fromRecordDocument(snapshot.data()),
+      decodeRecord(snapshot.data()),
       utcOffsetMinutes,
     );
     return result.status === 'valid' && result.record.kind === 'product'

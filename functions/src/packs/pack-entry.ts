@@ -1,7 +1,7 @@
 import type {QueryDocumentSnapshot, Timestamp} from 'firebase-admin/firestore';
 import * as z from 'zod';
 import {encodePack, type PackEntry} from '../../../src/models/pack.model';
-import {fromRecordDocument} from '../records';
+import {decodeRecord} from '../../../src/models/record-document';
 
 /** Below Firestore's limit of 1 MiB a document. */
 export const MAX_PACK_BYTES = 1_000_000;
@@ -28,7 +28,7 @@ export function toPackEntry(snapshot: QueryDocumentSnapshot): PackEntry {
   const document = snapshot.data();
   const {seconds, nanoseconds}: Timestamp = document.syncedAt;
   const cursor = {seconds, nanoseconds, id: snapshot.id};
-  const entry = {cursor, record: fromRecordDocument(document)};
+  const entry = {cursor, record: decodeRecord(document)};
   if (jsonSchema.safeParse(entry.record).success && fitsInPack(entry)) {
     return entry;
   }

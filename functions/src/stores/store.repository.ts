@@ -1,3 +1,4 @@
+import {decodeRecord} from '../../../src/models/record-document';
 import {mergePatches} from '../../../src/domain/patch';
 import {
   DEFAULT_SETTINGS,
@@ -5,7 +6,7 @@ import {
 } from '../../../src/models/settings.model';
 import {AppError} from '../../../src/utils/app-error';
 import {getCollection} from '../firebase';
-import {fromRecordDocument, getRecordCollection} from '../records';
+import {getRecordCollection} from '../records';
 import type {Transaction} from 'firebase-admin/firestore';
 
 /** What only the server may set. A store's name and tax rate are `settings` records. */
@@ -39,8 +40,7 @@ export async function getStoreName(storeId: string): Promise<string> {
     .get();
   const patches = docs.flatMap(
     snapshot =>
-      settingsPatchSchema.safeParse(fromRecordDocument(snapshot.data())).data ??
-      [],
+      settingsPatchSchema.safeParse(decodeRecord(snapshot.data())).data ?? [],
   );
   return mergePatches(DEFAULT_SETTINGS, patches).name;
 }

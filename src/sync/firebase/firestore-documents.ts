@@ -1,4 +1,5 @@
 import type {PackEntry, SyncCursor} from '../../models/pack.model';
+import {decodeRecord} from '../../models/record-document';
 import type {CollectionKey, RecordQuery} from '../backend';
 
 // The lite and the full SDK have the same functions, but their objects do not
@@ -44,8 +45,11 @@ export function createQueryConstraints<Constraint>(
 }
 
 export function toPackEntry(snapshot: RecordSnapshot): PackEntry {
-  const {ownerId, syncedAt, ...record} = snapshot.data();
+  const document = snapshot.data();
   // The rules accept only the server's timestamp as `syncedAt`.
-  const {seconds, nanoseconds} = syncedAt as Omit<SyncCursor, 'id'>;
-  return {cursor: {seconds, nanoseconds, id: snapshot.id}, record};
+  const {seconds, nanoseconds} = document.syncedAt as Omit<SyncCursor, 'id'>;
+  return {
+    cursor: {seconds, nanoseconds, id: snapshot.id},
+    record: decodeRecord(document),
+  };
 }

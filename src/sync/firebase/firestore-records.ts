@@ -19,6 +19,7 @@ import {
 } from 'firebase/firestore/lite';
 import {COLLECTION_BY_KIND} from '../../models/collection.model';
 import {decodePack, getPackPath, type PackEntry} from '../../models/pack.model';
+import {decodeRecord, encodeRecord} from '../../models/record-document';
 import {createTimeSlicer} from '../../utils/time-slicing';
 import type {BackendSession, CollectionKey, RecordQuery} from '../backend';
 import {createBackendError} from '../backend-error';
@@ -62,7 +63,7 @@ export function createFirestoreRecords(
         for (const {storeId, record, jpegBase64} of documents) {
           const key = {storeId, collection: COLLECTION_BY_KIND[record.kind]};
           batch.set(getReference(key, record.id), {
-            ...record,
+            ...encodeRecord(record),
             jpeg: jpegBase64 && Bytes.fromBase64String(jpegBase64),
             ownerId,
             syncedAt: serverTimestamp(),
@@ -76,9 +77,10 @@ export function createFirestoreRecords(
       if (!snapshot.exists()) {
         return null;
       }
-      const {ownerId, syncedAt, jpeg, ...record} = snapshot.data();
-      return jpeg instanceof Bytes
-        ? {record, jpegBase64: jpeg.toBase64()}
+      const document = snapshot.data();
+      const record = decodeRecord(document);
+      return document.jpeg instanceof Bytes
+        ? {record, jpegBase64: document.jpeg.toBase64()}
         : {record};
     },
 
