@@ -6,18 +6,26 @@ import type {OutboxUnit} from './outbox';
 import {isPhotoRecord} from './photo-cache';
 import type {PushContext} from './push.types';
 
-const MAX_BATCH_RECORD_COUNT = 50;
+export const MAX_BATCH_RECORD_COUNT = 50;
 /** In the unit of `getRecordWeight`: about 170 kB. */
 const MAX_BATCH_WEIGHT = 1000;
 const MIN_RECORD_WEIGHT = MAX_BATCH_WEIGHT / MAX_BATCH_RECORD_COUNT;
 
-export function hasPhoto(unit: OutboxUnit): boolean {
+function hasPhoto(unit: OutboxUnit): boolean {
   return unit.entries.some(({record}) => isPhotoRecord(record));
 }
 
 function getUnitWeight(unit: OutboxUnit): number {
   return sumBy(unit.entries, ({record}) =>
     Math.max(MIN_RECORD_WEIGHT, getRecordWeight(record)),
+  );
+}
+
+/** Whether `unit` has a photo, or is by itself larger than a batch of `maxWeight`. */
+export function isLargeUnit(unit: OutboxUnit, maxWeight: number): boolean {
+  return (
+    hasPhoto(unit) ||
+    sumBy(unit.entries, ({record}) => getRecordWeight(record)) > maxWeight
   );
 }
 

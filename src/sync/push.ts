@@ -8,13 +8,16 @@ import {handOverUnits, isWaitingForReview} from './handover';
 import type {OutboxUnit} from './outbox';
 import {
   acknowledgeUnits,
-  hasPhoto,
+  isLargeUnit,
   loadDocuments,
+  MAX_BATCH_RECORD_COUNT,
   takeBatch,
 } from './outgoing-units';
 import type {PushContext} from './push.types';
 
 const UNITS_PER_READ = 200;
+/** A link that commits a full batch in this time has room for two within the timeout. */
+const FAST_COMMIT_MS = 5000;
 
 function findAccessRefusal(
   {entries}: OutboxUnit,
@@ -110,23 +113,37 @@ async function commitBatch(
   return true;
 }
 
-/** The server does not say which document it refused, or why. */
-async function sendBatch(
+/** Commits `batches` concurrently, then resolves their refusals one at a time. */
+async function sendBatches(
   context: PushContext,
-  batch: readonly OutboxUnit[],
+  batches: readonly (readonly OutboxUnit[])[],
 ): Promise<void> {
-  const units = batch.filter(unit => !isWaitingForReview(context, unit));
-  if (units.length === 0 || (await commitBatch(context, units))) {
-    return;
+  const commits = batches
+    .map(batch => batch.filter(unit => !isWaitingForReview(context, unit)))
+    .filter(units => units.length > 0)
+    .map(units => ({units, isAccepted: commitBatch(context, units)}));
+  // No commit may outlive this push, or the next push would send its units again.
+  await Promise.allSettled(commits.map(({isAccepted}) => isAccepted));
+  for (const {units, isAccepted} of commits) {
+    if (!(await isAccepted)) {
+      await resolveRefusal(context, units);
+    }
   }
+}
+
+/** The server does not say which document it refused, or why. */
+async function resolveRefusal(
+  context: PushContext,
+  units: readonly OutboxUnit[],
+): Promise<void> {
   const permitted = await handOverForbiddenUnits(context, units);
   const unsent = await acknowledgeCommittedUnits(context, permitted);
   if (unsent.length < units.length) {
-    await sendBatch(context, unsent);
+    await sendBatches(context, [unsent]);
   } else if (units.length > 1) {
     const middle = Math.ceil(units.length / 2);
-    await sendBatch(context, units.slice(0, middle));
-    await sendBatch(context, units.slice(middle));
+    await sendBatches(context, [units.slice(0, middle)]);
+    await sendBatches(context, [units.slice(middle)]);
   } else if (units[0]?.refusal !== 'rejected') {
     await context.outbox.setRefusal(units, 'rejected');
   } else {
@@ -137,32 +154,82 @@ async function sendBatch(
   }
 }
 
+/** Takes the unit that has failed least often out of `largeUnits`, and sends it. */
+async function sendLargeUnit(
+  context: PushContext,
+  largeUnits: OutboxUnit[],
+): Promise<void> {
+  const {uploadFailureCounts} = context;
+  const countFailures = ({index}: OutboxUnit) =>
+    uploadFailureCounts.get(index) ?? 0;
+  const unit = largeUnits.reduce((best, other) =>
+    countFailures(other) < countFailures(best) ? other : best,
+  );
+  largeUnits.splice(largeUnits.indexOf(unit), 1);
+  try {
+    // A request is not cancelled by its timeout, so it may have arrived since.
+    const unsent =
+      countFailures(unit) > 0
+        ? await acknowledgeCommittedUnits(context, [unit])
+        : [unit];
+    await sendBatches(context, [unsent]);
+    uploadFailureCounts.delete(unit.index);
+  } catch (error) {
+    uploadFailureCounts.set(unit.index, countFailures(unit) + 1);
+    throw error;
+  }
+}
+
 /**
- * Sends a set of the outbox's units, oldest first and one batch at a time. Units
- * with photos go last, and yield to any unit that is appended meanwhile.
+ * Sends a set of the outbox's units, oldest first, one batch at a time or two on
+ * a fast link. Large units go last and alone, and yield to any unit that is
+ * appended meanwhile, so one that keeps timing out blocks no other.
  */
 export async function pushUnits(
   context: PushContext,
   set: 'waiting' | 'refused',
 ): Promise<void> {
-  const photoUnits: OutboxUnit[] = [];
+  const {outbox, batchWeight, uploadFailureCounts, getMonotonicTime} = context;
+  const smallUnits: OutboxUnit[] = [];
+  const largeUnits: OutboxUnit[] = [];
   let minIndex = 0;
-  for (;;) {
-    const units = await context.outbox.readUnits(set, minIndex, UNITS_PER_READ);
-    const lastUnit = units.at(-1);
-    if (lastUnit) {
-      minIndex = lastUnit.index + 1;
-      photoUnits.push(...units.filter(hasPhoto));
-      const otherUnits = units.filter(unit => !hasPhoto(unit));
-      while (otherUnits.length > 0) {
-        await sendBatch(
-          context,
-          takeBatch(otherUnits, context.batchWeight.value),
-        );
-        context.batchWeight.recordSuccess();
+  let batchCount = 1;
+
+  /** Reads until `smallUnits` holds more than two batches, or the set is exhausted. */
+  async function fillQueues() {
+    while (smallUnits.length <= 2 * MAX_BATCH_RECORD_COUNT) {
+      const units = await outbox.readUnits(set, minIndex, UNITS_PER_READ);
+      for (const unit of units) {
+        const isLarge =
+          uploadFailureCounts.has(unit.index) ||
+          isLargeUnit(unit, batchWeight.value);
+        (isLarge ? largeUnits : smallUnits).push(unit);
+        minIndex = unit.index + 1;
       }
-    } else if (photoUnits.length > 0) {
-      await sendBatch(context, photoUnits.splice(0, 1));
+      if (units.length < UNITS_PER_READ) {
+        return;
+      }
+    }
+  }
+
+  async function sendSmallUnits() {
+    const startTime = getMonotonicTime();
+    const batches = Array.from({length: batchCount}, () =>
+      takeBatch(smallUnits, batchWeight.value),
+    );
+    await sendBatches(context, batches);
+    batchWeight.recordSuccess();
+    const wereBatchesFull = smallUnits.length > 0;
+    const isLinkFast = getMonotonicTime() - startTime <= FAST_COMMIT_MS;
+    batchCount = wereBatchesFull && isLinkFast ? 2 : 1;
+  }
+
+  for (;;) {
+    await fillQueues();
+    if (smallUnits.length > 0) {
+      await sendSmallUnits();
+    } else if (largeUnits.length > 0) {
+      await sendLargeUnit(context, largeUnits);
     } else {
       return;
     }

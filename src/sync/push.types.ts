@@ -13,6 +13,9 @@ export interface PushContext {
   localData: LocalData;
   photos: PhotoCache;
   batchWeight: AdaptiveLimit;
+  /** By outbox index: the failed uploads of each large unit since start-up. */
+  uploadFailureCounts: Map<number, number>;
+  getMonotonicTime(): number;
   /** Checks the session, and reads the present and former memberships from the server. */
   fetchMemberships(): Promise<readonly Membership[]>;
   /** Stores that have taken all the handovers they can, as learned during this push. */

@@ -24,6 +24,7 @@ export class AccountSession {
   readonly checkInTask: RetryingTask;
   readonly pushTask: RetryingTask;
   private readonly batchWeight = createBatchWeightLimit();
+  private readonly uploadFailureCounts = new Map<number, number>();
   private readonly unsubscribeFromOutbox: Unsubscribe;
   /** Monotonic time at which refused units are sent again. */
   private refusedRetryAt = 0;
@@ -131,7 +132,8 @@ export class AccountSession {
   }
 
   private createPushContext(): PushContext {
-    const {devices, localData, photos, reportSyncError} = this.resources;
+    const {devices, localData, photos, system, reportSyncError} =
+      this.resources;
     let checkIn: Promise<void> | undefined;
     return {
       userId: this.userId,
@@ -140,6 +142,8 @@ export class AccountSession {
       localData,
       photos,
       batchWeight: this.batchWeight,
+      uploadFailureCounts: this.uploadFailureCounts,
+      getMonotonicTime: system.getMonotonicTime,
       fullHandoverStoreIds: new Set(),
       logHandovers: entries =>
         addToHandoverLog(devices.storage, this.userId, entries),
