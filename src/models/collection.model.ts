@@ -12,11 +12,7 @@ export type Audience = 'members' | 'suppliersGrant' | 'subject' | 'owners';
  */
 export type LoadPhase = 'catalogue' | 'history' | 'onDemand';
 
-/**
- * The collections under `stores/{storeId}`. A new phone loads them in this
- * order: costs and movements come before the sales that they value, so that
- * ledgers are appended to instead of replayed.
- */
+/** The collections under `stores/{storeId}`. */
 export const COLLECTIONS = {
   settings: {audience: 'members', phase: 'catalogue'},
   paymentMethods: {audience: 'members', phase: 'catalogue'},

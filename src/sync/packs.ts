@@ -1,16 +1,18 @@
 import type {ApiResponse} from '../models/api.model';
 import type {CollectionName} from '../models/collection.model';
-import type {PackManifest} from '../models/pack.model';
+import type {PackEntry, PackManifest} from '../models/pack.model';
+import {createSerialQueue} from '../utils/serial-queue';
 import type {BackendSession} from './backend';
 import {hasErrorCode} from './backend-error';
+import type {CollectionBatch} from './collection-batch';
 import {isCursorAfter} from './collection-cursor';
 import type {StoreMembership} from './local-data';
-import type {PullState} from './pull-state';
+import type {CollectionState, PullState} from './pull-state';
 
 /** Storage folds large batches faster per record. */
-const PACKS_PER_SAVE = 2;
+const PACKS_PER_BATCH = 2;
 
-type PackListing = ApiResponse<'buildPacks'>;
+export type PackListing = ApiResponse<'buildPacks'>;
 
 export interface PackSource {
   membership: StoreMembership;
@@ -37,63 +39,72 @@ export async function requestPacks(
   }
 }
 
-async function readListedPacks(
-  {session, membership, state, onProgress}: PackSource,
-  collection: CollectionName,
-  {cursor: lastPacked, packCount}: PackManifest,
-): Promise<void> {
-  const key = {storeId: membership.storeId, collection};
-  while (state.getCollection(collection).nextPackIndex < packCount) {
-    const {settled, settledCount, nextPackIndex} =
-      state.getCollection(collection);
-    if (!lastPacked || !isCursorAfter(lastPacked, settled)) {
-      await state.saveUpdates([
-        {collection, changes: {nextPackIndex: packCount}},
-      ]);
-      return;
-    }
-    const packs = await Promise.all(
-      Array.from(
-        {length: Math.min(PACKS_PER_SAVE, packCount - nextPackIndex)},
-        (_, offset) => session.readPack(key, nextPackIndex + offset),
-      ),
-    );
-    const entries = packs
-      .flat()
-      .filter(({cursor}) => isCursorAfter(cursor, settled));
-    const changes = {
-      settled: entries.at(-1)?.cursor ?? settled,
-      settledCount: settledCount + entries.length,
-      windows: [],
-      nextPackIndex: nextPackIndex + packs.length,
-    };
-    await state.saveUpdates([{collection, entries, changes}]);
-    onProgress();
-  }
+interface DownloadedPack {
+  collection: CollectionName;
+  packIndex: number;
+  entries: PackEntry[];
 }
 
 /**
- * Reads the packs beyond the settled cursor, and asks for more until the server
- * has packed all that it can. The documents after them must be read next.
+ * Downloads one batch of packs at a time, so that a slow link completes each
+ * within its timeout. It keeps a pack until it is saved, so that a retry after a
+ * failure does not download it again.
  */
-export async function readPacks(
-  source: PackSource,
-  collection: CollectionName,
-  listing: PackListing,
-): Promise<void> {
-  const manifest = listing.manifests[collection];
-  if (manifest) {
-    await readListedPacks(source, collection, manifest);
-  }
-  const {settledCount} = source.state.getCollection(collection);
-  await source.state.saveUpdates([
-    {collection, changes: {packRequestCount: settledCount}},
-  ]);
-  if (!listing.complete) {
-    await readPacks(
-      source,
-      collection,
-      await requestPacks(source, [collection]),
+export class PackReader {
+  private readonly enqueue = createSerialQueue();
+  private unsavedPacks: DownloadedPack[] = [];
+
+  constructor(private readonly source: PackSource) {}
+
+  /** Reads the next packs of `manifest`, or skips them all if they end behind the settled cursor. */
+  async readBatch(
+    collection: CollectionName,
+    {settled, nextPackIndex}: CollectionState,
+    {cursor: lastPacked, packCount}: PackManifest,
+  ): Promise<CollectionBatch> {
+    if (!lastPacked || !isCursorAfter(lastPacked, settled)) {
+      return {collection, entries: [], changes: {nextPackIndex: packCount}};
+    }
+    const packs = await this.enqueue(() =>
+      Promise.all(
+        Array.from(
+          {length: Math.min(PACKS_PER_BATCH, packCount - nextPackIndex)},
+          (_, offset) => this.readPack(collection, nextPackIndex + offset),
+        ),
+      ),
     );
+    return {
+      collection,
+      entries: packs
+        .flat()
+        .filter(({cursor}) => isCursorAfter(cursor, settled)),
+      isPacked: true,
+      changes: {nextPackIndex: nextPackIndex + packs.length},
+    };
+  }
+
+  releaseSavedPacks(): void {
+    const {state} = this.source;
+    this.unsavedPacks = this.unsavedPacks.filter(
+      ({collection, packIndex}) =>
+        packIndex >= state.getCollection(collection).nextPackIndex,
+    );
+  }
+
+  private async readPack(
+    collection: CollectionName,
+    packIndex: number,
+  ): Promise<PackEntry[]> {
+    const downloaded = this.unsavedPacks.find(
+      pack => pack.collection === collection && pack.packIndex === packIndex,
+    );
+    if (downloaded) {
+      return downloaded.entries;
+    }
+    const {session, membership} = this.source;
+    const key = {storeId: membership.storeId, collection};
+    const entries = await session.readPack(key, packIndex);
+    this.unsavedPacks.push({collection, packIndex, entries});
+    return entries;
   }
 }

@@ -16,7 +16,9 @@ import type {StoreView} from '../storage/store-view';
 import {AppError} from '../utils/app-error';
 import {createSerialQueue} from '../utils/serial-queue';
 import {createTimeSlicer} from '../utils/time-slicing';
+import type {CollectionBatch} from './collection-batch';
 import {
+  advanceHead,
   getCursorTime,
   INITIAL_CURSOR,
   type CollectionCursor,
@@ -47,12 +49,6 @@ export interface CollectionState extends CollectionCursor {
   } | null;
 }
 
-export interface CollectionUpdate {
-  collection: CollectionName;
-  entries?: readonly PackEntry[];
-  changes: Partial<CollectionState>;
-}
-
 type ScopeState = Partial<Record<CollectionName, CollectionState>>;
 
 const INITIAL_STATE: CollectionState = {
@@ -62,6 +58,18 @@ const INITIAL_STATE: CollectionState = {
   packRequestCount: 0,
   setAside: null,
 };
+
+/** Returns `state` with its cursors moved over the entries of `batch`. */
+export function applyBatch(
+  state: CollectionState,
+  {entries, readTime = 0, isPacked, changes}: CollectionBatch,
+): CollectionState {
+  const cursors = entries.map(entry => entry.cursor);
+  const cursor = isPacked
+    ? advanceHead({...state, windows: []}, cursors, Infinity)
+    : advanceHead(state, cursors, readTime);
+  return {...state, ...cursor, ...changes};
+}
 
 function getScope(collection: CollectionName): Scope {
   return COLLECTIONS[collection].audience === 'members' ? 'shared' : 'private';
@@ -151,20 +159,20 @@ export class PullState {
     return this.setAsideRecords;
   }
 
-  /** `updates` names each collection at most once. */
-  saveUpdates(updates: readonly CollectionUpdate[]): Promise<void> {
+  /** `batches` names each collection at most once. */
+  saveBatches(batches: readonly CollectionBatch[]): Promise<void> {
     return this.enqueue(async () => {
       if (this.isClosed) {
         throw new AppError('storeUnavailable', 'The store was closed');
       }
       const states = {...this.states};
       const records: StoreRecord[] = [];
-      for (const update of updates) {
-        const scope = getScope(update.collection);
-        const state = await this.validateEntries(update, records);
+      for (const batch of batches) {
+        const scope = getScope(batch.collection);
+        const state = await this.validateEntries(batch, records);
         states[scope] = {
           ...states[scope],
-          [update.collection]: {...state, ...update.changes},
+          [batch.collection]: applyBatch(state, batch),
         };
       }
       const state = (['shared', 'private'] as const)
@@ -186,7 +194,7 @@ export class PullState {
 
   /** Appends the valid records to `validRecords`; the returned state lists the rest. */
   private async validateEntries(
-    {collection, entries = []}: CollectionUpdate,
+    {collection, entries}: CollectionBatch,
     validRecords: StoreRecord[],
   ): Promise<CollectionState> {
     const yieldIfBusy = createTimeSlicer();

@@ -1,45 +1,44 @@
 import {canReadCollection} from '../domain/permissions';
 import {COLLECTIONS, type CollectionName} from '../models/collection.model';
-import type {PackEntry, PackManifest} from '../models/pack.model';
+import type {PackManifest} from '../models/pack.model';
 import {sumBy} from '../utils/collections';
 import {AdaptiveLimit} from './adaptive-limit';
 import type {RecordQuery} from './backend';
+import {mergeBatches, type CollectionBatch} from './collection-batch';
+import {countUnsettled, getHead, getNextSettleTime} from './collection-cursor';
 import {
-  advanceHead,
-  countUnsettled,
-  getHead,
-  getNextSettleTime,
-  settleWindows,
-} from './collection-cursor';
-import {readPacks, requestPacks, type PackSource} from './packs';
-import type {ServerClock} from './server-clock';
+  CollectionReader,
+  type ReaderSource,
+  type ReadPlan,
+} from './collection-reader';
+import {PackReader, requestPacks} from './packs';
 import type {LoadState} from './sync.types';
 
-/** Settled documents read one by one before the server is asked to pack them. */
-const PACK_REQUEST_INTERVAL = 500;
-const MAX_PAGE_SIZE = 1000;
+const MAX_PAGE_SIZE = 500;
 const MIN_PAGE_SIZE = 25;
 const LOAD_PHASES = ['catalogue', 'history'] as const;
-/**
- * An old return or void that came after the sales would replay its products'
- * ledgers up to today. A payment replays none.
- */
-const LAST_LOADED_COLLECTIONS: readonly CollectionName[] = [
+/** Most of a store's history. They load last, and together since they share ledgers. */
+const LEDGER_COLLECTIONS: readonly CollectionName[] = [
+  'costs',
+  'purchases',
+  'stockMovements',
   'sales',
   'payments',
+  'returns',
+  'saleAdjustments',
 ];
 
-export interface PullerOptions extends PackSource {
-  clock: ServerClock;
-}
+export type PullerOptions = Omit<ReaderSource, 'pageSize' | 'packReader'>;
 
 /** Reads one store's collections for one person. Calls must not overlap. */
 export class Puller {
   readonly collections: readonly CollectionName[];
   readonly pageSize = new AdaptiveLimit(MIN_PAGE_SIZE, MAX_PAGE_SIZE);
   private readonly expectedCounts = new Map<CollectionName, number>();
+  private readonly packReader: PackReader;
 
   constructor(private readonly options: PullerOptions) {
+    this.packReader = new PackReader(options);
     this.collections = (Object.keys(COLLECTIONS) as CollectionName[]).filter(
       collection =>
         COLLECTIONS[collection].phase !== 'onDemand' &&
@@ -86,122 +85,71 @@ export class Puller {
   /** Reads the collections that have never been read to their end, catalogue first. */
   async loadCollections(): Promise<void> {
     for (const phase of LOAD_PHASES) {
-      const collections = this.listUnloaded(phase).sort(
-        (a, b) =>
-          LAST_LOADED_COLLECTIONS.indexOf(a) -
-          LAST_LOADED_COLLECTIONS.indexOf(b),
-      );
+      const collections = this.listUnloaded(phase);
       if (collections.length === 0) {
         continue;
       }
-      const packs = await requestPacks(this.options, collections);
+      const listing = await requestPacks(this.options, collections);
       await Promise.all(
         collections.map(name =>
-          this.countExpected(name, packs.manifests[name]),
+          this.countExpected(name, listing.manifests[name]),
         ),
       );
-      for (const collection of collections) {
-        await readPacks(this.options, collection, packs);
-        if (this.expectedCounts.get(collection) !== 0) {
-          await this.readToEnd([collection]);
-        }
-        await this.options.state.saveUpdates([
-          {collection, changes: {isLoaded: true}},
-        ]);
-        this.options.onProgress();
-      }
-    }
-  }
-
-  async readToEnd(collections: readonly CollectionName[]): Promise<void> {
-    const {session, clock} = this.options;
-    let unfinished = collections;
-    while (unfinished.length > 0) {
-      await this.readPacksIfDue(unfinished);
-      const readTime = clock.getMinServerTime();
-      const pageSize = this.pageSize.value;
-      const pages = await Promise.all(
-        unfinished.map(async collection => ({
-          collection,
-          entries: await session.queryRecords(
-            this.createQuery(collection),
-            pageSize,
-          ),
-        })),
+      const createPlan = (collection: CollectionName) => ({
+        shouldSettle: false,
+        isStale: this.expectedCounts.get(collection) !== 0,
+        listing,
+      });
+      await this.readCollections(
+        collections.filter(name => !LEDGER_COLLECTIONS.includes(name)),
+        createPlan,
       );
-      await this.savePages(pages, readTime);
-      this.pageSize.recordSuccess();
-      unfinished = pages
-        .filter(({entries}) => entries.length === pageSize)
-        .map(({collection}) => collection);
+      await this.readCollections(
+        collections.filter(name => LEDGER_COLLECTIONS.includes(name)),
+        createPlan,
+      );
     }
-  }
-
-  /** Without `readTime`, as for a listener's documents, none counts as settled. */
-  async savePages(
-    pages: readonly {collection: CollectionName; entries: PackEntry[]}[],
-    readTime = 0,
-  ): Promise<void> {
-    await this.options.state.saveUpdates(
-      pages.map(({collection, entries}) => ({
-        collection,
-        entries,
-        changes: advanceHead(
-          this.getState(collection),
-          entries.map(entry => entry.cursor),
-          readTime,
-        ),
-      })),
-    );
-    this.options.onProgress();
   }
 
   /**
-   * Compares unsettled ranges with the server's counts: those that are due, or
-   * all. Returns the collections that missed a document and must be read again.
+   * Brings the loaded collections up to date. It reads the `stale` ones, and those
+   * whose unsettled range differs from the server's count. `settleScope` selects
+   * the ranges to compare.
    */
-  async settleCollections(scope: 'due' | 'all'): Promise<CollectionName[]> {
-    const {session, clock, state: pullState} = this.options;
-    const countTime = clock.getMinServerTime();
-    const maxSettleTime = scope === 'due' ? countTime : Number.MAX_VALUE;
-    const updates = await Promise.all(
-      this.collections
-        .filter(name => getNextSettleTime(this.getState(name)) <= maxSettleTime)
-        .map(async collection => {
-          const state = this.getState(collection);
-          const serverCount = await session.countRecords({
-            ...this.createQuery(collection),
-            after: state.settled,
-            through: state.windows.at(-1)?.through,
-          });
-          return {
-            collection,
-            changes: settleWindows(state, serverCount, countTime),
-            isComplete: serverCount === countUnsettled(state),
-          };
-        }),
-    );
-    await pullState.saveUpdates(updates);
-    return updates
-      .filter(({isComplete}) => !isComplete)
-      .map(({collection}) => collection);
-  }
-
-  isPackRequestDue(collection: CollectionName): boolean {
-    const {settledCount, packRequestCount} = this.getState(collection);
-    return settledCount - packRequestCount >= PACK_REQUEST_INTERVAL;
-  }
-
-  /** Has history packed as it grows, and lets a phone that is far behind use the packs. */
-  private async readPacksIfDue(
-    collections: readonly CollectionName[],
+  updateCollections(
+    stale: ReadonlySet<CollectionName>,
+    settleScope: 'due' | 'all',
   ): Promise<void> {
-    for (const collection of collections) {
-      if (this.isPackRequestDue(collection)) {
-        const packs = await requestPacks(this.options, [collection]);
-        await readPacks(this.options, collection, packs);
-      }
-    }
+    const maxSettleTime =
+      settleScope === 'due'
+        ? this.options.clock.getMinServerTime()
+        : Number.MAX_VALUE;
+    return this.readCollections(
+      this.collections.filter(name => this.getState(name).isLoaded),
+      name => ({
+        shouldSettle: getNextSettleTime(this.getState(name)) <= maxSettleTime,
+        isStale: stale.has(name),
+      }),
+    );
+  }
+
+  async saveBatches(batches: readonly CollectionBatch[]): Promise<void> {
+    await this.options.state.saveBatches(batches);
+    this.packReader.releaseSavedPacks();
+    this.options.onProgress();
+  }
+
+  private readCollections(
+    collections: readonly CollectionName[],
+    createPlan: (collection: CollectionName) => ReadPlan,
+  ): Promise<void> {
+    const {options, pageSize, packReader} = this;
+    const source = {...options, pageSize, packReader};
+    const readers = collections.map(
+      name =>
+        new CollectionReader(source, this.createQuery(name), createPlan(name)),
+    );
+    return mergeBatches(readers, batches => this.saveBatches(batches));
   }
 
   private async countExpected(

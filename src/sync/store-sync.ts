@@ -159,16 +159,8 @@ export class StoreSync {
     this.staleCollections.clear();
     this.settleScope = 'due';
 
-    await puller.savePages(this.listeners.takePages());
-    const incomplete = await puller.settleCollections(settleScope);
-    const collections = puller.collections.filter(
-      name =>
-        this.options.state.getCollection(name).isLoaded &&
-        (stale.has(name) ||
-          incomplete.includes(name) ||
-          puller.isPackRequestDue(name)),
-    );
-    await puller.readToEnd(collections);
+    await puller.saveBatches(this.listeners.takePages());
+    await puller.updateCollections(stale, settleScope);
     await puller.loadCollections();
   }
 

@@ -3,8 +3,10 @@ import {createConnectionError} from '../../dev/node-phone/phone-network';
 import {FORMAT_VERSION} from '../../src/models/common.model';
 import {SETTLE_DELAY_MS} from '../../src/models/pack.model';
 import {savePhoto} from '../../src/services/photo.service';
+import {recordPurchase} from '../../src/services/purchase.service';
 import {listDeviceStatuses} from '../../src/services/device-status.service';
 import {AppError} from '../../src/utils/app-error';
+import {sleep} from '../../src/utils/timeout';
 import {
   createTestShop,
   getSyncStatus,
@@ -187,6 +189,61 @@ describe('history packs', () => {
 
     expect(packReads.count).toBe(8);
     expect(await shop.countSoldUnits(phone)).toBe(100);
+  });
+
+  describe('of several collections', () => {
+    /** Packs: 20 of sales, then 4 of purchases and 4 of their movements. */
+    async function createShopWithPurchasePacks() {
+      const {shop, phone} = await createShopWithPacks();
+      for (let index = 0; index < 20; index++) {
+        await recordPurchase(shop.owner.context, {
+          lines: [{productId: shop.productId, qty: 1000, unitCost: 100}],
+        });
+      }
+      await addSettledSales(shop, 0);
+      return {shop, phone};
+    }
+
+    test('later purchases are not saved before earlier sales', async () => {
+      const {shop, phone} = await createShopWithPurchasePacks();
+      phone.network.setInterceptor(async (send, requestName) => {
+        const response = await send();
+        if (requestName === 'readPack' && response[0].record.sequence > 50) {
+          throw createConnectionError();
+        }
+        return response;
+      });
+      await expect(phone.signIn(shop.ownerEmail)).rejects.toThrow();
+
+      expect(await shop.countSoldUnits(phone)).toBe(50);
+    });
+
+    test('a retry downloads no pack again', async () => {
+      const {shop, phone} = await createShopWithPurchasePacks();
+      limitPackReads(phone, 16);
+      await expect(phone.signIn(shop.ownerEmail)).rejects.toThrow();
+      const packReads = limitPackReads(phone, Infinity);
+      await phone.sync();
+
+      expect(packReads.count).toBe(12);
+    });
+
+    test('at most two packs download at once', async () => {
+      const {shop, phone} = await createShopWithPurchasePacks();
+      let inFlightCount = 0;
+      let maxInFlightCount = 0;
+      phone.network.setInterceptor(async (send, requestName) => {
+        if (requestName === 'readPack') {
+          maxInFlightCount = Math.max(maxInFlightCount, ++inFlightCount);
+          await sleep(1);
+          inFlightCount -= 1;
+        }
+        return send();
+      });
+      await phone.signIn(shop.ownerEmail);
+
+      expect(maxInFlightCount).toBe(2);
+    });
   });
 
   test('history loads without packs when their Function fails', async () => {
