@@ -7,13 +7,31 @@ import {getOrInsert} from '../utils/collections';
 const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 
-// Formatting a date costs far more than a look-up, and a shop has few days.
+// Formatting or parsing a date costs far more than a look-up, and a shop has few days.
 const daysByNumber = new Map<number, Day>();
+const numbersByDay = new Map<Day, number>();
+const monthRangesByDay = new Map<Day, DayRange>();
+
+function formatDayNumber(dayNumber: number): Day {
+  return new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
+}
+
+function parseDayNumber(day: Day): number {
+  return Math.floor(Date.parse(`${day}T00:00:00Z`) / DAY_MS);
+}
+
+function fromDayNumber(dayNumber: number): Day {
+  return getOrInsert(daysByNumber, dayNumber, formatDayNumber);
+}
+
+/** Returns the number of days since 1 January 1970. */
+export function toDayNumber(day: Day): number {
+  return getOrInsert(numbersByDay, day, parseDayNumber);
+}
 
 export function toBusinessDay(at: number, utcOffsetMinutes: number): Day {
-  const dayNumber = Math.floor((at + utcOffsetMinutes * MINUTE_MS) / DAY_MS);
-  return getOrInsert(daysByNumber, dayNumber, () =>
-    new Date(dayNumber * DAY_MS).toISOString().slice(0, 10),
+  return fromDayNumber(
+    Math.floor((at + utcOffsetMinutes * MINUTE_MS) / DAY_MS),
   );
 }
 
@@ -26,21 +44,24 @@ export function toTimeOfDay(at: number, utcOffsetMinutes: number): string {
 }
 
 export function getDayStart(day: Day, utcOffsetMinutes: number): number {
-  return Date.parse(`${day}T00:00:00Z`) - utcOffsetMinutes * MINUTE_MS;
+  return toDayNumber(day) * DAY_MS - utcOffsetMinutes * MINUTE_MS;
 }
 
 export function addDays(day: Day, dayCount: number): Day {
-  return toBusinessDay(getDayStart(day, 0) + dayCount * DAY_MS, 0);
+  return fromDayNumber(toDayNumber(day) + dayCount);
 }
 
 export function countDays({from, to}: DayRange): number {
-  return (getDayStart(to, 0) - getDayStart(from, 0)) / DAY_MS + 1;
+  return toDayNumber(to) - toDayNumber(from) + 1;
 }
 
-export function listDays(range: DayRange): Day[] {
-  return Array.from({length: countDays(range)}, (_, index) =>
-    addDays(range.from, index),
-  );
+export function listDays({from, to}: DayRange): Day[] {
+  const days: Day[] = [];
+  const lastNumber = toDayNumber(to);
+  for (let number = toDayNumber(from); number <= lastNumber; number++) {
+    days.push(fromDayNumber(number));
+  }
+  return days;
 }
 
 /** Returns `YYYY-MM`. */
@@ -48,7 +69,7 @@ export function getMonth(day: Day): string {
   return day.slice(0, 7);
 }
 
-export function getMonthRange(day: Day): DayRange {
+function calculateMonthRange(day: Day): DayRange {
   const lastDayStart = Date.UTC(
     Number(day.slice(0, 4)),
     Number(day.slice(5, 7)),
@@ -57,9 +78,18 @@ export function getMonthRange(day: Day): DayRange {
   return {from: `${getMonth(day)}-01`, to: toBusinessDay(lastDayStart, 0)};
 }
 
+export function getMonthRange(day: Day): Readonly<DayRange> {
+  return getOrInsert(monthRangesByDay, day, calculateMonthRange);
+}
+
 /** Returns `YYYY`. */
 export function getYear(day: Day): string {
   return day.slice(0, 4);
+}
+
+function getYearRange(day: Day): DayRange {
+  const year = getYear(day);
+  return {from: `${year}-01-01`, to: `${year}-12-31`};
 }
 
 /**
@@ -81,18 +111,16 @@ export function splitIntoPeriods(
   const periods: string[] = [];
   let day = firstDay;
   while (day <= lastDay) {
-    const year = getYear(day);
     const month = getMonthRange(day);
-    const yearRange = {from: `${year}-01-01`, to: `${year}-12-31`};
     let periodEnd = day;
-    if (longestPeriod === 'year' && isCovered(yearRange)) {
-      periods.push(year);
-      periodEnd = yearRange.to;
-    } else if (isCovered(month)) {
+    if (!isCovered(month)) {
+      periods.push(day);
+    } else if (longestPeriod === 'year' && isCovered(getYearRange(day))) {
+      periods.push(getYear(day));
+      periodEnd = getYearRange(day).to;
+    } else {
       periods.push(getMonth(day));
       periodEnd = month.to;
-    } else {
-      periods.push(day);
     }
     day = addDays(periodEnd, 1);
   }

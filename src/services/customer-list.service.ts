@@ -4,7 +4,6 @@ import {createTextSearch} from '../domain/text-search';
 import type {Day, Money} from '../models/common.model';
 import type {Customer} from '../models/contact.model';
 import {TABLES} from '../storage/tables';
-import {sumBy} from '../utils/collections';
 import {getCustomerDebt} from './customer.service';
 import {getToday, type StoreContext} from './store-context';
 
@@ -89,6 +88,8 @@ export function getDebtTotals({view}: StoreContext): {
   total: Money;
   debtorCount: number;
 } {
-  const debts = [...view.getTable(TABLES.customerDebts).values()];
-  return {total: sumBy(debts, debt => debt), debtorCount: debts.length};
+  return {
+    total: view.getTable(TABLES.storeBalances).get('customerDebt') ?? 0,
+    debtorCount: view.getTable(TABLES.customerDebts).size,
+  };
 }

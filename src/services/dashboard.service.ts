@@ -1,26 +1,29 @@
 import {resolveDayRange} from '../domain/date-selection';
-import {getMonthRange, listDays} from '../domain/day';
+import {getMonth, listDays, toDayNumber} from '../domain/day';
 import {
   getPreviousRange,
   type DashboardPeriod,
 } from '../domain/period-comparison';
 import {assertPermission, hasPermission} from '../domain/permissions';
+import {
+  createEmptyMonth,
+  sumSalesFigures,
+  type SalesFigures,
+} from '../domain/sales-figures';
 import type {Day, DayRange, Money, Quantity} from '../models/common.model';
 import type {Product} from '../models/product.model';
+import type {TotalsResult} from '../storage/read-totals';
 import {TABLES} from '../storage/tables';
 import {TOTALS} from '../storage/totals';
+import {TOP_ROW_COUNT} from '../storage/totals-format';
 import {createRanking} from '../utils/ranking';
 import {getTotalBalance} from './cash-book.service';
 import {getDebtTotals} from './customer-list.service';
+import {findProduct} from './product.service';
 import {getToday, type StoreContext} from './store-context';
 
-const TOP_PRODUCT_COUNT = 5;
-
-export interface SalesFigures {
-  revenue: Money;
-  itemQty: Quantity;
-  saleCount: number;
-}
+/** One top row is spare, because the row of typed lines is not a product. */
+const TOP_PRODUCT_COUNT = TOP_ROW_COUNT - 1;
 
 export interface PeriodFigures {
   current: SalesFigures;
@@ -51,25 +54,40 @@ export interface Dashboard {
   cashTotal: Money | null;
 }
 
-async function readTopProducts(
+/** Returns a function that gives each day's figures, for a range within this month and the last. */
+function createDayReader(
   {view}: StoreContext,
-  range: DayRange,
-): Promise<TopProduct[]> {
-  const sales = await view.readTotals(TOTALS.productSales, {range});
-  const products = view.getTable(TABLES.products);
-  const listRanks = createRanking(
-    sales.listKeys(),
-    sales.listAmounts('revenue'),
-  );
-  // One spare rank, because the row of typed lines is not a product.
-  return listRanks(0, TOP_PRODUCT_COUNT + 1)
-    .flatMap(productId => products.get(productId) ?? [])
-    .map(product => {
-      const {qty, revenue} = sales.getRow(product.id);
-      return {product, qty, revenue};
-    })
-    .filter(({revenue}) => revenue > 0)
-    .slice(0, TOP_PRODUCT_COUNT);
+  today: Day,
+): (range: DayRange) => SalesFigures[] {
+  const months = view.getTable(TABLES.monthFigures);
+  const getMonthDays = (day: Day) =>
+    months.get(getMonth(day)) ?? createEmptyMonth(day);
+  const firstDay = resolveDayRange('lastMonth', today).from;
+  const firstNumber = toDayNumber(firstDay);
+  const days = getMonthDays(firstDay).concat(getMonthDays(today));
+  return ({from, to}) =>
+    days.slice(
+      toDayNumber(from) - firstNumber,
+      toDayNumber(to) - firstNumber + 1,
+    );
+}
+
+function listTopProducts(
+  context: StoreContext,
+  sales: TotalsResult<'qty' | 'revenue'>,
+): TopProduct[] {
+  const quantities = sales.listAmounts('qty');
+  const revenues = sales.listAmounts('revenue');
+  const listRanks = createRanking(revenues, index => sales.getKey(index));
+  const topProducts: TopProduct[] = [];
+  listRanks(0, TOP_ROW_COUNT).forEach(index => {
+    const product = findProduct(context, sales.getKey(index));
+    const revenue = revenues[index] as Money;
+    if (product && revenue > 0) {
+      topProducts.push({product, qty: quantities[index] as Quantity, revenue});
+    }
+  });
+  return topProducts.slice(0, TOP_PRODUCT_COUNT);
 }
 
 export async function readDashboard(
@@ -78,37 +96,19 @@ export async function readDashboard(
   today: Day = getToday(context),
 ): Promise<Dashboard> {
   assertPermission(context.access, 'dashboard');
-  // Two whole months are two stored values, and hold every range that is shown.
-  const sales = await context.view.readTotals(TOTALS.dailySales, {
-    range: {
-      from: resolveDayRange('lastMonth', today).from,
-      to: getMonthRange(today).to,
-    },
-  });
-  const days = sales.listKeys();
-  const revenues = sales.listAmounts('revenue');
-  const itemQuantities = sales.listAmounts('itemQty');
-  const saleCounts = sales.listAmounts('saleCount');
-
-  function sumRange({from, to}: DayRange): SalesFigures {
-    const sums = {revenue: 0, itemQty: 0, saleCount: 0};
-    for (let index = 0; index < days.length; index++) {
-      const day = days[index] as Day;
-      if (day >= from && day <= to) {
-        sums.revenue += revenues[index] as number;
-        sums.itemQty += itemQuantities[index] as number;
-        sums.saleCount += saleCounts[index] as number;
-      }
-    }
-    return sums;
-  }
-  const comparePeriod = (name: DashboardPeriod): PeriodFigures => ({
-    current: sumRange(resolveDayRange(name, today)),
-    previous: sumRange(getPreviousRange(name, today)),
-  });
-
   const range = resolveDayRange(period, today);
+  const [productSales] = await context.view.readManyTotals([
+    {totals: TOTALS.productSales, range, isTopOnly: true},
+  ]);
+  const readDays = createDayReader(context, today);
+  const comparePeriod = (name: DashboardPeriod): PeriodFigures => ({
+    current: sumSalesFigures(readDays(resolveDayRange(name, today))),
+    previous: sumSalesFigures(readDays(getPreviousRange(name, today))),
+  });
+
   const week = resolveDayRange('last7Days', today);
+  const chartRange = range.from < week.from ? range : week;
+  const chartDays = listDays(chartRange);
   const {total: unpaidTotal, debtorCount} = getDebtTotals(context);
   return {
     period,
@@ -117,15 +117,15 @@ export async function readDashboard(
       last7Days: comparePeriod('last7Days'),
       thisMonth: comparePeriod('thisMonth'),
     },
-    dailyRevenue: listDays(range.from < week.from ? range : week).map(day => ({
-      day,
-      revenue: revenues[days.indexOf(day)] ?? 0,
+    dailyRevenue: readDays(chartRange).map(({revenue}, index) => ({
+      day: chartDays[index] as Day,
+      revenue,
     })),
     unpaidTotal,
     debtorCount,
     cashTotal: hasPermission(context.access, 'owner')
       ? getTotalBalance(context)
       : null,
-    topProducts: await readTopProducts(context, range),
+    topProducts: listTopProducts(context, productSales),
   };
 }

@@ -1,8 +1,16 @@
 import {assertPermission} from '../domain/permissions';
 import type {Money} from '../models/common.model';
 import type {TotalsQuery} from '../storage/read-totals';
-import {TOTALS} from '../storage/totals';
+import {selectColumns, TOTALS} from '../storage/totals';
 import type {StoreContext} from './store-context';
+
+const SALES_TOTALS = selectColumns(TOTALS.dailySales, [
+  'revenue',
+  'returnedRevenue',
+  'rounding',
+  'writtenOff',
+  'lineCount',
+]);
 
 export interface ProfitAndLoss {
   revenue: Money;
@@ -25,7 +33,7 @@ export async function readProfitTotals(
 ) {
   assertPermission(context.access, 'owner');
   const [sales, costs, entries] = await context.view.readSummary(
-    [TOTALS.dailySales, TOTALS.dailyCosts, TOTALS.entries],
+    [SALES_TOTALS, TOTALS.dailyCosts, TOTALS.entries],
     query,
   );
   return {sales: sales.sumRows(), costs: costs.sumRows(), entries};

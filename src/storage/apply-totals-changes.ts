@@ -1,14 +1,16 @@
 import {getMonth, getYear} from '../domain/day';
 import {getOrInsert, groupBy} from '../utils/collections';
+import type {TotalsDefinition} from './definitions';
 import {ALL_EMPLOYEES, getProductsPerShard, type Partition} from './partition';
 import type {Postings, TotalsChange} from './postings';
-import {TotalsTable, type RowKey} from './totals-table';
+import {parseTotals, serializeTotals} from './totals-format';
+import type {RowKey, TotalsTable} from './totals-table';
 import type {Transaction} from './transaction';
 
 /** The rows of `deltas` that belong in the value under `key`. */
 interface ShardDeltas {
   key: string;
-  columns: readonly string[];
+  totals: TotalsDefinition<string>;
   deltas: TotalsTable<string, string>;
   /** The stored key of each row of `deltas`. */
   rowKeys: readonly RowKey[];
@@ -20,7 +22,7 @@ function listShardDeltas(
   {totals, day, employeeId, deltas}: TotalsChange,
   getProductNumber: (productId: string) => number,
 ): ShardDeltas[] {
-  const {columns, keyedBy} = totals;
+  const {keyedBy} = totals;
   const month = getMonth(day);
   const year = getYear(day);
   const productNumbers =
@@ -37,7 +39,7 @@ function listShardDeltas(
       ),
     ).forEach((rowIndexes, shardIndex) => {
       const key = partition.getTotalsKey(totals, employee, period, shardIndex);
-      shardDeltas.push({key, columns, deltas, rowKeys: targetKeys, rowIndexes});
+      shardDeltas.push({key, totals, deltas, rowKeys: targetKeys, rowIndexes});
     });
   }
   addPeriod(employeeId, day);
@@ -61,16 +63,14 @@ export async function applyTotalsChanges(
   await transaction.preload(Array.from(changesByKey.keys()));
 
   for (const [key, shardChanges] of changesByKey) {
-    const {columns} = shardChanges[0] as ShardDeltas;
-    const table = await transaction.get(key, text =>
-      TotalsTable.parse(columns, [text]),
-    );
+    const {totals} = shardChanges[0] as ShardDeltas;
+    const table = parseTotals(totals, [transaction.getPreloadedText(key)]);
     shardChanges.forEach(({deltas, rowKeys, rowIndexes}) =>
       rowIndexes.forEach(index =>
         table.addTableRow(rowKeys[index] as RowKey, deltas, index),
       ),
     );
-    transaction.set(key, table);
+    transaction.set(key, {serialize: () => serializeTotals(totals, table)});
     await transaction.yieldIfBusy();
   }
 }

@@ -24,7 +24,8 @@ export async function readValues(
     );
     values = start === 0 ? chunkValues : Object.assign(values, chunkValues);
   }
-  for (const key of keys) {
+  for (let index = 0; index < keys.length; index++) {
+    const key = keys[index] as string;
     const partKeys = listPartKeys(key, values[key]);
     if (partKeys) {
       const parts = await storage.getMany(partKeys);

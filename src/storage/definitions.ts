@@ -30,7 +30,7 @@ export interface TableLayout<Value, Packed = unknown> {
   unpackValue(rowKey: string, packed: Packed): Value;
 }
 
-/** A keyed table that is held in memory. Its size follows the catalogue, never the history. */
+/** A keyed table that is held in memory. Its size must not follow the number of sales. */
 export interface TableDefinition<Value> {
   name: string;
   scope: Scope;
@@ -44,9 +44,13 @@ export interface TableDefinition<Value> {
 export interface TotalsDefinition<Column extends string> {
   name: string;
   scopes: readonly Scope[];
+  /** Those that are read: all of `storedColumns`, except after `selectColumns`. */
   columns: readonly Column[];
+  storedColumns: readonly string[];
   /** Of rows keyed by day, a year holds only the sum. Rows keyed by product are stored by its number, in shards. */
   keyedBy?: 'day' | 'product';
+  /** The rows with the highest amounts in this column can be read without the others. */
+  rankedBy?: Column;
 }
 
 export type Amounts<Column extends string> = Record<Column, number>;

@@ -6,6 +6,7 @@ import {ALL_EMPLOYEES, getProductsPerShard} from './partition';
 import {listIdsByNumber} from './product-numbers';
 import type {StoreEngine} from './store-engine';
 import {TABLES} from './tables';
+import {parseTotals} from './totals-format';
 import {TotalsTable} from './totals-table';
 
 export interface TotalsQuery {
@@ -18,6 +19,7 @@ export interface TotalsQuery {
 /** Totals over a range. A row whose amounts are all 0 may be absent. */
 export interface TotalsResult<Column extends string> {
   listKeys(): string[];
+  getKey(rowIndex: number): string;
   /** Returns one column, in the order of `listKeys`. */
   listAmounts(column: Column): readonly number[];
   hasRow(rowKey: string): boolean;
@@ -29,6 +31,13 @@ export interface TotalsRequest<Column extends string> extends TotalsQuery {
   totals: TotalsDefinition<Column>;
   /** Lets totals that are keyed by day have one row for a whole year. */
   isSummary?: boolean;
+  /** Lets ranked totals leave out rows below the highest `TOP_ROW_COUNT`. */
+  isTopOnly?: boolean;
+}
+
+/** Unlike `flat`, `concat` copies whole arrays at once. */
+function concatArrays<Item>(arrays: readonly Item[][]): Item[] {
+  return ([] as Item[]).concat(...arrays);
 }
 
 /** Returns the storage keys of a request, grouped so that no row key repeats within a group. */
@@ -56,18 +65,22 @@ function listKeyGroups(
   const keyGroups: string[][] = [];
   totals.scopes.forEach(scope => {
     const partition = engine.getPartition(scope, userId);
+    const getKey = (period: string, shardIndex = 0) =>
+      partition.getTotalsKey(totals, employeeId, period, shardIndex);
+    if (isDaily) {
+      // Periods share no day.
+      keyGroups.push(periods.map(period => getKey(period)));
+      return;
+    }
     periods.forEach(period => {
       const keys: string[] = [];
       while (keys.length * getProductsPerShard(period) < productCount) {
-        keys.push(
-          partition.getTotalsKey(totals, employeeId, period, keys.length),
-        );
+        keys.push(getKey(period, keys.length));
       }
       keyGroups.push(keys);
     });
   });
-  // Periods share no day.
-  return isDaily ? [keyGroups.flat()] : keyGroups;
+  return keyGroups;
 }
 
 function keyByProductId(
@@ -80,6 +93,7 @@ function keyByProductId(
   const getNumber = (productId: string) => numbers.get(productId) ?? -1;
   return {
     listKeys: () => table.listKeys().map(number => ids[number] as string),
+    getKey: rowIndex => ids[table.getKey(rowIndex)] as string,
     listAmounts: column => table.listAmounts(column),
     hasRow: productId => table.hasRow(getNumber(productId)),
     getRow: productId => table.getRow(getNumber(productId)),
@@ -96,18 +110,25 @@ export async function readTotals(
   const keyGroups = requests.map(request =>
     listKeyGroups(engine, userId, request),
   );
-  const texts = await readValues(engine.storage, keyGroups.flat(2));
+  const texts = await readValues(
+    engine.storage,
+    concatArrays(concatArrays(keyGroups)),
+  );
 
-  return requests.map(({totals: {columns, keyedBy}}, index) => {
-    const tables = (keyGroups[index] as string[][]).map(keys =>
-      TotalsTable.parse(
-        columns,
+  return requests.map(({totals, isTopOnly}, index) => {
+    const groups = keyGroups[index] as string[][];
+    // The top rows of a sum need not be top rows of its parts.
+    const options = {isTopOnly: isTopOnly && groups.length === 1};
+    const tables = groups.map(keys =>
+      parseTotals(
+        totals,
         keys.map(key => texts[key]),
+        options,
       ),
     );
-    const sum = tables.pop() ?? new TotalsTable(columns);
+    const sum = tables.pop() ?? new TotalsTable(totals.columns);
     tables.forEach(table => sum.addTable(table));
-    return keyedBy === 'product'
+    return totals.keyedBy === 'product'
       ? keyByProductId(engine, sum as TotalsTable<string, number>)
       : (sum as TotalsTable<string, string>);
   });

@@ -1,3 +1,4 @@
+import type {SalesFigures} from '../domain/sales-figures';
 import type {CashBook, OpeningBalanceFields} from '../models/cash-book.model';
 import type {Day, Entity, Money, Quantity} from '../models/common.model';
 import type {Customer, Supplier} from '../models/contact.model';
@@ -43,11 +44,15 @@ export const TABLES = {
   /** Per product: the number by which totals name it. */
   productNumbers: defineTable<number>('productNumbers', 'shared', 8),
   customerDebts: defineTable<Money>('customerDebts', 'shared', 4),
+  /** Under the key `customerDebt`, the sum of `customerDebts`. */
+  storeBalances: defineTable<Money>('storeBalances', 'shared'),
   /** Per customer: how many of their open debts fall due on each day. */
   customerDueDays: defineTable<Record<Day, number>>(
     'customerDueDays',
     'shared',
   ),
+  /** Per month, for each of its days. It grows by 20 kB a year. */
+  monthFigures: defineTable<SalesFigures[]>('monthFigures', 'shared', 4),
   /** Per cash book: payments less refunds. */
   salesCash: defineTable<Money>('salesCash', 'shared'),
   /** Per employee: the name on their newest shared record. */

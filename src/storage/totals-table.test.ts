@@ -34,17 +34,3 @@ test('adding tables sums each row and drops those that reach 0', () => {
     {seed: 1, numRuns: 300},
   );
 });
-
-test('every row is found in joined tables', () => {
-  const rows = Array.from({length: 200}, (_, index) => [index, index + 1]);
-  const texts = [0, 1, 2, 3].map(partIndex =>
-    createTable(
-      rows.filter(([rowKey]) => rowKey % 4 === partIndex),
-    ).serialize(),
-  );
-  const table = TotalsTable.parse(COLUMNS, texts);
-
-  expect(rows.map(([rowKey]) => [rowKey, table.getRow(rowKey).qty])).toEqual(
-    rows,
-  );
-});

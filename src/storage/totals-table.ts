@@ -1,17 +1,9 @@
 import type {Amounts} from './definitions';
-import type {Serializable} from './transaction';
 
 export type RowKey = string | number;
 
-type StoredTable = [rowKeys: RowKey[], amounts: number[][]];
-
 /** Indexing the row keys costs about as much as this many scans of them. */
 const MAX_SCAN_COUNT = 64;
-
-/** Unlike `flat`, `concat` copies whole arrays at once. */
-function concatArrays<Item>(arrays: readonly Item[][]): Item[] {
-  return ([] as Item[]).concat(...arrays);
-}
 
 function sumAmounts(amounts: readonly number[]): number {
   let sum = 0;
@@ -21,14 +13,8 @@ function sumAmounts(amounts: readonly number[]): number {
   return sum;
 }
 
-/**
- * Additive amounts by row key. A row whose amounts are all 0 may be absent. It is
- * stored by column, so that JSON.parse alone gives the form that is read.
- */
-export class TotalsTable<
-  Column extends string,
-  Key extends RowKey = RowKey,
-> implements Serializable {
+/** Additive amounts by row key, held by column. A row whose amounts are all 0 may be absent. */
+export class TotalsTable<Column extends string, Key extends RowKey = RowKey> {
   private rowIndexes: Map<Key, number> | undefined;
   private scanCount = 0;
 
@@ -39,32 +25,12 @@ export class TotalsTable<
     private readonly amounts: number[][] = columns.map(() => []),
   ) {}
 
-  /** Joins stored tables. No row key may be in two of `texts`. */
-  static parse<Column extends string>(
-    columns: readonly Column[],
-    texts: readonly (string | null | undefined)[],
-  ): TotalsTable<Column> {
-    const shards = texts.map((text): StoredTable | undefined =>
-      text ? JSON.parse(text) : undefined,
-    );
-    if (shards.length <= 1) {
-      return new TotalsTable(columns, shards[0]?.[0], shards[0]?.[1]);
-    }
-    return new TotalsTable(
-      columns,
-      concatArrays(shards.map(shard => shard?.[0] ?? [])),
-      columns.map((_, index) =>
-        concatArrays(shards.map(shard => shard?.[1][index] ?? [])),
-      ),
-    );
-  }
-
-  serialize(): string {
-    return JSON.stringify([this.rowKeys, this.amounts]);
-  }
-
   listKeys(): Key[] {
     return this.rowKeys.slice();
+  }
+
+  getKey(rowIndex: number): Key {
+    return this.rowKeys[rowIndex] as Key;
   }
 
   /** Returns one column, in the order of `listKeys`. */

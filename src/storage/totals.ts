@@ -5,9 +5,9 @@ function defineTotals<const Column extends string>(
   name: string,
   scopes: readonly Scope[],
   columns: readonly Column[],
-  keyedBy?: TotalsDefinition<Column>['keyedBy'],
+  options?: Pick<TotalsDefinition<NoInfer<Column>>, 'keyedBy' | 'rankedBy'>,
 ): TotalsDefinition<Column> {
-  return {name, scopes, columns, keyedBy};
+  return {name, scopes, columns, storedColumns: columns, ...options};
 }
 
 function defineDailyTotals<const Column extends string>(
@@ -15,7 +15,15 @@ function defineDailyTotals<const Column extends string>(
   scope: Scope,
   columns: readonly Column[],
 ): TotalsDefinition<Column> {
-  return defineTotals(name, [scope], columns, 'day');
+  return defineTotals(name, [scope], columns, {keyedBy: 'day'});
+}
+
+/** For a read that need not parse the other columns. */
+export function selectColumns<Column extends string, Selected extends Column>(
+  {name, scopes, storedColumns, keyedBy}: TotalsDefinition<Column>,
+  columns: readonly Selected[],
+): TotalsDefinition<Selected> {
+  return {name, scopes, columns, storedColumns, keyedBy};
 }
 
 /** The row key of typed lines in `productSales`, and of purchases with no supplier. */
@@ -55,21 +63,21 @@ export const TOTALS = {
     'productSales',
     ['shared'],
     ['qty', 'revenue', 'lineCount'],
-    'product',
+    {keyedBy: 'product', rankedBy: 'revenue'},
   ),
   /** Keyed by product; a bundle carries the cost of its components. */
   productCostOfGoods: defineTotals(
     'productCostOfGoods',
     ['private'],
     ['costOfGoods'],
-    'product',
+    {keyedBy: 'product'},
   ),
   /** Keyed by product; signed changes of stock. */
   stockFlows: defineTotals(
     'stockFlows',
     ['shared'],
     ['sold', 'purchased', 'adjusted', 'transferred'],
-    'product',
+    {keyedBy: 'product'},
   ),
   /**
    * Keyed by payment method. The columns from `saleCount` on are those of

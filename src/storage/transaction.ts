@@ -36,6 +36,11 @@ export class Transaction {
     }
   }
 
+  /** Returns null if `key` is absent. */
+  getPreloadedText(key: string): string | null {
+    return this.texts.get(key) ?? null;
+  }
+
   /** `parse` runs once, on the stored text or on null if `key` is absent. */
   async get<Value extends Serializable>(
     key: string,
@@ -46,7 +51,7 @@ export class Transaction {
       if (!this.texts.has(key)) {
         await this.preload([key]);
       }
-      value = parse(this.texts.get(key) ?? null);
+      value = parse(this.getPreloadedText(key));
       this.values.set(key, value);
       this.texts.set(key, null);
     }

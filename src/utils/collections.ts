@@ -15,11 +15,11 @@ export function sumBy<Item>(
 export function getOrInsert<Key, Value>(
   map: Map<Key, Value>,
   key: Key,
-  createValue: () => Value,
+  createValue: (key: Key) => Value,
 ): Value {
   let value = map.get(key);
   if (value === undefined) {
-    value = createValue();
+    value = createValue(key);
     map.set(key, value);
   }
   return value;

@@ -19,9 +19,11 @@ test('any slice of the ranking equals that slice of a sort by score, then key', 
           .sort()
           .sort((a, b) => getScore(b) - getScore(a));
 
-        expect(createRanking(keys, scores)(start, start + count)).toEqual(
-          sortedKeys.slice(start, start + count),
-        );
+        expect(
+          createRanking(scores, index => keys[index])(start, start + count).map(
+            index => keys[index],
+          ),
+        ).toEqual(sortedKeys.slice(start, start + count));
       },
     ),
     {seed: 1, numRuns: 500},

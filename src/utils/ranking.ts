@@ -19,16 +19,40 @@ function selectTopScores(scores: readonly number[], count: number): number[] {
   return topScores;
 }
 
+function listIndexesBetween(
+  scores: readonly number[],
+  minScore: number,
+  maxScore: number,
+): number[] {
+  const indexes: number[] = [];
+  for (let index = 0; index < scores.length; index++) {
+    const score = scores[index] as number;
+    if (score >= minScore && score <= maxScore) {
+      indexes.push(index);
+    }
+  }
+  return indexes;
+}
+
+/** Returns the indexes of the `count` highest scores, and of every tie with them. */
+export function listTopIndexes(
+  scores: readonly number[],
+  count: number,
+): number[] {
+  const minScore = selectTopScores(scores, count).at(-1) ?? Infinity;
+  return listIndexesBetween(scores, minScore, Infinity);
+}
+
 /**
- * Ranks `keys` by the score at the same index, highest first, and a tie by key.
+ * Ranks the indexes of `scores`, highest score first, and a tie by key.
  * The returned function gives the ranks from `start` to `end` (exclusive), and
  * sorts only those: without a JIT, a comparator costs far more than a typed
  * array's native sort.
  */
 export function createRanking(
-  keys: readonly string[],
   scores: readonly number[],
-): (start: number, end: number) => string[] {
+  getKey: (index: number) => string,
+): (start: number, end: number) => number[] {
   let allSortedScores: Float64Array | undefined;
   return (start, end) => {
     const sortedScores =
@@ -40,17 +64,13 @@ export function createRanking(
     if (maxScore === undefined || minScore === undefined) {
       return [];
     }
-    const candidates: {key: string; score: number}[] = [];
-    for (let index = 0; index < scores.length; index++) {
-      const score = scores[index] as number;
-      if (score >= minScore && score <= maxScore) {
-        candidates.push({key: keys[index] as string, score});
-      }
-    }
     const firstRank = sortedScores.indexOf(maxScore);
-    return candidates
-      .sort((a, b) => b.score - a.score || (a.key < b.key ? -1 : 1))
-      .slice(start - firstRank, end - firstRank)
-      .map(({key}) => key);
+    return listIndexesBetween(scores, minScore, maxScore)
+      .sort(
+        (a, b) =>
+          (scores[b] as number) - (scores[a] as number) ||
+          (getKey(a) < getKey(b) ? -1 : 1),
+      )
+      .slice(start - firstRank, end - firstRank);
   };
 }

@@ -52,6 +52,7 @@ export function postDebt(
   if (customerId && owed > 0) {
     postings.addRow(OPEN_DEBTS, row, customerId);
     postings.addBalance(TABLES.customerDebts, customerId, owed);
+    postings.addBalance(TABLES.storeBalances, 'customerDebt', owed);
     if (dueDay) {
       postDueDay(postings, customerId, dueDay);
     }

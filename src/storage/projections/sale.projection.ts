@@ -21,6 +21,7 @@ import type {Amounts} from '../definitions';
 import {ENTRY_ROWS, RETURN_ROWS, type RowSource} from '../lists';
 import type {Postings} from '../postings';
 import {NO_ID, TOTALS} from '../totals';
+import {postDayFigures} from './day-figures.projection';
 import {postSaleDrawerRows} from './drawer.projection';
 import {postBookRow} from './money.projection';
 import {
@@ -48,6 +49,7 @@ function postSalesAmounts(
   amounts: SalesAmounts,
 ): void {
   postings.addDailyTotals(TOTALS.dailySales, record, amounts);
+  postDayFigures(postings, record.day, amounts);
   methodIds.forEach(methodId =>
     postings.addTotals(TOTALS.payments, record, methodId, amounts),
   );

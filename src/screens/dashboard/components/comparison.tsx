@@ -5,10 +5,8 @@ import {
   calculateChangePercent,
   type DashboardPeriod,
 } from '../../../domain/period-comparison';
-import type {
-  PeriodFigures,
-  SalesFigures,
-} from '../../../services/dashboard.service';
+import type {SalesFigures} from '../../../domain/sales-figures';
+import type {PeriodFigures} from '../../../services/dashboard.service';
 
 const DIRECTION_STYLES = {
   up: {icon: 'trending-up', tone: 'positive'},

@@ -25,8 +25,8 @@ export const productSalesReport = defineReport({
     const costs = hasPermission(context.access, 'owner')
       ? {...dailyCosts.sumRows(), byProduct: productCosts}
       : null;
-    const productIds = sales.listKeys();
-    const listRanks = createRanking(productIds, sales.listAmounts('revenue'));
+    const revenues = sales.listAmounts('revenue');
+    const listRanks = createRanking(revenues, index => sales.getKey(index));
 
     function createRows(productId: string): ReportRow[] {
       const sold = sales.getRow(productId);
@@ -91,8 +91,8 @@ export const productSalesReport = defineReport({
           total: revenue - costs.costOfGoods,
         },
       ],
-      ...pageByIndex(productIds.length, (start, end) =>
-        listRanks(start, end).flatMap(createRows),
+      ...pageByIndex(revenues.length, (start, end) =>
+        listRanks(start, end).flatMap(index => createRows(sales.getKey(index))),
       ),
     };
   },
