@@ -116,6 +116,43 @@ test('useStoreSelector follows a table that changes in place', async () => {
   expect(screen.getByText('count 1')).toBeVisible();
 });
 
+describe('a screen with a query and a selector', () => {
+  const onRender = jest.fn();
+  let owner;
+
+  beforeEach(async () => {
+    ({owner} = await createTestShop());
+    await renderTestScreen(owner, function ProductCounts() {
+      const {data} = useStoreQuery({
+        key: ['testProductCount'],
+        topics: [],
+        read: countProducts,
+      });
+      const selectedCount = useStoreSelector(countProducts);
+      onRender();
+      return <Text>{`read ${data}, selected ${selectedCount}`}</Text>;
+    });
+    await screen.findByText('read 0, selected 0');
+    onRender.mockClear();
+  });
+
+  test('does not render while another screen covers it', async () => {
+    await openScreen('StoreForm');
+    await addProduct(owner);
+
+    expect(onRender).not.toHaveBeenCalled();
+  });
+
+  test('selects again when it regains the focus', async () => {
+    await openScreen('StoreForm');
+    await addProduct(owner);
+
+    fireEvent.press(screen.getByRole('button', {name: 'Back'}));
+
+    expect(await screen.findByText('read 0, selected 1')).toBeVisible();
+  });
+});
+
 describe('useStoreMutation', () => {
   const onSuccess = jest.fn();
 

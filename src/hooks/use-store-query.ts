@@ -1,11 +1,13 @@
-import {useIsFocused} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
+  useQueryClient,
   type InfiniteData,
   type QueryKey,
 } from '@tanstack/react-query';
+import {useEffect, useEffectEvent} from 'react';
 import {useDevices} from '../context/devices.context';
 import {useStoreContext} from '../context/store.context';
 import type {Position} from '../models/common.model';
@@ -33,7 +35,23 @@ export function useQuerySetup({
 }: StoreQueryOptions) {
   const context = useStoreContext();
   const {crashReporter} = useDevices();
-  const isFocused = useIsFocused();
+  const queryClient = useQueryClient();
+  const navigation = useNavigation();
+
+  // `useIsFocused` would re-render the caller on every navigation to or from its screen.
+  const refetchIfStale = useEffectEvent(() =>
+    queryClient.refetchQueries(
+      {
+        queryKey: key,
+        predicate: ({state}) => state.isInvalidated || state.data === undefined,
+      },
+      {cancelRefetch: false},
+    ),
+  );
+  useEffect(
+    () => navigation.addListener('focus', () => refetchIfStale()),
+    [navigation],
+  );
 
   async function runRead<Data>(
     read: (context: StoreContext) => Data | Promise<Data>,
@@ -54,7 +72,7 @@ export function useQuerySetup({
       queryKey: key,
       meta: {topics},
       staleTime: Infinity,
-      enabled: isEnabled && isFocused,
+      enabled: () => isEnabled && navigation.isFocused(),
       placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     },
   };

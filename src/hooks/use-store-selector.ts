@@ -1,5 +1,5 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useMemo, useSyncExternalStore} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useCallback, useMemo, useSyncExternalStore} from 'react';
 import {useStoreContext, useTopicVersions} from '../context/store.context';
 import type {StoreSettings} from '../models/settings.model';
 import {getSettings} from '../services/settings.service';
@@ -8,19 +8,14 @@ import {TOPICS, type Topic} from '../storage/record-groups';
 
 type Selector<Value> = (context: StoreContext) => Value;
 
-const skipSubscription = () => () => {};
-
 function useSelectedValue<Value>(
   select: Selector<Value>,
   topics: readonly Topic[],
-  isSubscribed: boolean,
+  subscribe: (onChange: () => void) => () => void,
 ): Value {
   const context = useStoreContext();
-  const {subscribe, getVersion} = useTopicVersions();
-  const version = useSyncExternalStore(
-    isSubscribed ? subscribe : skipSubscription,
-    () => getVersion(topics),
-  );
+  const {getVersion} = useTopicVersions();
+  const version = useSyncExternalStore(subscribe, () => getVersion(topics));
   // eslint-disable-next-line react-hooks/exhaustive-deps -- `version` stands for the tables that `select` reads.
   return useMemo(() => select(context), [select, context, version]);
 }
@@ -33,10 +28,32 @@ export function useStoreSelector<Value>(
   select: Selector<Value>,
   topics: readonly Topic[] = TOPICS,
 ): Value {
-  return useSelectedValue(select, topics, useIsFocused());
+  const versions = useTopicVersions();
+  const navigation = useNavigation();
+  // `useIsFocused` would re-render the caller on every navigation to or from its screen.
+  const subscribeWhileFocused = useCallback(
+    (onChange: () => void) => {
+      const removeFocusListener = navigation.addListener('focus', onChange);
+      const unsubscribe = versions.subscribe(() => {
+        if (navigation.isFocused()) {
+          onChange();
+        }
+      });
+      return () => {
+        removeFocusListener();
+        unsubscribe();
+      };
+    },
+    [navigation, versions],
+  );
+  return useSelectedValue(select, topics, subscribeWhileFocused);
 }
 
 /** Stays current without the focus, and outside a navigator. */
 export function useStoreSettings(): StoreSettings {
-  return useSelectedValue(getSettings, ['settings'], true);
+  return useSelectedValue(
+    getSettings,
+    ['settings'],
+    useTopicVersions().subscribe,
+  );
 }

@@ -161,3 +161,20 @@ for (const viewport of [
     });
   });
 }
+
+test('a search in a scrolled grid starts at its first match', async ({
+  shop,
+}) => {
+  for (let number = 10; number < 50; number++) {
+    await createProduct(shop.owner.context, {name: `Kopi ${number}`});
+  }
+  const phone = await shop.openOwnerPhone();
+  const till = await Till.open(phone);
+  await till.getTile('Beras').hover();
+  await phone.page.mouse.wheel(0, 2000);
+  await expect(till.getTile('Beras')).toBeHidden();
+
+  await phone.fillField('Search products', 'kopi');
+
+  await expect(till.getTile('Kopi 10')).toBeInViewport();
+});

@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {joinClassNames} from '../../utils/class-names';
 import {sumBy} from '../../utils/collections';
@@ -40,6 +40,7 @@ function TableRow<Row>({
   className,
   ...touchableProps
 }: TableRowProps<Row>) {
+  const columnsWidth = sumBy(columns, getColumnWidth);
   return (
     <Touchable
       className={joinClassNames('min-h-11 flex-row items-center', className)}
@@ -50,25 +51,25 @@ function TableRow<Row>({
         const isText =
           typeof content === 'string' || typeof content === 'number';
         return (
-          <View key={index} style={{flex: getColumnWidth(column)}}>
-            <View
-              className={joinClassNames(
-                'px-1.5 py-3',
-                column.isNumeric && 'items-end',
-              )}>
-              {isText ? (
-                <AppText
-                  isTabular={column.isNumeric}
-                  adjustsFontSizeToFit={column.isNumeric}
-                  numberOfLines={column.isNumeric ? 1 : 3}
-                  className={column.isNumeric ? 'text-right' : undefined}
-                  {...textProps}>
-                  {content}
-                </AppText>
-              ) : (
-                content
-              )}
-            </View>
+          <View
+            key={index}
+            style={{width: `${(getColumnWidth(column) / columnsWidth) * 100}%`}}
+            className={joinClassNames(
+              'px-1.5 py-3',
+              column.isNumeric && 'items-end',
+            )}>
+            {isText ? (
+              <AppText
+                isTabular={column.isNumeric}
+                adjustsFontSizeToFit={column.isNumeric}
+                numberOfLines={column.isNumeric ? 1 : 3}
+                className={column.isNumeric ? 'text-right' : undefined}
+                {...textProps}>
+                {content}
+              </AppText>
+            ) : (
+              content
+            )}
           </View>
         );
       })}
@@ -104,24 +105,23 @@ export function DataTable<Row>({
   testID,
 }: DataTableProps<Row>) {
   const {fontScale} = useWindowDimensions();
-  const [viewportWidth, setViewportWidth] = useState(0);
 
   if (items.length === 0) {
     return <ScrollView contentContainerClassName="p-4">{empty}</ScrollView>;
   }
 
   const columnsWidth = sumBy(columns, getColumnWidth);
-  const tableWidth = Math.max(
-    viewportWidth,
-    columnsWidth * fontScale + ROW_PADDING * 2,
-  );
+  const minTableWidth = columnsWidth * fontScale + ROW_PADDING * 2;
   return (
     <View
       testID={testID}
-      onLayout={event => setViewportWidth(event.nativeEvent.layout.width)}
       className="flex-1 border-t border-hairline bg-surface">
-      <ScrollView horizontal bounces={false} persistentScrollbar>
-        <View style={{width: tableWidth}}>
+      <ScrollView
+        horizontal
+        bounces={false}
+        persistentScrollbar
+        contentContainerClassName="grow">
+        <View className="grow" style={{width: minTableWidth}}>
           <TableRow
             columns={columns}
             textProps={HEAD_TEXT_PROPS}

@@ -1,5 +1,5 @@
-import {FlashList} from '@shopify/flash-list';
-import type {ReactNode} from 'react';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {useEffect, useRef, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useRefreshControl} from '../../hooks/use-refresh-control';
 import {dismissSoftKeyboard} from '../../utils/keyboard';
@@ -29,6 +29,8 @@ export interface ListProps<Item> {
   /** Shown when there are no items: an EmptyState. */
   empty: ReactNode;
   isLoadingMore?: boolean;
+  /** A new value scrolls to the top. Unlike a new `key`, it keeps the cells mounted. */
+  scrollResetKey?: string;
   testID?: string;
   onEndReached?(): void;
   onRefresh?(): Promise<unknown>;
@@ -44,12 +46,22 @@ export function List<Item>({
   footer,
   empty,
   isLoadingMore,
+  scrollResetKey,
   onRefresh,
   ...listProps
 }: ListProps<Item>) {
   const refreshControl = useRefreshControl(onRefresh);
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    if (scrollResetKey !== undefined) {
+      listRef.current?.scrollToTop({animated: false});
+    }
+  }, [scrollResetKey]);
+
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={getKey}
       numColumns={columnCount}

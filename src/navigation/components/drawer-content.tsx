@@ -2,6 +2,7 @@ import {
   useDrawerStatus,
   type DrawerContentComponentProps,
 } from '@react-navigation/drawer';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -14,10 +15,11 @@ import {listDrawerSections} from '../drawer-sections';
 import {DrawerFooter} from './drawer-footer';
 import {DrawerHeader} from './drawer-header';
 
-export function DrawerContent({navigation}: DrawerContentComponentProps) {
+// Memoized, because the navigator renders its content again on every navigation.
+const DrawerMenu = memo(function DrawerMenu({
+  navigation,
+}: Pick<DrawerContentComponentProps, 'navigation'>) {
   const {t} = useTranslation(NAMESPACES);
-  const {left} = useSafeAreaInsets();
-  const isClosed = useDrawerStatus() === 'closed';
   const {access} = useStoreContext();
   const settings = useStoreSettings();
   const storeCount = useSession(session => session.memberships.length);
@@ -28,11 +30,7 @@ export function DrawerContent({navigation}: DrawerContentComponentProps) {
   }
 
   return (
-    <View
-      role="navigation"
-      aria-hidden={isClosed}
-      className="flex-1 bg-surface"
-      style={{paddingLeft: left}}>
+    <>
       <DrawerHeader onOpenRoute={openRoute} />
       <ScrollView contentContainerClassName="px-3 pb-2">
         {listDrawerSections(access, {settings, storeCount}).map(
@@ -57,6 +55,20 @@ export function DrawerContent({navigation}: DrawerContentComponentProps) {
         )}
       </ScrollView>
       <DrawerFooter onOpenRoute={openRoute} />
+    </>
+  );
+});
+
+export function DrawerContent({navigation}: DrawerContentComponentProps) {
+  const {left} = useSafeAreaInsets();
+  const isClosed = useDrawerStatus() === 'closed';
+  return (
+    <View
+      role="navigation"
+      aria-hidden={isClosed}
+      className="flex-1 bg-surface"
+      style={{paddingLeft: left}}>
+      <DrawerMenu navigation={navigation} />
     </View>
   );
 }

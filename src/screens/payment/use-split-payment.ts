@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {createMethodSnapshot, settleTenders} from '../../domain/tender';
 import {useStoreSettings} from '../../hooks/use-store-selector';
 import type {Money} from '../../models/common.model';
@@ -22,6 +22,10 @@ export function useSplitPayment(total: Money) {
   // The screen shows what the sale will record, also where rounding spans several parts.
   const {change, owed, rounding} = settleTenders(total, tenders, cashRounding);
   const isPartial = !isOverpaid && owed > 0;
+  const tenderState = useMemo(
+    () => ({...tender, change, shortfall: owed}),
+    [tender, change, owed],
+  );
 
   function addPart() {
     if (tenders.length >= LIMITS.paymentCount) {
@@ -46,7 +50,7 @@ export function useSplitPayment(total: Money) {
   return {
     parts,
     tenders,
-    tenderState: {...tender, change, shortfall: owed},
+    tenderState,
     amountDue: remainingDue + rounding,
     rounding,
     isPartial,

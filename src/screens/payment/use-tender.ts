@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {roundCashDue} from '../../domain/tender';
 import {useStoreSelector} from '../../hooks/use-store-selector';
 import type {Money} from '../../models/common.model';
@@ -46,29 +46,34 @@ export function useTender(
   ]);
   const [methodId, setMethodId] = useState<string>();
   const [entry, setEntry] = useState(NO_ENTRY);
-  const method = methods.find(({id}) => id === methodId) ?? methods[0];
-  const isCash = method?.type === 'cash';
-  const exactAmount = isCash
-    ? roundCashDue(amountDue, roundingStep)
-    : amountDue;
-  const amount = entry.amount || exactAmount;
-  const excess = Math.max(0, amount - exactAmount);
-  return {
-    methods,
-    method,
-    isCash,
-    exactAmount,
-    amount,
-    keypadAmount: entry.isTyped ? entry.amount : 0,
-    tender: {methodId: method?.id ?? CASH_METHOD_ID, amount},
-    change: isCash ? excess : 0,
-    shortfall: Math.max(0, exactAmount - amount),
-    isOverpaid: !isCash && excess > 0,
-    selectMethod(nextMethodId) {
-      setMethodId(nextMethodId);
-      setEntry(NO_ENTRY);
-    },
-    selectAmount: nextAmount => setEntry({amount: nextAmount, isTyped: false}),
-    typeAmount: nextAmount => setEntry({amount: nextAmount, isTyped: true}),
-  };
+
+  // A stable identity keeps the panel from re-rendering while the payment is saved.
+  return useMemo((): TenderState => {
+    const method = methods.find(({id}) => id === methodId) ?? methods[0];
+    const isCash = method?.type === 'cash';
+    const exactAmount = isCash
+      ? roundCashDue(amountDue, roundingStep)
+      : amountDue;
+    const amount = entry.amount || exactAmount;
+    const excess = Math.max(0, amount - exactAmount);
+    return {
+      methods,
+      method,
+      isCash,
+      exactAmount,
+      amount,
+      keypadAmount: entry.isTyped ? entry.amount : 0,
+      tender: {methodId: method?.id ?? CASH_METHOD_ID, amount},
+      change: isCash ? excess : 0,
+      shortfall: Math.max(0, exactAmount - amount),
+      isOverpaid: !isCash && excess > 0,
+      selectMethod(nextMethodId) {
+        setMethodId(nextMethodId);
+        setEntry(NO_ENTRY);
+      },
+      selectAmount: nextAmount =>
+        setEntry({amount: nextAmount, isTyped: false}),
+      typeAmount: nextAmount => setEntry({amount: nextAmount, isTyped: true}),
+    };
+  }, [amountDue, entry, methodId, methods, roundingStep]);
 }

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
@@ -127,11 +127,13 @@ function AmountEditor({state}: TenderPanelProps) {
 }
 
 /** Takes one payment. It has no text field, so a scan cannot change the amount. */
-export function TenderPanel({state}: TenderPanelProps) {
+export const TenderPanel = memo(function TenderPanel({
+  state,
+}: TenderPanelProps) {
   return (
     <View className="gap-2">
       <MethodSelector state={state} />
       <AmountEditor key={state.method?.id} state={state} />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import {useDeferredValue, useState} from 'react';
+import {memo, useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ChipRow, IconButton, SearchBar} from '../../../components';
@@ -21,9 +21,31 @@ interface CatalogueProps {
   onOpenCamera(): void;
 }
 
+interface CategoryChipsProps {
+  categories: readonly string[];
+  value: string | null;
+  onChange(category: string | null): void;
+}
+
+const CategoryChips = memo(function CategoryChips({
+  categories,
+  ...chipRowProps
+}: CategoryChipsProps) {
+  const {t} = useTranslation();
+  return (
+    <ChipRow
+      options={[
+        {value: null, label: t('labels.all')},
+        ...categories.map(name => ({value: name, label: name})),
+      ]}
+      {...chipRowProps}
+    />
+  );
+});
+
 /** The search box, the category chips and the grid. */
 export function Catalogue({onSubmitCode, onOpenCamera}: CatalogueProps) {
-  const {t} = useTranslation(['till', 'common']);
+  const {t} = useTranslation('till');
   const context = useStoreContext();
   const canTypeItems = usePermission('priceChanges');
   const categories = useStoreSelector(listCategories, ['products']);
@@ -91,11 +113,8 @@ export function Catalogue({onSubmitCode, onOpenCamera}: CatalogueProps) {
           }
         />
         {categories.length > 0 && (
-          <ChipRow
-            options={[
-              {value: null, label: t('common:labels.all')},
-              ...categories.map(name => ({value: name, label: name})),
-            ]}
+          <CategoryChips
+            categories={categories}
             value={category}
             onChange={setSelectedCategory}
           />

@@ -109,8 +109,7 @@ export const ProductGrid = memo(function ProductGrid({
   return (
     <>
       <List
-        // A new filter starts at the top of the list.
-        key={`${category}/${searchText === ''}`}
+        scrollResetKey={`${category}/${searchText}`}
         testID="product-grid"
         items={products}
         columnCount={columnCount}
