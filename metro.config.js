@@ -15,6 +15,16 @@ const baseConfig = mergeConfig(defaultConfig, {
       defaultConfig.resolver.blockList,
       new RegExp(`^${rootPattern}/(out/)?bench/`),
     ],
+    // @hookform/resolvers requires the CommonJS build of react-hook-form, which
+    // would be bundled beside the ES module that the app imports.
+    resolveRequest: (context, moduleName, platform) =>
+      context.resolveRequest(
+        moduleName === 'react-hook-form'
+          ? {...context, isESMImport: true}
+          : context,
+        moduleName,
+        platform,
+      ),
   },
 });
 

@@ -106,6 +106,14 @@ describe.each([
     );
   });
 
+  test('holds one build of react-hook-form', () => {
+    expect(
+      sourcePaths.filter(sourcePath =>
+        sourcePath.startsWith('node_modules/react-hook-form/'),
+      ),
+    ).toHaveLength(1);
+  });
+
   describe.each(LAZY_LIBRARIES)('$name', ({library, lazyModules}) => {
     test('is imported only by its lazy modules', () => {
       const importers = trace.listImporters(library);
