@@ -7,7 +7,7 @@ import {
   type RecordKind,
   type StoreRecord,
 } from '../models/record.model';
-import type {Sale, SaleLine} from '../models/sale.model';
+import {builtSaleSchema, type Sale, type SaleLine} from '../models/sale.model';
 import type {StockMovement} from '../models/stock.model';
 import {AppError} from '../utils/app-error';
 import {hasDuplicates, sumBy} from '../utils/collections';
@@ -47,9 +47,6 @@ function getSchema(kind: RecordKind) {
 }
 
 function findSaleLineError(line: SaleLine): string | undefined {
-  if (calculateLineAmount(line) < 0) {
-    return 'line discount exceeds the line amount';
-  }
   if (
     line.fixedAmount !== undefined &&
     (line.price === 0 ||
@@ -75,12 +72,17 @@ function findSaleLineError(line: SaleLine): string | undefined {
   return undefined;
 }
 
-function findSaleError(sale: Sale): string | undefined {
-  const lineError = sale.lines.map(findSaleLineError).find(Boolean);
-  if (lineError) {
-    return lineError;
+function findSaleLinesError({lines}: Sale): string | undefined {
+  return lines.map(findSaleLineError).find(Boolean);
+}
+
+/** Repeats the arithmetic by which the writer derived the discounts, totals and payments. */
+function findSaleAmountsError(sale: Sale): string | undefined {
+  const lineAmounts = sale.lines.map(calculateLineAmount);
+  if (lineAmounts.some(amount => amount < 0)) {
+    return 'line discount exceeds the line amount';
   }
-  if (sale.discount > sumBy(sale.lines, calculateLineAmount)) {
+  if (sale.discount > sumBy(lineAmounts, amount => amount)) {
     return 'discount exceeds the sum of the lines';
   }
   const {subtotal, tax, total} = calculateSaleAmounts(sale);
@@ -161,7 +163,7 @@ function findRuleError(
   }
   switch (record.kind) {
     case 'sale':
-      return findSaleError(record);
+      return findSaleLinesError(record) ?? findSaleAmountsError(record);
     case 'purchase':
       return findPurchaseError(record);
     case 'stockMovement':
@@ -207,4 +209,18 @@ export function validateRecord(
     }
     throw error;
   }
+}
+
+let compiledBuiltSaleSchema: typeof builtSaleSchema | undefined;
+
+/**
+ * Gives the verdict of `validateRecord` on a sale that this phone has just built,
+ * without deriving its day and amounts a second time.
+ */
+export function isBuiltSaleValid(sale: Sale): boolean {
+  compiledBuiltSaleSchema ??= z.compile(builtSaleSchema);
+  return (
+    compiledBuiltSaleSchema.validate(sale) &&
+    !sale.lines.some(findSaleLineError)
+  );
 }

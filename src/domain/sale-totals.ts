@@ -74,16 +74,18 @@ function discountLines({lines, discount}: SalePricing) {
   const taxableAmounts = netAmounts.map((amount, index) =>
     lines[index]?.taxExempt ? 0 : amount,
   );
-  return {amounts, netAmounts, taxableAmounts};
+  return {netAmounts, taxableAmounts};
 }
 
 /** Expects discounts that `resolveDiscount` has capped. Tax is rounded once. */
 export function calculateSaleAmounts(pricing: SalePricing): SaleAmounts {
-  const {discount, taxRate, taxIncluded} = pricing;
-  const {amounts, taxableAmounts} = discountLines(pricing);
-  const subtotal = sumBy(amounts, amount => amount);
+  const {lines, discount, taxRate, taxIncluded} = pricing;
+  const subtotal = sumBy(lines, calculateLineAmount);
+  const taxableAmount = lines.some(line => line.taxExempt)
+    ? sumBy(discountLines(pricing).taxableAmounts, amount => amount)
+    : subtotal - discount;
   const tax = scaleRounded(
-    sumBy(taxableAmounts, amount => amount),
+    taxableAmount,
     taxRate,
     HUNDRED_PERCENT + (taxIncluded ? taxRate : 0),
   );

@@ -22,6 +22,17 @@ export function createMethodSnapshot(method: PaymentMethod): MethodSnapshot {
   };
 }
 
+export function createMethodAmount(
+  {methodId, methodName, methodType, cashBookId}: MethodSnapshot,
+  amount: Money,
+): MethodAmount {
+  return {methodId, methodName, methodType, cashBookId, amount};
+}
+
+function isCash(tender: MethodAmount): boolean {
+  return tender.methodType === 'cash';
+}
+
 export function roundCashDue(amountDue: Money, step: CashRoundingStep): Money {
   if (step === 0) {
     return amountDue;
@@ -40,8 +51,9 @@ export function settleTenders(
   tenders: readonly MethodAmount[],
   roundingStep: CashRoundingStep,
 ): Settlement {
-  const cashTenders = tenders.filter(tender => tender.methodType === 'cash');
-  const tendered = sumBy(cashTenders, tender => tender.amount);
+  const tendered = sumBy(tenders, tender =>
+    isCash(tender) ? tender.amount : 0,
+  );
   const nonCash = sumBy(tenders, tender => tender.amount) - tendered;
   if (nonCash > amountDue) {
     throw new AppError(
@@ -52,19 +64,19 @@ export function settleTenders(
   const cashDue = amountDue - nonCash;
   const roundedCashDue = roundCashDue(cashDue, roundingStep);
   const rounding =
-    cashTenders.length > 0 && tendered >= roundedCashDue
+    tenders.some(isCash) && tendered >= roundedCashDue
       ? roundedCashDue - cashDue
       : 0;
 
   let owed = cashDue + rounding;
   const change = Math.max(0, tendered - owed);
   const payments = tenders.map(tender => {
-    if (tender.methodType !== 'cash') {
+    if (!isCash(tender)) {
       return tender;
     }
     const amount = Math.min(tender.amount, owed);
     owed -= amount;
-    return {...tender, amount};
+    return createMethodAmount(tender, amount);
   });
   return {
     payments: payments.filter(payment => payment.amount !== 0),

@@ -94,6 +94,29 @@ export const saleSchema = defineRecord('sale', {
 });
 export type Sale = z.infer<typeof saleSchema>;
 
+/**
+ * `saleSchema` without the checks that a sale passes by the way it is built: it
+ * has no unknown field, and these fields are copied from validated records.
+ */
+export const builtSaleSchema = z.object({
+  ...saleSchema.omit({
+    customerId: true,
+    customerName: true,
+    taxRate: true,
+    taxName: true,
+    taxIncluded: true,
+  }).shape,
+  lines: z
+    .array(
+      z.object(saleLineSchema.omit({productId: true, components: true}).shape),
+    )
+    .min(1)
+    .max(LIMITS.lineCount),
+  payments: z
+    .array(z.object({amount: positiveMoneySchema}))
+    .max(LIMITS.paymentCount),
+});
+
 /** A debt from before the app. It is repaid like a sale but is not revenue. */
 export const openingDebtSchema = defineRecord('openingDebt', {
   customerId: idSchema,

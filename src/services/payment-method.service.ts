@@ -1,5 +1,5 @@
 import {assertPermission} from '../domain/permissions';
-import {createMethodSnapshot} from '../domain/tender';
+import {createMethodAmount, createMethodSnapshot} from '../domain/tender';
 import type {Money} from '../models/common.model';
 import type {MethodAmount} from '../models/sale.model';
 import {
@@ -61,13 +61,11 @@ export function resolveTender(
   context: StoreContext,
   {methodId, amount}: Tender,
 ): MethodAmount {
-  const method = listActivePaymentMethods(context).find(
-    ({id}) => id === methodId,
-  );
-  if (!method) {
+  const method = listPaymentMethods(context).find(({id}) => id === methodId);
+  if (!method?.active) {
     throw new AppError('methodInactive', `methodId=${methodId} is not active`);
   }
-  return {...createMethodSnapshot(method), amount};
+  return createMethodAmount(createMethodSnapshot(method), amount);
 }
 
 function assertValidChange(

@@ -1,7 +1,7 @@
 import {dequal} from 'dequal/lite';
 import {getDayStart, toBusinessDay} from '../domain/day';
 import {getPosition} from '../domain/position';
-import {validateRecord} from '../domain/record-validation';
+import {isBuiltSaleValid, validateRecord} from '../domain/record-validation';
 import {
   FORMAT_VERSION,
   type Day,
@@ -10,6 +10,7 @@ import {
 } from '../models/common.model';
 import {LIMITS} from '../models/limits';
 import type {PatchKind, RecordOf, StoreRecord} from '../models/record.model';
+import type {Sale} from '../models/sale.model';
 import type {OutboxEntry} from '../sync/outbox';
 import {AppError} from '../utils/app-error';
 import {getToday, type StoreContext} from './store-context';
@@ -104,15 +105,6 @@ export function createPatches<Kind extends PatchKind>(
   ];
 }
 
-/** With every field at its limit, a valid sale of this many lines is half of `LIMITS.recordLength`. */
-const SMALL_SALE_LINE_COUNT = 10;
-
-function isTooLarge(record: StoreRecord): boolean {
-  const isSmallSale =
-    record.kind === 'sale' && record.lines.length <= SMALL_SALE_LINE_COUNT;
-  return !isSmallSale && JSON.stringify(record).length > LIMITS.recordLength;
-}
-
 /** Validates `records` as every reader will, so that no phone sets them aside. */
 export function createOutboxEntries(
   context: StoreContext,
@@ -133,7 +125,7 @@ export function createOutboxEntries(
         `Invalid ${record.kind}: ${validation.reason}`,
       );
     }
-    if (isTooLarge(record)) {
+    if (JSON.stringify(record).length > LIMITS.recordLength) {
       throw new AppError(
         'recordTooLarge',
         `${record.kind} is longer than ${LIMITS.recordLength} characters`,
@@ -141,6 +133,19 @@ export function createOutboxEntries(
     }
     return {storeId: context.storeId, record};
   });
+}
+
+/** With every field at its limit, a valid sale of this many lines is half of `LIMITS.recordLength`. */
+const SMALL_SALE_LINE_COUNT = 10;
+
+/** Like `createOutboxEntries`, and quicker, for a sale whose amounts the caller has just derived. */
+export function createSaleEntries(
+  context: StoreContext,
+  sale: Sale,
+): OutboxEntry[] {
+  return sale.lines.length <= SMALL_SALE_LINE_COUNT && isBuiltSaleValid(sale)
+    ? [{storeId: context.storeId, record: sale}]
+    : createOutboxEntries(context, [sale]);
 }
 
 /** Saves `entries`, which may span stores, as one unit, and waits until tables show them. */

@@ -24,7 +24,7 @@ import {sumBy} from '../utils/collections';
 import {getCustomer, getCustomerDebt} from './customer.service';
 import {resolveTender, type Tender} from './payment-method.service';
 import {getProduct} from './product.service';
-import {createEnvelope, createOutboxEntries} from './records';
+import {createEnvelope, createSaleEntries} from './records';
 import {getSettings} from './settings.service';
 import type {StoreContext} from './store-context';
 
@@ -74,6 +74,7 @@ function createSaleLine(context: StoreContext, input: SaleLineInput): SaleLine {
     unit,
     qty,
     price,
+    discount,
     unitFactor,
     listPrice,
     fixedAmount,
@@ -91,7 +92,9 @@ function createSaleLine(context: StoreContext, input: SaleLineInput): SaleLine {
     unit,
     qty,
     price,
-    discount: resolveDiscount(input.discount, calculateLineGross(input)),
+    discount: discount
+      ? resolveDiscount(discount, calculateLineGross(input))
+      : 0,
     tracked: product !== undefined && hasOwnStock(product),
     unitFactor,
     listPrice,
@@ -140,10 +143,9 @@ function createSale(context: StoreContext, input: SaleInput): Sale {
     lines,
     taxRate,
     taxIncluded,
-    discount: resolveDiscount(
-      input.discount,
-      sumBy(lines, calculateLineAmount),
-    ),
+    discount: input.discount
+      ? resolveDiscount(input.discount, sumBy(lines, calculateLineAmount))
+      : 0,
   };
   if (sumDiscounts(pricing) > 0) {
     assertPermission(context.access, 'discounts');
@@ -170,7 +172,17 @@ function createSale(context: StoreContext, input: SaleInput): Sale {
       `Sale with owed=${owed} has no customerId`,
     );
   }
+  // Spreading the envelope would add its fields to the sale one at a time.
+  const {id, version, at, day, employeeId, employeeName, deviceCode} =
+    createEnvelope(context, {id: input.saleId});
   return {
+    id,
+    version,
+    at,
+    day,
+    employeeId,
+    employeeName,
+    deviceCode,
     kind: 'sale',
     lines,
     discount: pricing.discount,
@@ -192,8 +204,6 @@ function createSale(context: StoreContext, input: SaleInput): Sale {
       customer && !input.isHistoryPartial
         ? getCustomerDebt(context, customer.id) + owed || undefined
         : undefined,
-    // Last, because each field after a spread is added one at a time.
-    ...createEnvelope(context, {id: input.saleId}),
   };
 }
 
@@ -216,7 +226,7 @@ export function completeSale(
       await view.flush();
     }
     const sale = createSale(context, input);
-    await outbox.append(createOutboxEntries(context, [sale]));
+    await outbox.append(createSaleEntries(context, sale));
     receiptCounter.trackSale(storeId, sale);
     return sale;
   });

@@ -49,8 +49,11 @@ export class LazyTable<Value> implements Lookup<Value> {
     );
   }
 
-  getRows(): ReadonlyMap<string, Value> {
-    this.parseAllShards();
+  /** Parses the shards that are left. */
+  getRows(): Map<string, Value> {
+    while (this.unparsedTexts.size > 0) {
+      this.parseNextShard();
+    }
     return this.rows;
   }
 
@@ -65,16 +68,6 @@ export class LazyTable<Value> implements Lookup<Value> {
     return mergeFirstLines(Array.from(this.unparsedTexts.values()), count).map(
       line => this.parseSingleRow(parseRowKey(line), line),
     );
-  }
-
-  /** An undefined `value` removes the row. */
-  setRow(rowKey: string, value: Value | undefined): void {
-    this.parseAllShards();
-    if (value === undefined) {
-      this.rows.delete(rowKey);
-    } else {
-      this.rows.set(rowKey, value);
-    }
   }
 
   parseNextShard(): void {
@@ -95,12 +88,6 @@ export class LazyTable<Value> implements Lookup<Value> {
     this.hasParsedShard = true;
     if (this.isParsed()) {
       singleRows.clear();
-    }
-  }
-
-  private parseAllShards(): void {
-    while (!this.isParsed()) {
-      this.parseNextShard();
     }
   }
 

@@ -113,8 +113,14 @@ export class TableCache {
       }
     });
     this.updateIndexes(write);
-    const table = this.getTable(write.table);
-    write.changedRows.forEach((value, rowKey) => table.setRow(rowKey, value));
+    const rows = this.getTable(write.table).getRows();
+    write.changedRows.forEach((value, rowKey) => {
+      if (value === undefined) {
+        rows.delete(rowKey);
+      } else {
+        rows.set(rowKey, value);
+      }
+    });
   }
 
   /** Reads the previous values from `table`, so it runs before the rows change. */

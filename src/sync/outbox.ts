@@ -68,6 +68,10 @@ export class Outbox {
     return outbox;
   }
 
+  hasWaitingUnits(): boolean {
+    return this.state.waiting.length > 0;
+  }
+
   /** Includes the refused units. */
   countUnsent(): number {
     return countRangeValues(this.state.waiting) + this.countRefused();
@@ -85,10 +89,11 @@ export class Outbox {
   append(entries: OutboxEntry[]): Promise<void> {
     return this.enqueueWrite(async () => {
       const unit = {index: this.getNextIndex(), entries};
+      // An object literal would get a new hidden class for each key.
+      const texts: Record<string, string> = Object.create(null);
+      texts[this.prefix + unit.index] = JSON.stringify(unit);
       try {
-        await this.storage.setMany({
-          [this.prefix + unit.index]: JSON.stringify(unit),
-        });
+        await this.storage.setMany(texts);
       } catch (error) {
         throw new AppError(
           'saveFailed',

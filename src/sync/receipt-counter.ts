@@ -7,8 +7,9 @@ import {createSerialQueue} from '../utils/serial-queue';
 const STORAGE_KEY = 'receiptCounter';
 const RECENT_SALE_COUNT = 50;
 
-interface CounterState {
+interface StoredCounter {
   lastSequenceByStore: Record<string, number>;
+  /** Newest first. */
   recentSales: Position[];
 }
 
@@ -21,41 +22,53 @@ export class ReceiptCounter {
   /** Taking a number and saving its sale must not interleave with another sale. */
   readonly runExclusively = createSerialQueue();
   private readonly enqueueSave = createSerialQueue();
+  private readonly lastSequenceByStore: Record<string, number>;
+  /** By sale id, oldest first. */
+  private readonly recentSales: Map<string, Position>;
 
   private constructor(
     private readonly storage: KeyValueStorage,
-    private readonly state: CounterState,
-  ) {}
+    {lastSequenceByStore, recentSales}: StoredCounter,
+  ) {
+    this.lastSequenceByStore = lastSequenceByStore;
+    this.recentSales = new Map(
+      recentSales.map(sale => [sale.id, sale] as const).reverse(),
+    );
+  }
 
   static async open(storage: KeyValueStorage): Promise<ReceiptCounter> {
-    const state = await readJson<CounterState>(storage, STORAGE_KEY);
+    const stored = await readJson<StoredCounter>(storage, STORAGE_KEY);
     return new ReceiptCounter(
       storage,
-      state ?? {lastSequenceByStore: {}, recentSales: []},
+      stored ?? {lastSequenceByStore: {}, recentSales: []},
     );
   }
 
   getLastSequence(storeId: string): number {
-    return this.state.lastSequenceByStore[storeId] ?? 0;
+    return this.lastSequenceByStore[storeId] ?? 0;
   }
 
   findRecentSale(saleId: string): Position | undefined {
-    return this.state.recentSales.find(sale => sale.id === saleId);
+    return this.recentSales.get(saleId);
   }
 
   trackSale(storeId: string, {at, id, sequence}: Sale): void {
-    const {lastSequenceByStore, recentSales} = this.state;
-    lastSequenceByStore[storeId] = Math.max(
+    this.lastSequenceByStore[storeId] = Math.max(
       sequence,
       this.getLastSequence(storeId),
     );
-    recentSales.unshift({at, id});
-    recentSales.splice(RECENT_SALE_COUNT);
+    this.recentSales.set(id, {at, id});
   }
 
+  /** Also forgets all but the newest `RECENT_SALE_COUNT` sales. */
   save(): Promise<void> {
-    return this.enqueueSave(() =>
-      this.storage.setMany({[STORAGE_KEY]: JSON.stringify(this.state)}),
-    );
+    return this.enqueueSave(() => {
+      const {lastSequenceByStore} = this;
+      const recentSales = Array.from(this.recentSales.values()).reverse();
+      const olderSales = recentSales.splice(RECENT_SALE_COUNT);
+      olderSales.forEach(({id}) => this.recentSales.delete(id));
+      const stored: StoredCounter = {lastSequenceByStore, recentSales};
+      return this.storage.setMany({[STORAGE_KEY]: JSON.stringify(stored)});
+    });
   }
 }

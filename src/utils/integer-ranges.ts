@@ -6,6 +6,10 @@ export function addToRanges(
   ranges: IntegerRanges,
   value: number,
 ): IntegerRanges {
+  const lastRange = ranges[ranges.length - 1];
+  if (ranges.length === 1 && lastRange?.[1] === value - 1) {
+    return [[lastRange[0], value]];
+  }
   const before: IntegerRange[] = [];
   const after: IntegerRange[] = [];
   let merged: IntegerRange = [value, value];

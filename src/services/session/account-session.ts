@@ -54,7 +54,7 @@ export class AccountSession {
       this.runPush(),
     );
     this.unsubscribeFromOutbox = outbox.changes.subscribe(() => {
-      if (outbox.countUnsent() > outbox.countRefused()) {
+      if (outbox.hasWaitingUnits()) {
         this.pushTask.schedule(PUSH_DELAY_MS);
       }
       resources.notifySyncChange();

@@ -24,6 +24,7 @@ export function createAppRuntime(options: RuntimeOptions): AppRuntime {
   const enqueueLifecycle = createSerialQueue();
   let running: RunningSession | undefined;
   let snapshot = STARTING_SNAPSHOT;
+  let isSyncChangePending = false;
   const syncStatus = createSyncStatusService(getPhone, changes.subscribe);
 
   function getRunning(): RunningSession {
@@ -55,12 +56,23 @@ export function createAppRuntime(options: RuntimeOptions): AppRuntime {
     }
   }
 
+  /** Notifies in a later task, so that a save does not wait for subscribers to render. */
+  function scheduleSyncChange() {
+    if (!isSyncChangePending) {
+      isSyncChangePending = true;
+      setTimeout(() => {
+        isSyncChangePending = false;
+        notifySyncChange();
+      }, 0);
+    }
+  }
+
   async function startSession(): Promise<RunningSession> {
     const system = options.system ?? PHONE_SYSTEM;
     const resources = await openSessionResources(
       {...options, system},
       notifyChange,
-      notifySyncChange,
+      scheduleSyncChange,
     );
     const phone = new PhoneSession(resources);
     try {
