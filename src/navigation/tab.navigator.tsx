@@ -1,7 +1,9 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStoreContext} from '../context/store.context';
 import {NAMESPACES} from '../locales';
+import {scheduleCataloguePreload} from '../services/catalogue-preload.service';
 import {renderScreenBoundary} from './components/screen-boundary';
 import {TabBar} from './components/tab-bar';
 import {getInitialTab, listTabRoutes, loadScreen} from './permitted-routes';
@@ -11,8 +13,10 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
   const {t} = useTranslation(NAMESPACES);
-  const {access} = useStoreContext();
+  const context = useStoreContext();
+  const {access} = context;
   const routes = listTabRoutes(access);
+  useEffect(() => scheduleCataloguePreload(context), [context]);
   return (
     <Tab.Navigator
       initialRouteName={getInitialTab(access)}

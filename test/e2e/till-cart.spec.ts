@@ -178,3 +178,29 @@ test('a search in a scrolled grid starts at its first match', async ({
 
   await expect(till.getTile('Kopi 10')).toBeInViewport();
 });
+
+test('after a restart the grid scrolls past its first page to the last product', async ({
+  shop,
+}) => {
+  for (let size = 10; size < 50; size++) {
+    await createProduct(shop.owner.context, {
+      name: `Wafer ${size}g`,
+      sellPrice: size * 100,
+    });
+  }
+  const phone = await shop.openOwnerPhone();
+  await Till.open(phone);
+  await phone.restart();
+  const till = await Till.open(phone);
+  await phone.saveScreenshots('cashier-first-page');
+
+  await phone.page.getByTestId('product-grid').hover();
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 1000);
+    await expect(till.getTile('Wafer 49g')).toBeInViewport({timeout: 300});
+  }).toPass();
+  await till.addProduct('Wafer 49g');
+
+  await till.expectTotal('Rp4.900');
+  await phone.saveScreenshots('cashier-last-page');
+});

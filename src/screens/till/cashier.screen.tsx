@@ -1,10 +1,8 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {View} from 'react-native';
 import {HardwareScannerInput, Screen} from '../../components';
-import {useStoreContext} from '../../context/store.context';
 import {useIsWideLayout} from '../../hooks/use-layout';
 import type {ScreenProps} from '../../navigation/types';
-import {scheduleCataloguePreload} from '../../services/catalogue-preload.service';
 import {CameraScanSheet} from './components/camera-scan-sheet';
 import {CartPane} from './components/cart-pane';
 import {CartSheet} from './components/cart-sheet';
@@ -15,14 +13,12 @@ import {useScanToCart} from './use-scan-to-cart';
 
 // Nothing here selects the cart: a change to it must not re-render the grid.
 export function CashierScreen({route, navigation}: ScreenProps<'Cashier'>) {
-  const context = useStoreContext();
   const isWideLayout = useIsWideLayout();
   const scanner = useScanToCart();
   const [openSheet, setOpenSheet] = useState<'cart' | 'camera'>();
   const closeSheet = () => setOpenSheet(undefined);
   const scannedCode = route.params?.scannedCode;
   useRemoveSoldCarts();
-  useEffect(() => scheduleCataloguePreload(context), [context]);
 
   const consumeScannedCode = useEffectEvent((code: string) => {
     navigation.replaceParams(undefined);
