@@ -3,13 +3,14 @@ import {getOrInsert, groupBy} from '../utils/collections';
 import type {TotalsDefinition} from './definitions';
 import {ALL_EMPLOYEES, getProductsPerShard, type Partition} from './partition';
 import type {Postings, TotalsChange} from './postings';
-import {parseTotals, serializeTotals} from './totals-format';
 import type {RowKey, TotalsTable} from './totals-table';
+import {TotalsValue} from './totals-value';
 import type {Transaction} from './transaction';
 
-/** The rows of `deltas` that belong in the value under `key`. */
+/** The rows of `deltas` that belong in the table of `employeeId` under `key`. */
 interface ShardDeltas {
   key: string;
+  employeeId: string;
   totals: TotalsDefinition<string>;
   deltas: TotalsTable<string, string>;
   /** The stored key of each row of `deltas`. */
@@ -39,7 +40,14 @@ function listShardDeltas(
       ),
     ).forEach((rowIndexes, shardIndex) => {
       const key = partition.getTotalsKey(totals, employee, period, shardIndex);
-      shardDeltas.push({key, totals, deltas, rowKeys: targetKeys, rowIndexes});
+      shardDeltas.push({
+        key,
+        employeeId: employee,
+        totals,
+        deltas,
+        rowKeys: targetKeys,
+        rowIndexes,
+      });
     });
   }
   addPeriod(employeeId, day);
@@ -64,13 +72,17 @@ export async function applyTotalsChanges(
 
   for (const [key, shardChanges] of changesByKey) {
     const {totals} = shardChanges[0] as ShardDeltas;
-    const table = parseTotals(totals, [transaction.getPreloadedText(key)]);
-    shardChanges.forEach(({deltas, rowKeys, rowIndexes}) =>
+    const value = await transaction.get(
+      key,
+      text => new TotalsValue(totals, text),
+    );
+    shardChanges.forEach(({employeeId, deltas, rowKeys, rowIndexes}) => {
+      const table = value.getTable(employeeId);
       rowIndexes.forEach(index =>
         table.addTableRow(rowKeys[index] as RowKey, deltas, index),
-      ),
-    );
-    transaction.set(key, {serialize: () => serializeTotals(totals, table)});
+      );
+    });
+    transaction.set(key, value);
     await transaction.yieldIfBusy();
   }
 }

@@ -23,7 +23,9 @@ type StoredHeader = [
 /** ASCII's record separator, which JSON text never holds unescaped. */
 const SEPARATOR = '\x1e';
 /** The share of its capacity that a page keeps when it splits. */
-const RETAINED_SHARE = 0.32;
+const RETAINED_SHARE = 0.2;
+/** The most of its capacity that a new page is given, so that a late row does not split it. */
+const FILLED_SHARE = 0.9;
 
 /**
  * One page of a `PagedList`: a header, a dictionary's values and rows. Each is a
@@ -152,14 +154,16 @@ export class ListPage<Row extends Position> implements Serializable {
       getWeight,
     );
     this.setRows(rows.splice(rows.length - retainedRows.length));
-    return splitIntoChunks(rows, capacity, getWeight).map(movedRows => {
-      const page = new ListPage(this.layout);
-      page.setRows(movedRows);
-      page.lowerBound = this.lowerBound;
-      const {at, id} = movedRows[movedRows.length - 1] as Row;
-      this.lowerBound = {at, id};
-      return {page, upperBound: {at, id}};
-    });
+    return splitIntoChunks(rows, capacity * FILLED_SHARE, getWeight).map(
+      movedRows => {
+        const page = new ListPage(this.layout);
+        page.setRows(movedRows);
+        page.lowerBound = this.lowerBound;
+        const {at, id} = movedRows[movedRows.length - 1] as Row;
+        this.lowerBound = {at, id};
+        return {page, upperBound: {at, id}};
+      },
+    );
   }
 
   private getWeight(row: Row): number {

@@ -21,7 +21,7 @@ function defineList<Row extends Position>(
   name: string,
   scopes: readonly Scope[],
   {
-    capacity = 200,
+    capacity = 300,
     codec = createDefaultCodec<Row>(),
   }: Partial<PageLayout<Row>> = {},
 ): ListDefinition<Row> {
@@ -39,16 +39,16 @@ function defineSaleIndex(
 /** Per product. */
 export const STOCK_LEDGER = defineList<LedgerEntry>('stockLedger', ['shared'], {
   // The smallest at which a head page keeps 32 rows: one screenful.
-  capacity: 100,
+  capacity: 160,
   codec: LEDGER_CODEC,
 });
 /** Per product. */
 export const COST_INPUTS = defineList<CostInput>('costInputs', ['private'], {
-  capacity: 50,
+  capacity: 100,
 });
 /** Per product: its valuations, except those of plain sales, which follow from the others. */
 export const VALUATIONS = defineList<Valuation>('valuations', ['private'], {
-  capacity: 50,
+  capacity: 100,
   codec: VALUATION_CODEC,
 });
 

@@ -29,9 +29,13 @@ export function getShardIndex(rowKey: string, shardCount: number): number {
   return hash % shardCount;
 }
 
+function isDay(period: string): boolean {
+  return period.length === 'YYYY-MM-DD'.length;
+}
+
 /** How many consecutive product numbers a value of totals covers. A day has rows for few of them. */
 export function getProductsPerShard(period: string): number {
-  return period.length === 'YYYY-MM-DD'.length ? 4096 : 256;
+  return isDay(period) ? 4096 : 256;
 }
 
 /** The storage keys of one sharded map. */
@@ -82,14 +86,15 @@ export class Partition {
     return new Shards(this.derivedPrefix + table.name, table.shardCount);
   }
 
-  /** `period` is `YYYY`, `YYYY-MM` or `YYYY-MM-DD`. */
+  /** `period` is `YYYY`, `YYYY-MM` or `YYYY-MM-DD`. A day's tables are small, so all employees share its key. */
   getTotalsKey(
     totals: TotalsDefinition<string>,
     employeeId: string,
     period: string,
     shardIndex: number,
   ): string {
-    return `${this.derivedPrefix}${totals.name}/${employeeId}/${period}/${shardIndex}`;
+    const segment = isDay(period) ? ALL_EMPLOYEES : employeeId;
+    return `${this.derivedPrefix}${totals.name}/${segment}/${period}/${shardIndex}`;
   }
 
   getStateKey(name: string): string {

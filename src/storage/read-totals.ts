@@ -8,6 +8,7 @@ import type {StoreEngine} from './store-engine';
 import {TABLES} from './tables';
 import {parseTotals} from './totals-format';
 import {TotalsTable} from './totals-table';
+import {findTableText} from './totals-value';
 
 export interface TotalsQuery {
   /** All days when absent. */
@@ -115,14 +116,15 @@ export async function readTotals(
     concatArrays(concatArrays(keyGroups)),
   );
 
-  return requests.map(({totals, isTopOnly}, index) => {
+  return requests.map((request, index) => {
+    const {totals, employeeId = ALL_EMPLOYEES, isTopOnly} = request;
     const groups = keyGroups[index] as string[][];
     // The top rows of a sum need not be top rows of its parts.
     const options = {isTopOnly: isTopOnly && groups.length === 1};
     const tables = groups.map(keys =>
       parseTotals(
         totals,
-        keys.map(key => texts[key]),
+        keys.map(key => findTableText(texts[key], employeeId)),
         options,
       ),
     );

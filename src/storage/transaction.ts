@@ -36,11 +36,6 @@ export class Transaction {
     }
   }
 
-  /** Returns null if `key` is absent. */
-  getPreloadedText(key: string): string | null {
-    return this.texts.get(key) ?? null;
-  }
-
   /** `parse` runs once, on the stored text or on null if `key` is absent. */
   async get<Value extends Serializable>(
     key: string,
@@ -51,7 +46,7 @@ export class Transaction {
       if (!this.texts.has(key)) {
         await this.preload([key]);
       }
-      value = parse(this.getPreloadedText(key));
+      value = parse(this.texts.get(key) ?? null);
       this.values.set(key, value);
       this.texts.set(key, null);
     }
