@@ -7,7 +7,7 @@ import {
   type CostInput,
 } from './average-cost';
 import {comparePositions} from './position';
-import type {LedgerEntry} from './stock-entry';
+import {OPENING_AT, type LedgerEntry} from './stock-entry';
 
 /** The cost side of a ledger entry or of a cost edit. Absent amounts are 0. */
 export interface Valuation extends Position {
@@ -105,6 +105,16 @@ export function valuePlainSales(
 }
 
 /**
+ * Returns the inputs that replace the average cost. Only the first opening cost
+ * counts: a later one comes from an offline phone that copied the same product.
+ */
+function listCostSettings(inputs: readonly CostInput[]): CostInput[] {
+  return inputs.filter(
+    ({type, at}, index) => type === 'set' && (at !== OPENING_AT || index === 0),
+  );
+}
+
+/**
  * Replays one product's weighted average cost. Plain sales get no valuation here,
  * nor do entries with no known cost, except the sale of a bundle.
  */
@@ -126,10 +136,9 @@ export function valueEntries(request: ValuationRequest): Valuation[] {
   };
 
   const valuations: Valuation[] = [];
-  for (const step of [
-    ...entries,
-    ...inputs.filter(input => input.type === 'set'),
-  ].sort(comparePositions)) {
+  for (const step of [...entries, ...listCostSettings(inputs)].sort(
+    comparePositions,
+  )) {
     const {at, id} = step;
     if (!('balanceAfter' in step)) {
       averageCost = step.unitCost;

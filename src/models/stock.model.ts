@@ -63,9 +63,10 @@ export const stockCancellationSchema = defineRecord('stockCancellation', {
 export type StockCancellation = z.infer<typeof stockCancellationSchema>;
 
 /**
- * Unit costs, for owners only. `opening` comes first in a product's history and
- * `edit` sets the cost from `at`. `transfer` has the `id`, `at` and line order
- * of the `transfer_in` movement that it values; a null cost was unknown.
+ * Unit costs, for owners only. A product's first `opening` starts its history, and
+ * a later one is ignored. `edit` sets the cost from `at`. `transfer` has the `id`,
+ * `at` and line order of the `transfer_in` movement that it values; a null cost
+ * was unknown.
  */
 export const costSchema = defineRecord('cost', {
   type: z.enum(['opening', 'edit', 'transfer']),

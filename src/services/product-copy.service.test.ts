@@ -2,6 +2,7 @@ import {
   createLocalPhone,
   readOutboxRecords,
 } from '../../test/support/local-shop';
+import {sellProducts} from '../../test/support/sell';
 import {createStockedProduct} from '../../test/support/products';
 import {searchProducts} from './catalogue.service';
 import {copyProducts} from './product-copy.service';
@@ -12,6 +13,7 @@ import {
   getStockLevel,
   updateProduct,
 } from './product.service';
+import {getProfitAndLoss} from './profit.service';
 
 let phone;
 let source;
@@ -32,8 +34,8 @@ test('a copy has the cost and no stock', async () => {
   ]);
 });
 
-test('a second copy from an offline phone keeps the price edited in the target', async () => {
-  const productId = await createStockedProduct(source);
+/** A second phone that has the source store's records and none of the target's. */
+async function createOfflinePhone() {
   const offlinePhone = await createLocalPhone({
     deviceCode: 'B',
     clock: phone.clock,
@@ -41,6 +43,12 @@ test('a second copy from an offline phone keeps the price edited in the target',
   const offlineSource = await offlinePhone.openStore();
   const offlineTarget = await offlinePhone.openStore({storeId: 'store2'});
   await offlineSource.view.ingest({records: await readOutboxRecords(source)});
+  return {offlineSource, offlineTarget};
+}
+
+test('a second copy from an offline phone keeps the price edited in the target', async () => {
+  const productId = await createStockedProduct(source);
+  const {offlineSource, offlineTarget} = await createOfflinePhone();
   await copyProducts(source, target, [productId]);
   await updateProduct(target, productId, {sellPrice: 99_000});
 
@@ -48,6 +56,34 @@ test('a second copy from an offline phone keeps the price edited in the target',
   await target.view.ingest({records: await readOutboxRecords(offlineTarget)});
 
   expect(getProduct(target, productId).sellPrice).toBe(99_000);
+});
+
+test("a second copy from an offline phone keeps the target's cost of goods on both phones", async () => {
+  const productId = await createStockedProduct(source);
+  const {offlineSource, offlineTarget} = await createOfflinePhone();
+  await copyProducts(source, target, [productId]);
+  await sellProducts(target, [[productId, 1000]]);
+
+  await updateProduct(offlineSource, productId, {cost: 4000});
+  await copyProducts(offlineSource, offlineTarget, [productId]);
+  await target.view.ingest({records: await readOutboxRecords(offlineTarget)});
+  await offlineTarget.view.ingest({records: await readOutboxRecords(target)});
+
+  expect(
+    await Promise.all(
+      [target, offlineTarget].map(context => getProfitAndLoss(context)),
+    ),
+  ).toMatchObject([{costOfGoods: 1000}, {costOfGoods: 1000}]);
+});
+
+test('a second copy from the same phone writes nothing', async () => {
+  const productIds = [await createStockedProduct(source)];
+  await copyProducts(source, target, productIds);
+  const expectedRecords = await readOutboxRecords(target);
+
+  await copyProducts(source, target, productIds);
+
+  expect(await readOutboxRecords(target)).toEqual(expectedRecords);
 });
 
 test('a product whose SKU the target has is not copied', async () => {

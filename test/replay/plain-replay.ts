@@ -131,8 +131,11 @@ export function replayRecords(allRecords) {
       for (const {productId, unitCost} of record.type === 'transfer'
         ? []
         : record.lines) {
-        stock.getProduct(productId).cost =
-          unitCost ?? stock.getProduct(productId).cost;
+        const product = stock.getProduct(productId);
+        // A product starts at its first cost, which no later opening cost replaces.
+        if (record.type === 'edit') {
+          product.cost = unitCost ?? product.cost;
+        }
       }
     },
     purchase: paySupplier,
