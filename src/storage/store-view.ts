@@ -95,15 +95,35 @@ export class StoreView {
     const {engine} = this.database;
     return this.read(async () => {
       const transaction = new Transaction(engine.storage);
-      const lists = list.scopes.flatMap(scope =>
-        (query.listKeys ?? [undefined]).map(listKey =>
-          engine
-            .getPartition(scope, this.userId)
-            .openList(transaction, list, listKey),
-        ),
-      );
+      const lists = this.openLists(transaction, list, query);
       await transaction.preload(lists.map(({key}) => key));
       return readMergedPage(lists, query, engine.metadata.utcOffsetMinutes);
+    });
+  }
+
+  /** Like `readPage` for each of `queries`, but the head pages are read together. */
+  readManyPages<Row extends Position>(
+    list: ListDefinition<Row>,
+    queries: readonly ListQuery<Row>[],
+  ): Promise<Page<Row>[]> {
+    const {engine} = this.database;
+    return this.read(async () => {
+      const transaction = new Transaction(engine.storage);
+      const scans = queries.map(query => ({
+        query,
+        lists: this.openLists(transaction, list, query),
+      }));
+      await transaction.preload(
+        scans.flatMap(({lists}) => lists.map(({key}) => key)),
+      );
+      const pages: Page<Row>[] = [];
+      for (const {query, lists} of scans) {
+        pages.push(
+          await readMergedPage(lists, query, engine.metadata.utcOffsetMinutes),
+        );
+        await transaction.yieldIfBusy();
+      }
+      return pages;
     });
   }
 
@@ -211,6 +231,21 @@ export class StoreView {
 
   subscribe(listener: (changedTopics: ReadonlySet<Topic>) => void): () => void {
     return this.database.changes.subscribe(listener);
+  }
+
+  private openLists<Row extends Position>(
+    transaction: Transaction,
+    list: ListDefinition<Row>,
+    {listKeys}: ListQuery<Row>,
+  ) {
+    const {engine} = this.database;
+    return list.scopes.flatMap(scope =>
+      (listKeys ?? [undefined]).map(listKey =>
+        engine
+          .getPartition(scope, this.userId)
+          .openList(transaction, list, listKey),
+      ),
+    );
   }
 
   private openGroups<GroupRecord>(definition: GroupDefinition<GroupRecord>) {

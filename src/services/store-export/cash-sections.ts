@@ -13,6 +13,7 @@ import {
   createTableReader,
   defineSection,
   forEachPage,
+  SLICE_SIZE,
   type ExportSection,
   type SliceReader,
 } from './export-section';
@@ -42,7 +43,7 @@ function createShiftSection(
   const {toMoney} = format;
   const readShifts: SliceReader<ShiftSummary> = onSlice =>
     forEachPage(
-      request => listShifts(context, {}, request),
+      cursor => listShifts(context, {}, {cursor, limit: SLICE_SIZE}),
       ({rows, nextCursor}) => onSlice(rows, nextCursor ? 0 : 1),
     );
   return defineSection(readShifts, defineFile => [

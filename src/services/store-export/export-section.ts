@@ -1,7 +1,7 @@
 import type {accountMessages} from '../../locales/id/account';
 import type {Position} from '../../models/common.model';
 import type {ListDefinition, TableDefinition} from '../../storage/definitions';
-import type {Page, PageRequest} from '../../storage/read-page';
+import type {Page} from '../../storage/read-page';
 import type {GroupDefinition} from '../../storage/record-groups';
 import {splitIntoChunks} from '../../utils/collections';
 import type {SpreadsheetCell} from '../spreadsheet/spreadsheet.service';
@@ -44,10 +44,14 @@ export interface ExportSection {
   writeFiles(output: ExportOutput): Promise<void>;
 }
 
-/** The items that are read and parsed at once. */
-export const SLICE_SIZE = 100;
+/** The entities or record groups that are in memory at once. */
+export const SLICE_SIZE = 200;
 /** For records that often have hundreds of lines, such as purchases. */
 export const LARGE_RECORD_SLICE_SIZE = 10;
+/** For list rows, which are small. */
+export const LIST_SLICE_SIZE = 500;
+/** The lists whose first slices are read together. */
+const LIST_BATCH_SIZE = 25;
 /** The rows that are formatted and compressed without a yield to the event loop. */
 const ROW_BATCH_SIZE = 100;
 
@@ -109,12 +113,12 @@ export function createTableReader<Value>(
 }
 
 export async function forEachPage<Row>(
-  readPage: (request: PageRequest) => Promise<Page<Row>>,
+  readPage: (cursor: Position | null) => Promise<Page<Row>>,
   onPage: (page: Page<Row>) => Promise<void>,
 ): Promise<void> {
   let cursor: Position | null = null;
   do {
-    const page: Page<Row> = await readPage({cursor, limit: SLICE_SIZE});
+    const page: Page<Row> = await readPage(cursor);
     await onPage(page);
     cursor = page.nextCursor;
   } while (cursor);
@@ -130,7 +134,7 @@ export function createGroupReader<GroupRecord, Item>(
   return onSlice => {
     const endTime = context.clock.now();
     let startTime: number | undefined;
-    const readPage = ({cursor}: PageRequest) =>
+    const readPage = (cursor: Position | null) =>
       context.view.readPage(group, {
         cursor,
         limit: sliceSize,
@@ -150,24 +154,36 @@ export function createGroupReader<GroupRecord, Item>(
 
 /** Reads the lists of a family one after another, each oldest first. */
 export function createListsReader<Row extends Position>(
-  context: StoreContext,
+  {view}: StoreContext,
   list: ListDefinition<Row>,
   listKeys: readonly string[],
 ): SliceReader<{listKey: string; row: Row}> {
+  const createQuery = (listKey: string, cursor?: Position) => ({
+    listKeys: [listKey],
+    cursor,
+    limit: LIST_SLICE_SIZE,
+    order: 'oldestFirst' as const,
+  });
   return async onSlice => {
-    for (const [index, listKey] of listKeys.entries()) {
-      const readPage = (request: PageRequest) =>
-        context.view.readPage(list, {
-          ...request,
-          listKeys: [listKey],
-          order: 'oldestFirst',
-        });
-      await forEachPage(readPage, ({rows}) =>
-        onSlice(
-          rows.map(row => ({listKey, row})),
-          index / listKeys.length,
-        ),
+    let finishedCount = 0;
+    for (const batchKeys of splitIntoChunks(listKeys, LIST_BATCH_SIZE)) {
+      const firstPages = await view.readManyPages(
+        list,
+        batchKeys.map(listKey => createQuery(listKey)),
       );
+      for (const [index, listKey] of batchKeys.entries()) {
+        const readPage = async (cursor: Position | null) =>
+          cursor
+            ? view.readPage(list, createQuery(listKey, cursor))
+            : (firstPages[index] as Page<Row>);
+        await forEachPage(readPage, ({rows}) =>
+          onSlice(
+            rows.map(row => ({listKey, row})),
+            finishedCount / listKeys.length,
+          ),
+        );
+        finishedCount++;
+      }
     }
   };
 }

@@ -18,7 +18,7 @@ import {closeShift, openShift} from '../shifts/shift.service';
 import {recordStockCount} from '../stock.service';
 import {saveSupplier} from '../supplier.service';
 import {voidSale} from '../void.service';
-import {SLICE_SIZE} from './export-section';
+import {LIST_SLICE_SIZE, SLICE_SIZE} from './export-section';
 import {exportStore} from './store-export.service';
 
 let context;
@@ -199,7 +199,7 @@ test('Indonesian files use semicolons and decimal commas', async () => {
 });
 
 describe('with more than two slices of sales', () => {
-  const saleCount = SLICE_SIZE * 2 + 1;
+  const saleCount = Math.max(SLICE_SIZE * 2, LIST_SLICE_SIZE) + 1;
 
   beforeEach(async () => {
     for (let index = 0; index < saleCount; index++) {

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ChipScroller, DateRangePicker, FilterChip} from '../../../components';
@@ -20,7 +21,8 @@ interface ReportFiltersProps extends Pick<ReportDefinition, 'filters'> {
   onChange(value: ReportSelection): void;
 }
 
-export function ReportFilters({
+// Memoized, so that an export's progress does not render the chips again.
+export const ReportFilters = memo(function ReportFilters({
   filters = [],
   value,
   onChange,
@@ -64,4 +66,4 @@ export function ReportFilters({
       </ChipScroller>
     </View>
   );
-}
+});
