@@ -58,13 +58,17 @@ export async function getSale(
     position,
   ]);
   const state = deriveSaleState(records);
-  if (!state) {
+  if (state) {
+    return {...state, records};
+  }
+  const currentPosition = await context.resolvePosition(position);
+  if (currentPosition.at === position.at) {
     throw new AppError(
       'notFound',
       `No sale with id=${position.id} at=${position.at}`,
     );
   }
-  return {...state, records};
+  return getSale(context, currentPosition);
 }
 
 function createSaleLine(context: StoreContext, input: SaleLineInput): SaleLine {

@@ -1,5 +1,6 @@
 import type {KeyValueStorage} from '../devices/key-value-storage';
 import type {Access} from '../models/access.model';
+import type {Position} from '../models/common.model';
 import {StoreDatabase} from '../storage/store-database';
 import {StoreView} from '../storage/store-view';
 import {getOrInsert, groupBy, sumBy} from '../utils/collections';
@@ -7,6 +8,7 @@ import {createSerialQueue} from '../utils/serial-queue';
 import {ingestAsFormerMember, isSharedRecord} from './former-member';
 import {Outbox, type OutboxEntry, type OutboxUnit} from './outbox';
 import {ReceiptCounter} from './receipt-counter';
+import {TimeCorrections} from './time-corrections';
 
 /** Long enough for the receipt to appear before its sale is folded. */
 const FOLD_DELAY_MS = 150;
@@ -24,6 +26,8 @@ export interface LocalStore {
   openOutboxReader(userId: string): Promise<OutboxReader>;
   /** Counts the unsent units of everyone who has been signed in since start-up. */
   countPhoneUnsent(): number;
+  /** Follows a record of this phone whose time was corrected after it was saved. */
+  resolvePosition(position: Position): Promise<Position>;
 }
 
 export interface StoreMembership {
@@ -49,6 +53,7 @@ function openOnce<Value>(
 
 /** The phone's store databases and outboxes, and the folding between them. */
 export class LocalData {
+  readonly timeCorrections: TimeCorrections;
   private readonly databases = new Map<string, Promise<StoreDatabase>>();
   private readonly outboxPromises = new Map<string, Promise<Outbox>>();
   private readonly outboxes: Outbox[] = [];
@@ -62,7 +67,9 @@ export class LocalData {
     private readonly storage: KeyValueStorage,
     readonly receiptCounter: ReceiptCounter,
     private readonly reportError: (error: unknown) => void,
-  ) {}
+  ) {
+    this.timeCorrections = new TimeCorrections(storage);
+  }
 
   /** `userIds` must name everyone who is signed in, so that the receipt counter sees their last sales. */
   static async open(
@@ -103,6 +110,11 @@ export class LocalData {
     });
   }
 
+  /** Includes people who have signed out. */
+  listOutboxUserIds(): Promise<string[]> {
+    return Outbox.listUserIds(this.storage);
+  }
+
   /** Call it again whenever the person's access changes. */
   async openStore({
     storeId,
@@ -125,6 +137,8 @@ export class LocalData {
       receiptCounter: this.receiptCounter,
       openOutboxReader: readerUserId => this.openOutboxReader(readerUserId),
       countPhoneUnsent: () => sumBy(this.outboxes, each => each.countUnsent()),
+      resolvePosition: position =>
+        this.timeCorrections.resolvePosition(storeId, position),
     };
   }
 
@@ -145,7 +159,7 @@ export class LocalData {
     userId: string,
     entries: readonly OutboxEntry[],
   ): Promise<void> {
-    return this.changeEntries(userId, entries, 'retractions');
+    return this.runExclusively(() => this.ingestEntries(userId, entries, []));
   }
 
   /** Undoes `retractEntries`; records that were not retracted are unaffected. */
@@ -153,7 +167,32 @@ export class LocalData {
     userId: string,
     entries: readonly OutboxEntry[],
   ): Promise<void> {
-    return this.changeEntries(userId, entries, 'records');
+    return this.runExclusively(() => this.ingestEntries(userId, [], entries));
+  }
+
+  /**
+   * Replaces units that have never been sent, in the figures and then in the
+   * outbox. After a kill the outbox still has `oldUnits`; repeat the call.
+   */
+  async replaceUnits(
+    userId: string,
+    oldUnits: readonly OutboxUnit[],
+    newUnits: readonly OutboxUnit[],
+  ): Promise<void> {
+    if (oldUnits.length === 0) {
+      return;
+    }
+    const outbox = await this.openOutbox(userId);
+    // A later fold would bring the old records back.
+    await outbox.fold();
+    await this.runExclusively(async () => {
+      await this.ingestEntries(
+        userId,
+        oldUnits.flatMap(unit => unit.entries),
+        newUnits.flatMap(unit => unit.entries),
+      );
+      await outbox.replaceUnits(newUnits);
+    });
   }
 
   async foldAll(): Promise<void> {
@@ -181,27 +220,28 @@ export class LocalData {
     );
   }
 
-  private changeEntries(
+  private async ingestEntries(
     userId: string,
-    entries: readonly OutboxEntry[],
-    change: 'records' | 'retractions',
+    retracted: readonly OutboxEntry[],
+    added: readonly OutboxEntry[],
   ): Promise<void> {
-    return this.runExclusively(async () => {
-      for (const [storeId, storeEntries] of groupBy(
-        entries,
-        entry => entry.storeId,
-      )) {
-        const database = await this.openDatabase(storeId);
-        const records = storeEntries.map(entry => entry.record);
-        if (database.listUserIds().includes(userId)) {
-          await database.ingest(userId, {[change]: records});
-        } else {
-          await ingestAsFormerMember(database, {
-            [change]: records.filter(isSharedRecord),
-          });
-        }
-      }
-    });
+    const storeIds = [...retracted, ...added].map(entry => entry.storeId);
+    for (const storeId of new Set(storeIds)) {
+      const database = await this.openDatabase(storeId);
+      const isAttached = database.listUserIds().includes(userId);
+      const selectRecords = (entries: readonly OutboxEntry[]) =>
+        entries
+          .filter(entry => entry.storeId === storeId)
+          .map(entry => entry.record)
+          .filter(record => isAttached || isSharedRecord(record));
+      const request = {
+        retractions: selectRecords(retracted),
+        records: selectRecords(added),
+      };
+      await (isAttached
+        ? database.ingest(userId, request)
+        : ingestAsFormerMember(database, request));
+    }
   }
 
   private scheduleFold(outbox: Outbox): void {

@@ -28,6 +28,8 @@ export interface OutboxUnit {
   entries: OutboxEntry[];
   /** Why the server refused the unit. */
   refusal?: RefusalReason;
+  /** Set once its times have been corrected, which happens at most once. */
+  hasFinalTimes?: boolean;
 }
 
 interface OutboxState {
@@ -66,6 +68,15 @@ export class Outbox {
     const outbox = new Outbox(storage, `outbox/${userId}/`, foldUnits);
     await outbox.load();
     return outbox;
+  }
+
+  /** Lists everyone who has an outbox. It reads all of the storage's keys. */
+  static async listUserIds(storage: KeyValueStorage): Promise<string[]> {
+    const keys = await storage.getAllKeys();
+    const userIds = keys.flatMap(
+      key => /^outbox\/([^/]+)\//.exec(key)?.[1] ?? [],
+    );
+    return [...new Set(userIds)];
   }
 
   hasWaitingUnits(): boolean {
@@ -172,15 +183,25 @@ export class Outbox {
           waiting: indexes.reduce(removeFromRanges, this.state.waiting),
           refused: indexes.reduce(addToRanges, this.state.refused),
         },
-        Object.fromEntries(
-          units.map(unit => [
-            this.prefix + unit.index,
-            JSON.stringify({...unit, refusal}),
-          ]),
-        ),
+        this.serializeUnits(units.map(unit => ({...unit, refusal}))),
       ),
     );
     this.changes.emit();
+  }
+
+  /** Overwrites folded, unsent units. Each is replaced whole or not at all. */
+  async replaceUnits(units: readonly OutboxUnit[]): Promise<void> {
+    for (const chunk of splitIntoChunks(units, MAX_KEYS_PER_CALL)) {
+      await this.enqueueWrite(() =>
+        this.storage.setMany(this.serializeUnits(chunk)),
+      );
+    }
+  }
+
+  private serializeUnits(units: readonly OutboxUnit[]): Record<string, string> {
+    return Object.fromEntries(
+      units.map(unit => [this.prefix + unit.index, JSON.stringify(unit)]),
+    );
   }
 
   /** Finds the units that were appended after the last saved fold. */

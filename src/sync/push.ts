@@ -198,7 +198,9 @@ export async function pushUnits(
   /** Reads until `smallUnits` holds more than two batches, or the set is exhausted. */
   async function fillQueues() {
     while (smallUnits.length <= 2 * MAX_BATCH_RECORD_COUNT) {
-      const units = await outbox.readUnits(set, minIndex, UNITS_PER_READ);
+      const units = await (set === 'waiting'
+        ? context.readFinalUnits(minIndex, UNITS_PER_READ)
+        : outbox.readUnits(set, minIndex, UNITS_PER_READ));
       for (const unit of units) {
         const isLarge =
           uploadFailureCounts.has(unit.index) ||

@@ -1,3 +1,4 @@
+import type {TimeBounds} from '../domain/record-times';
 import type {System} from './system';
 
 /** Differences below this are latency or drift, not a wrong or changed clock. */
@@ -6,6 +7,8 @@ const MIN_CORRECTED_SKEW_MS = 2000;
 const MAX_PLAUSIBLE_OFFLINE_MS = 30 * 24 * 3_600_000;
 /** A backward jump undoes a forward jump that it matches within this fraction. */
 const UNDO_TOLERANCE = 0.1;
+/** A shorter sleep needs no check-in before a push, as it needs none on a return to the foreground. */
+export const MAX_SEND_LEAD_MS = 15 * 60_000;
 
 export interface ClockState {
   /** Device time minus server time. */
@@ -28,6 +31,9 @@ export class ServerClock {
   private isSkewAssumed: boolean;
   /** Since the last contact: the longest interval that only the device time shows. */
   private maxForwardJumpMs: number;
+  private maxSendTime = 0;
+  /** How far `now` was last found to be ahead, and the last contact before that. */
+  private lastError = {errorMs: 0, after: 0};
 
   constructor(
     private readonly system: System,
@@ -79,6 +85,19 @@ export class ServerClock {
     return (this.state.lastContactAt ?? 0) + Math.floor(elapsedMs);
   }
 
+  /** The latest record time that may be sent without a check-in. It never decreases. */
+  getMaxSendTime(): number {
+    this.maxSendTime = Math.max(
+      this.maxSendTime,
+      this.getMinServerTime() + MAX_SEND_LEAD_MS,
+    );
+    return this.maxSendTime;
+  }
+
+  getCorrectionBounds(): TimeBounds {
+    return {before: this.now(), ...this.lastError};
+  }
+
   /** `requestSample` was taken just before the request that returned `serverTime`. */
   recordContact(serverTime: number, requestSample: ClockSample): void {
     const sample = this.takeSample();
@@ -92,10 +111,9 @@ export class ServerClock {
     const isPossible = (skewMs: number) =>
       skewMs < maxSkewMs + MIN_CORRECTED_SKEW_MS &&
       skewMs > maxSkewMs - roundTripMs - MIN_CORRECTED_SKEW_MS;
-    this.state = {
-      skewMs: [0, this.state.skewMs].find(isPossible) ?? maxSkewMs,
-      lastContactAt: serverTime,
-    };
+    const newSkewMs = [0, this.state.skewMs].find(isPossible) ?? maxSkewMs;
+    this.trackError(newSkewMs - this.state.skewMs);
+    this.state = {skewMs: newSkewMs, lastContactAt: serverTime};
     this.lastSample = sample;
     this.contactSample = sample;
     this.isSkewAssumed = false;
@@ -122,6 +140,7 @@ export class ServerClock {
     if (cancelsSkew) {
       this.setSkew(shiftedSkewMs);
     } else if (undoesForwardJump) {
+      this.trackError(-jumpMs);
       this.maxForwardJumpMs = 0;
       this.lastRecordTime = 0;
     } else if (correctsSlowClock) {
@@ -131,6 +150,12 @@ export class ServerClock {
       this.setSkew(shiftedSkewMs);
     } else {
       this.maxForwardJumpMs = Math.max(this.maxForwardJumpMs, jumpMs);
+    }
+  }
+
+  private trackError(errorMs: number): void {
+    if (errorMs > JUMP_TOLERANCE_MS) {
+      this.lastError = {errorMs, after: this.state.lastContactAt ?? 0};
     }
   }
 

@@ -1,7 +1,7 @@
 import type {Membership} from '../../models/member.model';
 import type {BackendSession, Unsubscribe} from '../../sync/backend';
 import {addToHandoverLog} from '../../sync/handover-log';
-import type {Outbox} from '../../sync/outbox';
+import type {Outbox, OutboxUnit} from '../../sync/outbox';
 import {createBatchWeightLimit} from '../../sync/outgoing-units';
 import {pushUnits} from '../../sync/push';
 import type {PushContext} from '../../sync/push.types';
@@ -131,6 +131,32 @@ export class AccountSession {
     this.reportEmptyOutbox();
   }
 
+  private readFinalUnits(
+    minIndex: number,
+    limit: number,
+  ): Promise<OutboxUnit[]> {
+    const readUnits = () => this.outbox.readUnits('waiting', minIndex, limit);
+    return (
+      this.resources.timeCorrector?.readFinalUnits({
+        userId: this.userId,
+        readUnits,
+        refreshClock: () => this.refreshClock(),
+      }) ?? readUnits()
+    );
+  }
+
+  /** Checks in, unless a check-in that is already in progress succeeds. */
+  private async refreshClock(): Promise<void> {
+    const {clock} = this.resources;
+    const {lastContactAt} = clock.getState();
+    await this.checkInTask.waitUntilIdle();
+    if (clock.getState().lastContactAt === lastContactAt) {
+      await this.checkInTask.runNow();
+    }
+    // A stopped task resolves without running.
+    this.monitor.assertRunning();
+  }
+
   private createPushContext(): PushContext {
     const {devices, localData, photos, system, reportSyncError} =
       this.resources;
@@ -144,6 +170,7 @@ export class AccountSession {
       batchWeight: this.batchWeight,
       uploadFailureCounts: this.uploadFailureCounts,
       getMonotonicTime: system.getMonotonicTime,
+      readFinalUnits: (minIndex, limit) => this.readFinalUnits(minIndex, limit),
       fullHandoverStoreIds: new Set(),
       logHandovers: entries =>
         addToHandoverLog(devices.storage, this.userId, entries),

@@ -68,7 +68,7 @@ export class ConnectionMonitor implements TaskMonitor {
     return true;
   }
 
-  private assertRunning(): void {
+  assertRunning(): void {
     if (this.isStopped) {
       throw createBackendError('unauthenticated', 'The session was stopped');
     }

@@ -2,6 +2,7 @@ import type {BackendSession} from '../../sync/backend';
 import {LocalData} from '../../sync/local-data';
 import {PhotoCache} from '../../sync/photo-cache';
 import {ServerClock} from '../../sync/server-clock';
+import {TimeCorrector} from '../../sync/time-corrector';
 import {getOrInsert} from '../../utils/collections';
 import {SessionStateStore} from './session-state';
 import type {RuntimeOptions} from './session.types';
@@ -34,6 +35,11 @@ export async function openSessionResources(
     reportStorageError,
   );
   const backendSessions = new Map<string, BackendSession>();
+  const findUtcOffset = (storeId: string) =>
+    stateStore
+      .getState()
+      .accounts.flatMap(account => account.memberships)
+      .find(membership => membership.storeId === storeId)?.utcOffsetMinutes;
 
   return {
     devices,
@@ -49,6 +55,10 @@ export async function openSessionResources(
       now: () => clock.now(),
       createRecordTime: () => clock.createRecordTime(),
     },
+    /** Null with a `recordClock` option, whose times are final. */
+    timeCorrector: options.recordClock
+      ? null
+      : new TimeCorrector(localData, clock, findUtcOffset),
     photos: new PhotoCache(devices.storage, devices.photoFiles),
     reportSyncError: (error: unknown) =>
       devices.crashReporter.reportError(error, 'sync'),

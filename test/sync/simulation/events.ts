@@ -1,10 +1,12 @@
 import {GRANTS} from '../../../src/models/access.model';
 import {sleep} from '../../../src/utils/timeout';
 import {performRandomAction} from '../../replay/random-actions';
-import {DAY_MS, HOUR_MS} from '../virtual-time';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '../virtual-time';
 import {countEvent, getRecordKey, STORE_ID} from './simulation-state';
 
 const CLOCK_SKEWS_MS = [0, 0, HOUR_MS, -HOUR_MS, 2 * DAY_MS, -400 * DAY_MS];
+/** The first two lie on either side of `MAX_SEND_LEAD_MS`. */
+const FORWARD_JUMPS_MS = [10 * MINUTE_MS, 20 * MINUTE_MS, DAY_MS, 400 * DAY_MS];
 
 /** Notes what the services save through the returned context. */
 function trackAppends(simulation, context) {
@@ -13,7 +15,10 @@ function trackAppends(simulation, context) {
       JSON.stringify(entries.map(entry => entry.record)),
     );
     records.forEach(record =>
-      simulation.attemptedRecords.set(getRecordKey(record), record),
+      simulation.attemptedRecords.set(getRecordKey(record), {
+        record,
+        savedAt: Date.now(),
+      }),
     );
     await context.outbox.append(entries);
     records.forEach(record =>
@@ -98,6 +103,16 @@ async function deactivateWithUnsentRecords(simulation, phone) {
   }
 }
 
+async function workOfflineWithClockAhead(simulation, phone) {
+  const {random} = simulation;
+  phone.setOnline(false);
+  phone.clock.skewMs += random.pickItem(FORWARD_JUMPS_MS);
+  for (let count = random.nextInt(1, 6); count > 0; count--) {
+    await performAction(simulation, phone);
+  }
+  phone.setOnline(random.nextBoolean(0.7));
+}
+
 /** By name: a weight, and what happens to one phone or on the server. */
 const EVENTS = {
   performAction: [60, performAction],
@@ -114,6 +129,7 @@ const EVENTS = {
     3,
     ({random}, {clock}) => (clock.skewMs = random.pickItem(CLOCK_SKEWS_MS)),
   ],
+  setClockForwardOffline: [4, workOfflineWithClockAhead],
   scheduleKill: [
     7,
     ({random}, {disk}) =>

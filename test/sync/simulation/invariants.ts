@@ -1,7 +1,15 @@
 import assert from 'node:assert/strict';
+import {getPosition} from '../../../src/domain/position';
+import {validateRecord} from '../../../src/domain/record-validation';
+import {MAX_SEND_LEAD_MS} from '../../../src/sync/server-clock';
 import {hasDuplicates} from '../../../src/utils/collections';
 import {computeExpectedFigures, readFigures} from '../../replay/figures';
-import {getRecordKey, STORE_ID} from './simulation-state';
+import {
+  countEvent,
+  getRecordKey,
+  STORE_ID,
+  UTC_OFFSET_MINUTES,
+} from './simulation-state';
 
 // JSON text has no -0 and no prototypes.
 const assertSameJson = (actual, expected) =>
@@ -26,6 +34,51 @@ export function isInjectedError(error): boolean {
   );
 }
 
+const TIME_FIELDS = [
+  'at',
+  'day',
+  'effectiveAt',
+  'rev',
+  'closedAt',
+  'countedAt',
+];
+
+function omitTimes(record) {
+  return JSON.parse(JSON.stringify(record), (name, value) =>
+    TIME_FIELDS.includes(name) ? undefined : value,
+  );
+}
+
+/** Only a record that was dated in the future may differ from what was saved, and only in its times. */
+function assertSavedContent(simulation, record) {
+  const {record: saved, savedAt} = simulation.attemptedRecords.get(
+    getRecordKey(record),
+  );
+  if (saved.at <= savedAt) {
+    assertSameJson(record, saved);
+  }
+  assertSameJson(omitTimes(record), omitTimes(saved));
+  if (record.at !== saved.at) {
+    countEvent(simulation, 'correctedRecords');
+  }
+  if (record.target?.at !== saved.target?.at) {
+    countEvent(simulation, 'correctedTargets');
+  }
+}
+
+function assertConsistentTimes(record, records) {
+  const key = getRecordKey(record);
+  assert.ok(
+    record.at <= Date.now() + MAX_SEND_LEAD_MS,
+    `${key} is in the future`,
+  );
+  assert.equal(validateRecord(record, UTC_OFFSET_MINUTES).reason, undefined);
+  const target = records.find(({id}) => id === record.target?.id);
+  if (target) {
+    assertSameJson(record.target, getPosition(target));
+  }
+}
+
 export function assertServerRecords(simulation) {
   const records = simulation.server
     .listRecords(STORE_ID)
@@ -35,12 +88,10 @@ export function assertServerRecords(simulation) {
     key => !keys.has(key) && !simulation.rejectedKeys.has(key),
   );
   assert.equal(lostKeys.length, 0, `Confirmed records were lost: ${lostKeys}`);
-  assertSameJson(
-    records,
-    records.map(record =>
-      simulation.attemptedRecords.get(getRecordKey(record)),
-    ),
-  );
+  for (const record of records) {
+    assertSavedContent(simulation, record);
+    assertConsistentTimes(record, records);
+  }
   const receiptNumbers = records
     .filter(({kind}) => kind === 'sale')
     .map(({deviceCode, sequence}) => `${deviceCode}-${sequence}`);

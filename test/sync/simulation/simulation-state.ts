@@ -6,6 +6,7 @@ import {MINUTE_MS} from '../virtual-time';
 import {createSimulatedPhone} from './simulated-phone';
 
 export const STORE_ID = 'store';
+export const UTC_OFFSET_MINUTES = 420;
 const OWNER_EMAIL = 'owner@example.com';
 const CASHIER_EMAILS = [1, 2, 3].map(index => `cashier${index}@example.com`);
 /** Just under the settle delay. */
@@ -23,7 +24,7 @@ async function openAdminSession(server) {
   await session.callFunction('createStore', {
     storeId: STORE_ID,
     settings: {name: 'Toko Uji'},
-    utcOffsetMinutes: 420,
+    utcOffsetMinutes: UTC_OFFSET_MINUTES,
     language: 'en',
   });
   return session;
@@ -42,7 +43,7 @@ export async function createSimulation(seed: number) {
     faultRate: 0,
     phones: [],
     cashierIds: [],
-    /** By `getRecordKey`: what a service tried to save, and what it reported as saved. */
+    /** By `getRecordKey`: what a service tried to save and when, and what it reported as saved. */
     attemptedRecords: new Map(),
     confirmedKeys: new Set(),
     rejectedKeys: new Set(),
