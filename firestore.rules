@@ -83,13 +83,21 @@ service cloud.firestore {
       }
 
       // `details` is the JSON text of the sale's other fields. Every reader validates it.
-      function isSale(sale) {
+      function isSaleWithDetails(sale) {
         return sale.keys().toSet() == ['kind', 'id', 'version', 'employeeId', 'subtotal', 'discount',
             'taxIncluded', 'tax', 'total', 'details', 'ownerId', 'syncedAt'].toSet()
           && sale.kind == 'sale'
           && sale.details is string
-          && sale.details.size() <= 400000
-          && hasSaleTotal(sale);
+          && sale.details.size() <= 400000;
+      }
+
+      // What a phone sends until it is updated.
+      function isSaleWithoutDetails(sale) {
+        return isKind('sale', ['sequence', 'store', 'customerId', 'customerName', 'lines', 'subtotal',
+            'discount', 'taxRate', 'taxName', 'taxIncluded', 'tax', 'total', 'rounding', 'payments',
+            'tendered'], ['dueDay', 'customerBalance'])
+          && sale.lines.size() >= 1
+          && sale.lines.size() <= 1000;
       }
 
       match /settings/{id} {
@@ -195,7 +203,8 @@ service cloud.firestore {
 
       match /sales/{id} {
         allow read: if isMember();
-        allow create: if isMember() && hasEnvelope(id) && isSale(getRecord());
+        allow create: if isMember() && hasEnvelope(id) && hasSaleTotal(getRecord())
+          && (isSaleWithDetails(getRecord()) || isSaleWithoutDetails(getRecord()));
       }
 
       match /payments/{id} {

@@ -6,6 +6,9 @@ import type {StoreRecord} from './record.model';
 
 type DocumentFields = Record<string, unknown>;
 
+/** Raise this when `decodeRecord` reads a new form: phones then read again what they set aside. */
+export const DECODER_VERSION = 1;
+
 /** Firestore's own limit for nested values. */
 const MAX_DETAILS_DEPTH = 20;
 

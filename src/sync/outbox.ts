@@ -28,7 +28,7 @@ export interface OutboxUnit {
   entries: OutboxEntry[];
   /** Why the server refused the unit. */
   refusal?: RefusalReason;
-  /** Set once its times have been corrected, which happens at most once. */
+  /** Its times must not be corrected, or not again. */
   hasFinalTimes?: boolean;
 }
 
@@ -38,6 +38,8 @@ interface OutboxState {
   /** Each unsent unit is in exactly one of these two sets. */
   waiting: IntegerRanges;
   refused: IntegerRanges;
+  /** A release that did not hold back future times may have sent the units before this index. */
+  firstCorrectableIndex?: number;
 }
 
 const PROBE_LENGTH = 16;
@@ -50,7 +52,12 @@ export class Outbox {
   readonly changes = createEmitter();
   private readonly enqueueWrite = createSerialQueue();
   private readonly enqueueFold = createSerialQueue();
-  private state: OutboxState = {foldedCount: 0, waiting: [], refused: []};
+  private state: OutboxState = {
+    foldedCount: 0,
+    waiting: [],
+    refused: [],
+    firstCorrectableIndex: 0,
+  };
   private unfoldedUnits: OutboxUnit[] = [];
 
   private constructor(
@@ -216,6 +223,7 @@ export class Outbox {
       );
       units.forEach(unit => this.trackUnit(unit));
     } while (units.length === PROBE_LENGTH);
+    this.state.firstCorrectableIndex ??= this.getNextIndex();
   }
 
   private getNextIndex(): number {
@@ -230,9 +238,16 @@ export class Outbox {
   private async readIndexes(indexes: readonly number[]): Promise<OutboxUnit[]> {
     const keys = indexes.map(index => this.prefix + index);
     const texts = await readValues(this.storage, keys);
-    return keys.flatMap(key =>
-      texts[key] ? (JSON.parse(texts[key]) as OutboxUnit) : [],
-    );
+    const {firstCorrectableIndex = 0} = this.state;
+    return keys
+      .flatMap(key =>
+        texts[key] ? (JSON.parse(texts[key]) as OutboxUnit) : [],
+      )
+      .map(unit =>
+        unit.index < firstCorrectableIndex
+          ? {...unit, hasFinalTimes: true}
+          : unit,
+      );
   }
 
   private async saveState(

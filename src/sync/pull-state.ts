@@ -10,6 +10,7 @@ import {
 } from '../models/collection.model';
 import {FORMAT_VERSION, nameSchema} from '../models/common.model';
 import type {PackEntry} from '../models/pack.model';
+import {DECODER_VERSION} from '../models/record-document';
 import type {StoreRecord} from '../models/record.model';
 import type {Scope} from '../storage/definitions';
 import type {StoreView} from '../storage/store-view';
@@ -43,8 +44,9 @@ export interface CollectionState extends CollectionCursor {
   setAside: {
     /** The first few. The documents themselves stay on the server. */
     records: readonly SetAsideRecord[];
-    /** A release with another format version reads again from `position`. */
+    /** A release with another format or decoder version reads again from `position`. */
     formatVersion: number;
+    decoderVersion?: number;
     position: ReadPosition;
   } | null;
 }
@@ -76,8 +78,11 @@ function getScope(collection: CollectionName): Scope {
 }
 
 function rewindAfterUpdate(state: CollectionState): CollectionState {
-  return state.setAside && state.setAside.formatVersion !== FORMAT_VERSION
-    ? {...INITIAL_STATE, ...state.setAside.position, isLoaded: state.isLoaded}
+  const {setAside, isLoaded} = state;
+  return setAside &&
+    (setAside.formatVersion !== FORMAT_VERSION ||
+      setAside.decoderVersion !== DECODER_VERSION)
+    ? {...INITIAL_STATE, ...setAside.position, isLoaded}
     : state;
 }
 
@@ -114,6 +119,7 @@ function addSetAsideRecord(
   const setAside = state.setAside ?? {
     records: [],
     formatVersion: FORMAT_VERSION,
+    decoderVersion: DECODER_VERSION,
     position: {settled, settledCount, nextPackIndex},
   };
   const listed = setAside.records.filter(

@@ -42,9 +42,7 @@ test("the rules list the fields of a sale's document", () => {
   ]);
 });
 
-test.each(
-  SCHEMAS.filter(([kind, {shape}]) => kind !== 'sale' && !('set' in shape)),
-)(
+test.each(SCHEMAS.filter(([, {shape}]) => !('set' in shape)))(
   'the rules list the required and optional fields of a %s',
   (kind, {shape}) => {
     const fields = Object.keys(shape).filter(

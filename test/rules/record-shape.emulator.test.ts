@@ -25,6 +25,9 @@ const PATCH_KINDS = RECORD_KINDS.filter(
 );
 const PRIVILEGES = [{role: 'owner'}, {grants: ['returns']}, {plan: 'paid'}];
 
+const createLines = (lineCount: number) =>
+  Array(lineCount).fill(SAMPLE_SALE_LINE);
+
 beforeAll(setUpRulesFixture);
 
 describe.each(RECORD_KINDS)('a %s record', kind => {
@@ -85,10 +88,38 @@ describe('a sale', () => {
     ['tax included', {taxIncluded: true, tax: 1486}],
     [
       'the maximum of lines',
-      encodeDetails({lines: Array(LIMITS.lineCount).fill(SAMPLE_SALE_LINE)}),
+      encodeDetails({lines: createLines(LIMITS.lineCount)}),
     ],
   ])('is allowed with %s', async (_description, overrides) => {
     expect(await canCreate(cashier, 'sale', overrides)).toBe(true);
+  });
+});
+
+describe('a sale without details', () => {
+  function canCreateWithoutDetails(overrides) {
+    const {id, ...fields} = createSampleRecord('sale', cashier.userId);
+    return canCreate(cashier, 'sale', {
+      ...fields,
+      details: undefined,
+      ...overrides,
+    });
+  }
+
+  test.each([
+    ['a missing field', {payments: undefined}],
+    ['a role', {role: 'owner'}],
+    ['no lines', {lines: []}],
+    ['too many lines', {lines: createLines(LIMITS.lineCount + 1)}],
+    ['a total that its header does not give', {total: 1}],
+  ])('is denied with %s', async (_description, overrides) => {
+    expect(await canCreateWithoutDetails(overrides)).toBe(false);
+  });
+
+  test.each([
+    ['the maximum of lines', {lines: createLines(LIMITS.lineCount)}],
+    ['its optional fields', {dueDay: '2026-02-01', customerBalance: 0}],
+  ])('is allowed with %s', async (_description, overrides) => {
+    expect(await canCreateWithoutDetails(overrides)).toBe(true);
   });
 });
 

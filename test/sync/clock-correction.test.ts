@@ -255,3 +255,20 @@ test('a payment stays after a future sale that is already on the server', async 
     {at: at + 1, target: getPosition(sale)},
   ]);
 });
+
+test('a future sale that an older release sent without a reply is not doubled', async () => {
+  const {shop, time, phone, setClockOffline, reconnectPhone} =
+    await createShopWithClock();
+  setClockOffline();
+  shop.server.seedRecords(shop.storeId, await shop.sellUnits(phone));
+  await time.advanceBy(MINUTE_MS);
+  const {entries} = phone.controls.storage;
+  entries.forEach((value, key) =>
+    entries.set(key, value.replace(',"firstCorrectableIndex":0', '')),
+  );
+  await phone.restart();
+  await reconnectPhone();
+
+  expect(await shop.countSoldUnits(phone)).toBe(1);
+  expect(getSyncStatus(phone).pendingCount).toBe(0);
+});

@@ -63,34 +63,37 @@ describe('set-aside records', () => {
     });
   });
 
-  test('what an older release set aside counts after the update', async () => {
-    const {shop, cashier} = await createUnsentSale();
-    await addSettledSales(shop, 1);
-    // An older release sees today's records as newer, and saves its own version.
-    cashier.network.setInterceptor(async (send, requestName) => {
-      const response = await send();
-      if (requestName === 'queryRecords') {
-        response.forEach(entry => (entry.record.version += 1));
-      }
-      return response;
-    });
-    await cashier.sync();
-    expect(await shop.countSoldUnits(cashier)).toBe(0);
-    const {entries} = cashier.controls.storage;
-    entries.forEach((value, key) =>
-      entries.set(
-        key,
-        value.replace(/"formatVersion":\d+/, '"formatVersion":0'),
-      ),
-    );
+  test.each([
+    ['an older format version', /"formatVersion":\d+/, '"formatVersion":0'],
+    ['no decoder version', /"decoderVersion":\d+,/, ''],
+  ])(
+    'what a release with %s set aside counts after the update',
+    async (_description, pattern, replacement) => {
+      const {shop, cashier} = await createUnsentSale();
+      await addSettledSales(shop, 1);
+      // An older release sees today's records as newer, and saves its own version.
+      cashier.network.setInterceptor(async (send, requestName) => {
+        const response = await send();
+        if (requestName === 'queryRecords') {
+          response.forEach(entry => (entry.record.version += 1));
+        }
+        return response;
+      });
+      await cashier.sync();
+      expect(await shop.countSoldUnits(cashier)).toBe(0);
+      const {entries} = cashier.controls.storage;
+      entries.forEach((value, key) =>
+        entries.set(key, value.replace(pattern, replacement)),
+      );
 
-    cashier.network.setInterceptor(null);
-    await cashier.restart();
-    await cashier.sync();
+      cashier.network.setInterceptor(null);
+      await cashier.restart();
+      await cashier.sync();
 
-    expect(await shop.countSoldUnits(cashier)).toBe(2);
-    expect(getSyncStatus(cashier).isUpdateNeeded).toBe(false);
-  });
+      expect(await shop.countSoldUnits(cashier)).toBe(2);
+      expect(getSyncStatus(cashier).isUpdateNeeded).toBe(false);
+    },
+  );
 
   test('a flood of bad records is listed only in part', async () => {
     const {shop, cashier} = await createUnsentSale();
