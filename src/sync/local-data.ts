@@ -5,7 +5,7 @@ import {StoreDatabase} from '../storage/store-database';
 import {StoreView} from '../storage/store-view';
 import {getOrInsert, groupBy, sumBy} from '../utils/collections';
 import {createSerialQueue} from '../utils/serial-queue';
-import {ingestAsFormerMember, isSharedRecord} from './former-member';
+import {ingestOwnRecords} from './ingest-own-records';
 import {Outbox, type OutboxEntry, type OutboxUnit} from './outbox';
 import {ReceiptCounter} from './receipt-counter';
 import {TimeCorrections} from './time-corrections';
@@ -228,19 +228,16 @@ export class LocalData {
     const storeIds = [...retracted, ...added].map(entry => entry.storeId);
     for (const storeId of new Set(storeIds)) {
       const database = await this.openDatabase(storeId);
-      const isAttached = database.listUserIds().includes(userId);
       const selectRecords = (entries: readonly OutboxEntry[]) =>
         entries
           .filter(entry => entry.storeId === storeId)
-          .map(entry => entry.record)
-          .filter(record => isAttached || isSharedRecord(record));
-      const request = {
-        retractions: selectRecords(retracted),
-        records: selectRecords(added),
-      };
-      await (isAttached
-        ? database.ingest(userId, request)
-        : ingestAsFormerMember(database, request));
+          .map(entry => entry.record);
+      await ingestOwnRecords(
+        database,
+        userId,
+        selectRecords(retracted),
+        selectRecords(added),
+      );
     }
   }
 

@@ -7,12 +7,12 @@ import {TABLES} from '../storage/tables';
 /** No user id starts with an underscore. */
 const FORMER_MEMBER_ID = '_formerMember';
 
-export function isSharedRecord({kind}: StoreRecord): boolean {
+function isSharedRecord({kind}: StoreRecord): boolean {
   return COLLECTIONS[COLLECTION_BY_KIND[kind]].audience === 'members';
 }
 
 /** A former member has no partition, but their shared records are still in their colleagues' figures. */
-export async function ingestAsFormerMember(
+async function ingestAsFormerMember(
   database: StoreDatabase,
   request: IngestRequest,
 ): Promise<void> {
@@ -26,4 +26,19 @@ export async function ingestAsFormerMember(
     );
     await view.ingest(request);
   }
+}
+
+/** Retracts and adds records of `userId`, whether or not they still have a partition. */
+export function ingestOwnRecords(
+  database: StoreDatabase,
+  userId: string,
+  retractions: readonly StoreRecord[],
+  records: readonly StoreRecord[],
+): Promise<void> {
+  return database.listUserIds().includes(userId)
+    ? database.ingest(userId, {retractions, records})
+    : ingestAsFormerMember(database, {
+        retractions: retractions.filter(isSharedRecord),
+        records: records.filter(isSharedRecord),
+      });
 }
