@@ -12,35 +12,29 @@ export const DECODER_VERSION = 1;
 /** Firestore's own limit for nested values. */
 const MAX_DETAILS_DEPTH = 20;
 
+const SALE_HEADER_FIELDS = new Set([
+  'kind',
+  'id',
+  'version',
+  'employeeId',
+  'subtotal',
+  'discount',
+  'taxIncluded',
+  'tax',
+  'total',
+]);
+
 /** Returns the fields of a record's document, except `ownerId`, `syncedAt` and `jpeg`. */
 export function encodeRecord(record: StoreRecord): DocumentFields {
   if (record.kind !== 'sale') {
     return record;
   }
-  const {
-    kind,
-    id,
-    version,
-    employeeId,
-    subtotal,
-    discount,
-    taxIncluded,
-    tax,
-    total,
-    ...details
-  } = record;
-  return {
-    kind,
-    id,
-    version,
-    employeeId,
-    subtotal,
-    discount,
-    taxIncluded,
-    tax,
-    total,
-    details: JSON.stringify(details),
-  };
+  const header: DocumentFields = {};
+  const details: DocumentFields = {};
+  for (const [name, value] of Object.entries(record)) {
+    (SALE_HEADER_FIELDS.has(name) ? header : details)[name] = value;
+  }
+  return {...header, details: JSON.stringify(details)};
 }
 
 function measureJsonDepth(text: string): number {
