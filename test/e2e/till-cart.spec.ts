@@ -174,7 +174,7 @@ test('a search in a scrolled grid starts at its first match', async ({
   await phone.page.mouse.wheel(0, 2000);
   await expect(till.getTile('Beras')).toBeHidden();
 
-  await phone.fillField('Search products', 'kopi');
+  await phone.page.getByRole('searchbox').fill('kopi');
 
   await expect(till.getTile('Kopi 10')).toBeInViewport();
 });
