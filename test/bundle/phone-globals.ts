@@ -11,3 +11,15 @@ for (const prototype of [Array.prototype, String.prototype]) {
     },
   });
 }
+
+Object.assign(Promise, {
+  allSettled: (promises: Iterable<unknown>) =>
+    Promise.all(
+      Array.from(promises, promise =>
+        Promise.resolve(promise).then(
+          value => ({status: 'fulfilled', value}),
+          reason => ({status: 'rejected', reason}),
+        ),
+      ),
+    ),
+});
