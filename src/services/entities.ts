@@ -16,22 +16,29 @@ export function getEntity<Value>(
   return entity;
 }
 
-/** Refuses with `notFound` if `deriveState` returns nothing for the records at `position`. */
+/**
+ * Refuses with `notFound` if `deriveState` returns nothing for the records at
+ * `position`. A position from before a time correction is still valid.
+ */
 export async function readGroupState<GroupRecord, State>(
-  {view}: StoreContext,
+  context: StoreContext,
   group: GroupDefinition<GroupRecord>,
   position: Position,
   deriveState: (records: GroupRecord[]) => State | null | undefined,
 ): Promise<State> {
-  const [records = []] = await view.readGroups(group, [position]);
+  const [records = []] = await context.view.readGroups(group, [position]);
   const state = deriveState(records);
-  if (!state) {
+  if (state) {
+    return state;
+  }
+  const currentPosition = await context.resolvePosition(position);
+  if (currentPosition.at === position.at) {
     throw new AppError(
       'notFound',
       `Group ${group.name} has no id=${position.id} at=${position.at}`,
     );
   }
-  return state;
+  return readGroupState(context, group, currentPosition, deriveState);
 }
 
 /** Returns undefined for no `id`, or for an entity that has not arrived. */

@@ -22,6 +22,7 @@ import {TABLES} from '../storage/tables';
 import {AppError} from '../utils/app-error';
 import {sumBy} from '../utils/collections';
 import {getCustomer, getCustomerDebt} from './customer.service';
+import {readGroupState} from './entities';
 import {resolveTender, type Tender} from './payment-method.service';
 import {getProduct} from './product.service';
 import {createEnvelope, createSaleEntries} from './records';
@@ -50,25 +51,14 @@ export interface SaleInput {
 }
 
 /** Returns a sale or opening debt as it stands now, with every record of it. */
-export async function getSale(
+export function getSale(
   context: StoreContext,
   position: Position,
 ): Promise<SaleState & {records: SaleRecord[]}> {
-  const [records = []] = await context.view.readGroups(GROUPS.sales, [
-    position,
-  ]);
-  const state = deriveSaleState(records);
-  if (state) {
-    return {...state, records};
-  }
-  const currentPosition = await context.resolvePosition(position);
-  if (currentPosition.at === position.at) {
-    throw new AppError(
-      'notFound',
-      `No sale with id=${position.id} at=${position.at}`,
-    );
-  }
-  return getSale(context, currentPosition);
+  return readGroupState(context, GROUPS.sales, position, records => {
+    const state = deriveSaleState(records);
+    return state && {...state, records};
+  });
 }
 
 function createSaleLine(context: StoreContext, input: SaleLineInput): SaleLine {
