@@ -7,7 +7,7 @@ import {
   sellForAmount,
   sellOnCredit,
 } from '../../test/support/sample-sales';
-import {toBusinessDay} from '../domain/day';
+import {addDays, getDayStart, toBusinessDay} from '../domain/day';
 import {comparePositions} from '../domain/position';
 import {formatReceiptNumber} from '../domain/receipt-number';
 import {findSalesByNumber, listSales} from './sale-list.service';
@@ -252,3 +252,25 @@ describe('sales of several phones in one millisecond', () => {
     );
   });
 });
+
+test.each([{employeeId: 'owner'}, {methodId: 'cash'}])(
+  'a sale at midnight does not hide the previous day from the filter %j',
+  async filter => {
+    const context = await createLocalShop();
+    const sale = await sellForAmount(context, 1000);
+    const nextDay = addDays(sale.day, 1);
+    await context.view.ingest({
+      records: [
+        {
+          ...sale,
+          id: 'midnight',
+          at: getDayStart(nextDay, 420),
+          day: nextDay,
+          sequence: 2,
+        },
+      ],
+    });
+    const range = {from: sale.day, to: sale.day};
+    expect(await readAllIds(context, {...filter, range})).toEqual([sale.id]);
+  },
+);

@@ -1,5 +1,5 @@
 import {DAY_MS, getDayStart} from '../domain/day';
-import {comparePositions} from '../domain/position';
+import {comparePositions, ID_UPPER_BOUND} from '../domain/position';
 import type {DayRange, Position} from '../models/common.model';
 import {
   MAX_POSITION,
@@ -45,7 +45,10 @@ export async function readMergedPage<Row extends Position>(
     ? {at: getDayStart(range.from, utcOffsetMinutes), id: ''}
     : MIN_POSITION;
   const to = range
-    ? {at: getDayStart(range.to, utcOffsetMinutes) + DAY_MS, id: ''}
+    ? {
+        at: getDayStart(range.to, utcOffsetMinutes) + DAY_MS - 1,
+        id: ID_UPPER_BOUND,
+      }
     : MAX_POSITION;
   const start = cursor ?? (order === 'newestFirst' ? to : from);
 
@@ -54,7 +57,7 @@ export async function readMergedPage<Row extends Position>(
     // One row beyond the limit becomes the next cursor.
     const maxLength = rows.length + limit + 1;
     await list.scan(start, order, row => {
-      if (row.at < from.at || row.at >= to.at) {
+      if (row.at < from.at || row.at > to.at) {
         return false;
       }
       if (!filter || filter(row)) {
