@@ -33,7 +33,7 @@ const LOAD_BUDGET = 6_000_000;
  */
 export class StockValuation {
   /** Per product, the time from which it must be valued again. */
-  private pending = new Map<string, number>();
+  private readonly pending = new Map<string, number>();
   private readonly updatedCosts = new Map<string, ProductCost | undefined>();
 
   constructor(

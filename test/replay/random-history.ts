@@ -14,15 +14,24 @@ const HOUR_MS = 3_600_000;
 /**
  * Two phones of the owner and one of a cashier trade for some weeks, and see each
  * other's records only now and then. At the end every phone has all of `records`.
+ * With `hasEqualTimes`, records of different phones often share a millisecond.
  */
-export async function createRandomHistory(seed, actionCount = 80) {
+export async function createRandomHistory(
+  seed,
+  actionCount = 80,
+  {hasEqualTimes = false} = {},
+) {
   const random = createSeededRandom(seed);
   const clock = {time: START_TIME + random.nextInt(0, 27) * 24 * HOUR_MS};
   const openPhone = async (deviceCode, role) => {
-    const phone = await createLocalPhone({deviceCode, clock});
+    const phone = await createLocalPhone({
+      deviceCode,
+      clock: hasEqualTimes ? {...clock} : clock,
+    });
     const context = await phone.openStore({role, grants: GRANTS});
     return {
       context,
+      clock: phone.clock,
       branch:
         deviceCode === 'A'
           ? await phone.openStore({storeId: 'store2'})
@@ -41,11 +50,13 @@ export async function createRandomHistory(seed, actionCount = 80) {
   const receiveRecords = async ({context}) =>
     context.view.ingest({records: await readAllRecords()});
 
+  const minStepMs = hasEqualTimes ? 0 : 1000;
   for (let index = 0; index < actionCount; index++) {
     clock.time += random.nextBoolean(0.2)
       ? random.nextInt(1, 72) * HOUR_MS
-      : 1000;
+      : minStepMs;
     const phone = index < 5 ? phones[0] : random.pickItem(phones);
+    phone.clock.time = Math.max(phone.clock.time, clock.time);
     if (index < 12 || random.nextBoolean(0.4)) {
       await receiveRecords(phone);
     }

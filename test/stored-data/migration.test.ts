@@ -28,6 +28,17 @@ test('the migrated pages hold every record as the server has it', async () => {
   );
 });
 
+test('a phone that was killed with a valuation backlog opens whole', async () => {
+  const expected = await readStoredRecords(createMemoryStorage(storageEntries));
+  const {recordId} = expected.find(record => record.kind === 'product');
+  const storage = createMemoryStorage(storageEntries);
+  const metadataKey = `store/${storeId}/metadata`;
+  const metadata = JSON.parse(storage.entries.get(metadataKey));
+  Object.values(metadata.users)[0].valuationBacklog = [[recordId, 0]];
+  storage.entries.set(metadataKey, JSON.stringify(metadata));
+  expect(await readStoredRecords(storage)).toEqual(expected);
+});
+
 test('the migration removes the old pages', async () => {
   const storage = createMemoryStorage(storageEntries);
   await StoreDatabase.open(storage, storeId);
