@@ -43,6 +43,7 @@ export function useQuerySetup({
     queryClient.refetchQueries(
       {
         queryKey: key,
+        exact: true,
         predicate: ({state}) => state.isInvalidated || state.data === undefined,
       },
       {cancelRefetch: false},
