@@ -87,6 +87,7 @@ export function createShareStandIn(
     shareText: text => openShareSheet({type: 'text', text}),
     shareFile: file => openShareSheet({type: 'file', ...file}),
     createTemporaryFile,
+    removeTemporaryFiles: async () => temporaryFileNames.clear(),
     async shareViewAsImage(viewRef, fileName) {
       if (!viewRef.current) {
         throw new Error('viewRef.current is null');

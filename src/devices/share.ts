@@ -31,6 +31,8 @@ export interface Share {
   shareFile(file: SharedFile): Promise<ShareOutcome>;
   /** Creates an empty file, which replaces any earlier one of that name. */
   createTemporaryFile(metadata: FileMetadata): Promise<TemporaryFile>;
+  /** Removes every file that was written for sharing, in this run or an earlier one. */
+  removeTemporaryFiles(): Promise<void>;
   /**
    * Shares a PNG of a mounted `<View collapsable={false}>` that has an opaque
    * background. `fileName` includes the extension.

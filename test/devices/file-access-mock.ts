@@ -47,6 +47,12 @@ export const FileSystem = {
     files.delete(sourcePath);
   },
   async unlink(path: string) {
+    if (directories.delete(path)) {
+      [...files.keys()]
+        .filter(filePath => filePath.startsWith(`${path}/`))
+        .forEach(filePath => files.delete(filePath));
+      return;
+    }
     getFile(path);
     files.delete(path);
   },

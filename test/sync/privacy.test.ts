@@ -1,6 +1,7 @@
 import {createMemoryServer} from '../../dev/backend/memory-server';
 import {savePhoto} from '../../src/services/photo.service';
 import {updateProduct} from '../../src/services/product.service';
+import {exportStore} from '../../src/services/store-export/store-export.service';
 import {saveSupplier} from '../../src/services/supplier.service';
 import {testCostPrivacy} from './privacy-checks';
 import {createTestShop, dumpStorage, JPEG} from './test-shop';
@@ -31,6 +32,16 @@ test('sign-out removes sent attachments and keeps unsent ones', async () => {
 
   expect(await owner.devices.photoFiles.readPhoto(sentId)).toBeNull();
   expect(await owner.devices.photoFiles.readPhoto(unsentId)).toBe(JPEG);
+});
+
+test("sign-out removes an owner's export", async () => {
+  const {owner} = await createTestShop();
+  await exportStore(owner.context, owner.devices.share, {language: 'en'});
+  expect(owner.controls.share.listTemporaryFiles()).toHaveLength(1);
+
+  await owner.runtime.signOut();
+
+  expect(owner.controls.share.listTemporaryFiles()).toEqual([]);
 });
 
 test('suppliers arrive with their grant and leave with it', async () => {

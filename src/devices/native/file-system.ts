@@ -11,6 +11,7 @@ export async function ensureDirectory(path: string): Promise<void> {
   }
 }
 
+/** If `path` is a directory, its contents are removed too. */
 export async function removeFile(path: string): Promise<void> {
   if (await FileSystem.exists(path)) {
     await FileSystem.unlink(path);

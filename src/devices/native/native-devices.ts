@@ -48,6 +48,8 @@ export function createNativeDevices(sentryDsn?: string): Devices {
       shareFile: async file => (await loadShare()).shareFile(file),
       createTemporaryFile: async metadata =>
         (await loadShare()).createTemporaryFile(metadata),
+      removeTemporaryFiles: async () =>
+        (await loadShare()).removeTemporaryFiles(),
       shareViewAsImage: async (viewRef, fileName) =>
         (await loadShare()).shareViewAsImage(viewRef, fileName),
       isWhatsAppInstalled: async () =>

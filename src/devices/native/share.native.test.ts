@@ -80,6 +80,23 @@ describe('a temporary file', () => {
     expect([...files.values()]).toEqual(['']);
   });
 
+  test('rejects an append after the system has evicted it', async () => {
+    files.clear();
+    await expect(file.appendBytes(Uint8Array.of(5))).rejects.toThrow(
+      'size=1, expectedSize=5',
+    );
+  });
+
+  test('is removed with the other shared files', async () => {
+    await share.shareFile({
+      ...METADATA,
+      fileName: 'b.csv',
+      bytes: Uint8Array.of(1),
+    });
+    await share.removeTemporaryFiles();
+    expect(files.size).toBe(0);
+  });
+
   test('can be removed', async () => {
     await file.removeFile();
     expect(files.size).toBe(0);

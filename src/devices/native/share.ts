@@ -30,6 +30,19 @@ async function writeCacheFile(
   return path;
 }
 
+/** Android evicts cache files when storage is low, and `appendFile` then starts a new file. */
+async function assertFileSize(
+  path: string,
+  expectedSize: number,
+): Promise<void> {
+  const {size} = await FileSystem.stat(path);
+  if (size !== expectedSize) {
+    throw new Error(
+      `Cache file has size=${size}, expectedSize=${expectedSize}`,
+    );
+  }
+}
+
 function sharePath(path: string, mimeType: string): Promise<ShareOutcome> {
   return openShareSheet({url: `file://${path}`, type: mimeType});
 }
@@ -45,9 +58,13 @@ export const share: Share = {
     sharePath(await writeCacheFile(fileName, toBase64(bytes)), mimeType),
   async createTemporaryFile({fileName, mimeType}) {
     const path = await writeCacheFile(fileName, '');
+    let expectedSize = 0;
     return {
-      appendBytes: bytes =>
-        FileSystem.appendFile(path, toBase64(bytes), 'base64'),
+      async appendBytes(bytes) {
+        await FileSystem.appendFile(path, toBase64(bytes), 'base64');
+        expectedSize += bytes.length;
+        await assertFileSize(path, expectedSize);
+      },
       readBytes: async (offset, byteCount) =>
         fromBase64(
           await FileSystem.readFileChunk(path, offset, byteCount, 'base64'),
@@ -56,6 +73,7 @@ export const share: Share = {
       removeFile: () => removeFile(path),
     };
   },
+  removeTemporaryFiles: () => removeFile(SHARE_DIRECTORY),
   async shareViewAsImage(viewRef, fileName) {
     const base64 = await captureRef(viewRef, {
       format: 'png',

@@ -115,7 +115,7 @@ export interface AppRuntime {
 export interface RuntimeOptions {
   devices: Pick<
     Devices,
-    'storage' | 'photoFiles' | 'connectivity' | 'crashReporter'
+    'storage' | 'photoFiles' | 'share' | 'connectivity' | 'crashReporter'
   >;
   backend: Backend;
   /** Shown to owners in their list of phones. */

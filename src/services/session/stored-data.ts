@@ -61,6 +61,7 @@ export async function registerPartition(
 
 /** Removes the private data of people who signed out, lost a store or may now read less or more. */
 export async function removeStalePartitions({
+  devices,
   stateStore,
   localData,
   photos,
@@ -69,6 +70,8 @@ export async function removeStalePartitions({
     if (!isPartitionCurrent(stateStore.getState(), partition)) {
       await localData.detachUser(partition.storeId, partition.userId);
       await photos.removeGroup({...partition, kind: 'attachment'});
+      // An export holds the partition's data.
+      await devices.share.removeTemporaryFiles();
       await stateStore.updateState(state => ({
         partitions: omitPartition(state, partition),
       }));
