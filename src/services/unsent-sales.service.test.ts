@@ -17,26 +17,26 @@ async function createOfflineShop(saleCount = 3) {
     storage,
     context,
     sales,
-    indexes: units.map(unit => unit.index),
+    units,
     readIds,
   };
 }
 
 test('drops the sales that were sent in order', async () => {
-  const {context, sales, indexes, readIds} = await createOfflineShop();
-  await context.outbox.acknowledge(indexes.slice(0, -1));
+  const {context, sales, units, readIds} = await createOfflineShop();
+  await context.outbox.acknowledge(units.slice(0, -1));
   expect(await readIds()).toEqual([sales[2].id]);
 });
 
 test('drops a sale that was sent before older ones', async () => {
-  const {context, sales, indexes, readIds} = await createOfflineShop();
-  await context.outbox.acknowledge(indexes.slice(-1));
+  const {context, sales, units, readIds} = await createOfflineShop();
+  await context.outbox.acknowledge(units.slice(-1));
   expect(await readIds()).toEqual([sales[0].id, sales[1].id]);
 });
 
 test('includes a sent sale whose void is unsent', async () => {
-  const {context, sales, indexes, readIds} = await createOfflineShop();
-  await context.outbox.acknowledge(indexes);
+  const {context, sales, units, readIds} = await createOfflineShop();
+  await context.outbox.acknowledge(units);
   await voidSale(context, sales[1], 'Mistake');
   expect(await readIds()).toEqual([sales[1].id]);
 });

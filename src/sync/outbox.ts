@@ -40,9 +40,14 @@ interface OutboxState {
   refused: IntegerRanges;
   /** A release that did not hold back future times may have sent the units before this index. */
   firstCorrectableIndex?: number;
+  lastSentTime?: number;
 }
 
 const PROBE_LENGTH = 16;
+
+export function getLatestTime({entries}: OutboxUnit): number {
+  return Math.max(...entries.map(({record}) => record.at));
+}
 
 /**
  * One person's unsent records. It is also the journal: `append` is the one write
@@ -97,6 +102,11 @@ export class Outbox {
 
   countRefused(): number {
     return countRangeValues(this.state.refused);
+  }
+
+  /** The latest record time among the acknowledged units; 0 if there is none. */
+  getLastSentTime(): number {
+    return this.state.lastSentTime ?? 0;
   }
 
   getUnfoldedUnits(): readonly OutboxUnit[] {
@@ -155,16 +165,21 @@ export class Outbox {
   }
 
   /** Drops units that the server has. */
-  async acknowledge(indexes: readonly number[]): Promise<void> {
+  async acknowledge(units: readonly OutboxUnit[]): Promise<void> {
     await this.fold();
-    for (const chunk of splitIntoChunks(indexes, MAX_KEYS_PER_CALL - 1)) {
-      const keys = chunk.map(index => this.prefix + index);
+    for (const chunk of splitIntoChunks(units, MAX_KEYS_PER_CALL - 1)) {
+      const indexes = chunk.map(unit => unit.index);
+      const keys = indexes.map(index => this.prefix + index);
       // A removal cannot share the write, so blank values stand in until it runs.
       await this.enqueueWrite(() =>
         this.saveState(
           {
-            waiting: chunk.reduce(removeFromRanges, this.state.waiting),
-            refused: chunk.reduce(removeFromRanges, this.state.refused),
+            waiting: indexes.reduce(removeFromRanges, this.state.waiting),
+            refused: indexes.reduce(removeFromRanges, this.state.refused),
+            lastSentTime: Math.max(
+              this.getLastSentTime(),
+              ...chunk.map(getLatestTime),
+            ),
           },
           Object.fromEntries(keys.map(key => [key, ''])),
         ),

@@ -74,5 +74,5 @@ export async function acknowledgeUnits(
       await photos.trackPhoto({storeId, userId, kind: record.kind}, record.id);
     }
   }
-  await outbox.acknowledge(units.map(unit => unit.index));
+  await outbox.acknowledge(units);
 }

@@ -4,7 +4,7 @@ import {
   type TimeBounds,
 } from '../domain/record-times';
 import {groupBy} from '../utils/collections';
-import type {OutboxEntry, OutboxUnit} from './outbox';
+import {getLatestTime, type OutboxEntry, type OutboxUnit} from './outbox';
 import type {TimeCorrection} from './time-corrections';
 
 interface PlanOptions {
@@ -15,8 +15,10 @@ interface PlanOptions {
   findUtcOffset(storeId: string): number | undefined;
 }
 
-function getLatestTime({entries}: OutboxUnit): number {
-  return Math.max(...entries.map(({record}) => record.at));
+interface OutboxContent {
+  /** The waiting units, oldest first. */
+  units: readonly OutboxUnit[];
+  lastSentTime: number;
 }
 
 /** Whether `unit` has a time after `maxTime` that may still be corrected. */
@@ -27,7 +29,7 @@ export function isFutureUnit(unit: OutboxUnit, maxTime: number): boolean {
 /** Keeps the future units of one outbox between the units saved before and after them. */
 function narrowToNeighbours(
   bounds: TimeBounds,
-  units: readonly OutboxUnit[],
+  {units, lastSentTime}: OutboxContent,
   maxTime: number,
 ): TimeBounds {
   const isFuture = units.map(unit => isFutureUnit(unit, maxTime));
@@ -36,10 +38,13 @@ function narrowToNeighbours(
   }
   const previous = units[isFuture.indexOf(true) - 1];
   const next = units[isFuture.lastIndexOf(true) + 1];
-  const previousTime = previous ? getLatestTime(previous) : 0;
+  const earlierTimes = [
+    lastSentTime,
+    previous ? getLatestTime(previous) : 0,
+  ].filter(time => time <= maxTime);
   return {
     errorMs: bounds.errorMs,
-    after: Math.max(bounds.after, previousTime <= maxTime ? previousTime : 0),
+    after: Math.max(bounds.after, ...earlierTimes),
     before: Math.min(bounds.before, next ? getLatestTime(next) : Infinity),
   };
 }
@@ -58,13 +63,13 @@ function selectMovableEntries(
   );
 }
 
-/** Returns a correction for each record of the future units among `outboxes`, each oldest first. */
+/** Returns a correction for each record of the future units among `outboxes`. */
 export function planTimeCorrections(
-  outboxes: readonly (readonly OutboxUnit[])[],
+  outboxes: readonly OutboxContent[],
   {maxTime, clockBounds, findUtcOffset}: PlanOptions,
 ): TimeCorrection[] {
   const entries = outboxes
-    .flat()
+    .flatMap(outbox => outbox.units)
     .filter(unit => isFutureUnit(unit, maxTime))
     .flatMap(unit => unit.entries);
   const movableEntries = new Set(selectMovableEntries(entries, maxTime));
@@ -73,7 +78,7 @@ export function planTimeCorrections(
     ...('target' in record ? [record.target.at] : []),
   ]);
   const bounds = outboxes.reduce(
-    (result, units) => narrowToNeighbours(result, units, maxTime),
+    (result, outbox) => narrowToNeighbours(result, outbox, maxTime),
     clockBounds,
   );
   // The times that move must stay after those that do not.

@@ -77,6 +77,13 @@ export class ServerClock {
     return this.lastRecordTime;
   }
 
+  /** Makes new records follow one that was corrected to `time`, which can be up to `MAX_SEND_LEAD_MS` ahead. */
+  advanceRecordTime(time: number): void {
+    if (time <= this.getMaxSendTime()) {
+      this.lastRecordTime = Math.max(this.lastRecordTime, time);
+    }
+  }
+
   /** A time that the server has certainly reached, whatever the phone's clock says. */
   getMinServerTime(): number {
     const elapsedMs = this.contactSample
@@ -118,8 +125,8 @@ export class ServerClock {
     this.contactSample = sample;
     this.isSkewAssumed = false;
     this.maxForwardJumpMs = 0;
-    if (this.lastRecordTime > this.now() + JUMP_TOLERANCE_MS) {
-      // The last record was timed by a wrong clock; later ones must not follow it.
+    if (this.lastRecordTime > this.getMaxSendTime()) {
+      // The last record's time will be corrected, so later ones must not follow it.
       this.lastRecordTime = serverTime;
     }
   }

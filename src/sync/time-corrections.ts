@@ -6,10 +6,13 @@ import {
   recoverWrite,
   writeAtomically,
 } from '../storage/bulk-operations';
+import type {StorageEntry} from '../storage/value-parts';
 import {createSerialQueue} from '../utils/serial-queue';
 import type {OutboxEntry, OutboxUnit} from './outbox';
 
 const REDO_LOG_KEY = 'timeCorrectionLog';
+/** Exists from the saving of corrections until every outbox has them. */
+const UNAPPLIED_KEY = 'timeCorrectionsUnapplied';
 
 /** The final times of the records that have one id in one store. */
 export interface TimeCorrection {
@@ -81,16 +84,25 @@ export class TimeCorrections {
 
   /** Saves all of `corrections` or none. */
   saveCorrections(corrections: readonly TimeCorrection[]): Promise<void> {
+    const entries = corrections.map(({storeId, id, change}): StorageEntry => [
+      getCorrectionKey(storeId, id),
+      JSON.stringify(change),
+    ]);
     return this.enqueue(() =>
-      writeAtomically(
-        this.storage,
-        REDO_LOG_KEY,
-        corrections.map(({storeId, id, change}) => [
-          getCorrectionKey(storeId, id),
-          JSON.stringify(change),
-        ]),
-      ),
+      writeAtomically(this.storage, REDO_LOG_KEY, [
+        ...entries,
+        [UNAPPLIED_KEY, 'true'],
+      ]),
     );
+  }
+
+  async hasUnappliedCorrections(): Promise<boolean> {
+    const texts = await this.readTexts([UNAPPLIED_KEY]);
+    return texts[UNAPPLIED_KEY] === 'true';
+  }
+
+  markCorrectionsApplied(): Promise<void> {
+    return this.enqueue(() => this.storage.removeMany([UNAPPLIED_KEY]));
   }
 
   /** Returns `units` as the saved corrections make them. It saves nothing. */
@@ -114,15 +126,19 @@ export class TimeCorrections {
     return correctPosition(storeId, position, changes);
   }
 
-  private readChanges(keys: readonly string[]): Promise<ChangesByKey> {
+  private async readChanges(keys: readonly string[]): Promise<ChangesByKey> {
+    const texts = await this.readTexts([...new Set(keys)]);
+    return new Map(
+      Object.entries(texts).flatMap(([key, text]) =>
+        text ? [[key, JSON.parse(text)]] : [],
+      ),
+    );
+  }
+
+  private readTexts(keys: readonly string[]) {
     return this.enqueue(async () => {
       await recoverWrite(this.storage, REDO_LOG_KEY);
-      const texts = await readValues(this.storage, [...new Set(keys)]);
-      return new Map(
-        Object.entries(texts).flatMap(([key, text]) =>
-          text ? [[key, JSON.parse(text)]] : [],
-        ),
-      );
+      return readValues(this.storage, keys);
     });
   }
 }

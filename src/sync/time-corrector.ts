@@ -1,7 +1,7 @@
 import {dequal} from 'dequal/lite';
 import {createSerialQueue} from '../utils/serial-queue';
 import type {LocalData} from './local-data';
-import type {OutboxUnit} from './outbox';
+import {getLatestTime, type OutboxUnit} from './outbox';
 import {isFutureUnit, planTimeCorrections} from './plan-time-corrections';
 import type {ServerClock} from './server-clock';
 
@@ -33,10 +33,14 @@ export class TimeCorrector {
   async readFinalUnits(source: UnitSource): Promise<OutboxUnit[]> {
     const {userId, readUnits, refreshClock} = source;
     for (;;) {
-      const {units, maxSendTime} = await this.runExclusively(async () => ({
-        units: await this.applyCorrections(userId, await readUnits()),
-        maxSendTime: this.clock.getMaxSendTime(),
-      }));
+      const {units, maxSendTime} = await this.runExclusively(async () => {
+        await this.completeCorrection();
+        return {
+          // A unit that was saved since then can name an old position.
+          units: await this.applyCorrections(userId, await readUnits()),
+          maxSendTime: this.clock.getMaxSendTime(),
+        };
+      });
       if (!units.some(unit => isFutureUnit(unit, maxSendTime))) {
         return units;
       }
@@ -45,43 +49,59 @@ export class TimeCorrector {
       await this.runExclusively(async () => {
         const maxTime = Math.max(this.clock.getMaxSendTime(), this.clock.now());
         if (units.some(unit => isFutureUnit(unit, maxTime))) {
-          await this.correctOutboxes(userId, maxTime);
+          await this.saveNewCorrections(userId, maxTime);
         }
       });
     }
   }
 
   /** Covers everyone's outbox, since one cashier's payment can name another's unsent sale. */
-  private async correctOutboxes(
+  private async saveNewCorrections(
     senderId: string,
     maxTime: number,
   ): Promise<void> {
     const {localData, clock, findUtcOffset} = this;
     const hasKnownStores = ({entries}: OutboxUnit) =>
       entries.every(({storeId}) => findUtcOffset(storeId) !== undefined);
-    const unitsByUserId = new Map<string, OutboxUnit[]>();
-    for (const userId of await localData.listOutboxUserIds()) {
-      const outbox = await localData.openOutbox(userId);
-      const units = await this.applyCorrections(
-        userId,
-        await outbox.readUnits('waiting', 0, Infinity),
-      );
-      // The other units wait until their writer signs in again.
-      unitsByUserId.set(
-        userId,
-        userId === senderId ? units : units.filter(hasKnownStores),
-      );
-    }
+    const outboxes = (await this.correctOutboxes()).map(
+      ({userId, units, lastSentTime}) => ({
+        // The other units wait until their writer signs in again.
+        units: userId === senderId ? units : units.filter(hasKnownStores),
+        lastSentTime,
+      }),
+    );
     await localData.timeCorrections.saveCorrections(
-      planTimeCorrections([...unitsByUserId.values()], {
+      planTimeCorrections(outboxes, {
         maxTime,
         clockBounds: clock.getCorrectionBounds(),
         findUtcOffset,
       }),
     );
-    for (const [userId, units] of unitsByUserId) {
-      await this.applyCorrections(userId, units);
+  }
+
+  /** Applies a correction that was just saved, or that a kill interrupted. */
+  private async completeCorrection(): Promise<void> {
+    const {timeCorrections} = this.localData;
+    if (await timeCorrections.hasUnappliedCorrections()) {
+      await this.correctOutboxes();
+      await timeCorrections.markCorrectionsApplied();
     }
+  }
+
+  /** Applies the saved corrections to every outbox, and returns their contents. */
+  private async correctOutboxes() {
+    const {localData} = this;
+    const outboxes = [];
+    for (const userId of await localData.listOutboxUserIds()) {
+      const outbox = await localData.openOutbox(userId);
+      const units = await outbox.readUnits('waiting', 0, Infinity);
+      outboxes.push({
+        userId,
+        units: await this.applyCorrections(userId, units),
+        lastSentTime: outbox.getLastSentTime(),
+      });
+    }
+    return outboxes;
   }
 
   private async applyCorrections(
@@ -91,10 +111,12 @@ export class TimeCorrector {
     const corrected = await this.localData.timeCorrections.correctUnits(units);
     const isChanged = (_unit: OutboxUnit, index: number) =>
       !dequal(units[index], corrected[index]);
+    const newUnits = corrected.filter(isChanged);
+    newUnits.forEach(unit => this.clock.advanceRecordTime(getLatestTime(unit)));
     await this.localData.replaceUnits(
       userId,
       units.filter(isChanged),
-      corrected.filter(isChanged),
+      newUnits,
     );
     return corrected;
   }

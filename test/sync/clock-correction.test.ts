@@ -9,6 +9,12 @@ import {
   updateProduct,
 } from '../../src/services/product.service';
 import {getSale} from '../../src/services/sale.service';
+import {updateSettings} from '../../src/services/settings.service';
+import {
+  closeShift,
+  findOpenShift,
+  openShift,
+} from '../../src/services/shifts/shift.service';
 import {recordStockCount} from '../../src/services/stock.service';
 import {sellProducts} from '../support/sell';
 import {createLiveShop, getSyncStatus} from './test-shop';
@@ -41,6 +47,20 @@ async function createShopWithClock(role: 'owner' | 'cashier' = 'cashier') {
     async reconnectPhone() {
       phone.setOnline(true);
       await time.advanceBy(MINUTE_MS);
+    },
+    /** Opens a shift online, and waits until the server has it. */
+    async openSentShift() {
+      await updateSettings(shop.owner.context, {shiftsEnabled: true});
+      await time.advanceBy(MINUTE_MS);
+      await openShift(phone.context, {openingFloat: 0});
+      await time.advanceBy(MINUTE_MS);
+    },
+    /** Returns the closing that reached the server. */
+    async closeOpenShift() {
+      const {context} = phone;
+      await closeShift(context, findOpenShift(context), {denominations: []});
+      await time.advanceBy(MINUTE_MS);
+      return shop.listServerRecords('shiftClose')[0];
     },
     sellOnCredit: ({context}) =>
       sellProducts(context, [[shop.productId, 1000]], {
@@ -174,6 +194,49 @@ describe('after a clock was set forward offline', () => {
     ]);
   });
 
+  test.each([10, 60])(
+    'a shift that is closed on reconnecting includes the sales of a clock %i minutes ahead',
+    async skewMinutes => {
+      const {
+        shop,
+        time,
+        phone,
+        setClockOffline,
+        reconnectPhone,
+        openSentShift,
+        closeOpenShift,
+      } = await createShopWithClock();
+      await openSentShift();
+      setClockOffline(skewMinutes * MINUTE_MS);
+      for (let saleIndex = 0; saleIndex < 12; saleIndex++) {
+        await time.advanceBy(10 * MINUTE_MS);
+        await shop.sellUnits(phone);
+      }
+      await reconnectPhone();
+
+      expect((await closeOpenShift()).expected).toBe(12 * 5000);
+    },
+  );
+
+  test('a sale stays in its shift when the clock is set forward again', async () => {
+    const {
+      shop,
+      phone,
+      setClockOffline,
+      reconnectPhone,
+      openSentShift,
+      closeOpenShift,
+    } = await createShopWithClock();
+    await openSentShift();
+    setClockOffline(DAY_MS);
+    await shop.sellUnits(phone);
+    setClockOffline(2 * DAY_MS);
+    await phone.restart();
+    await reconnectPhone();
+
+    expect((await closeOpenShift()).expected).toBe(5000);
+  });
+
   describe('with a kill while reconnecting', () => {
     /** Returns how many sales the phone counts, and how many the server has with a past time. */
     async function countSalesAfterKill(saleCount, writeIndex) {
@@ -204,6 +267,37 @@ describe('after a clock was set forward offline', () => {
     test('each sale counts once when the corrections need several writes', async () => {
       expect(await countSalesAfterKill(1000, 3)).toEqual([1000, 1000]);
     });
+
+    test.each([1, 2, 3, 4, 5, 6, 7])(
+      "a signed-out cashier's sale stays paid after write %i",
+      async writeIndex => {
+        const {
+          shop,
+          time,
+          phone,
+          setClockOffline,
+          reconnectPhone,
+          sellOnCredit,
+        } = await createShopWithClock();
+        const {userId} = phone.context;
+        const {storage} = phone.controls;
+        const seller = await shop.inviteCashier();
+        await time.runUntilSettled(phone.signIn(seller.email));
+        setClockOffline();
+        const sale = await sellOnCredit(phone);
+        await phone.runtime.signOut();
+        await time.runUntilSettled(phone.switchAccount(userId));
+        await addPayment(phone.context, sale, CASH);
+        await time.advanceBy(MINUTE_MS);
+        storage.killAtWrite(writeIndex, {isCommitted: true});
+        await reconnectPhone();
+        expect(storage.isKilled()).toBe(true);
+        await phone.restart();
+        await time.advanceBy(MINUTE_MS);
+
+        expect((await getSale(phone.context, sale)).owed).toBe(0);
+      },
+    );
   });
 });
 

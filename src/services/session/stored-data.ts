@@ -126,6 +126,6 @@ export async function eraseOutbox(
         await photos.files.removePhoto(record.id);
       }
     }
-    await outbox.acknowledge(units.map(unit => unit.index));
+    await outbox.acknowledge(units);
   }
 }
