@@ -1,5 +1,6 @@
-import {gunzipSync, gzipSync, strFromU8, strToU8} from 'fflate';
+import {DecodeUTF8, Gunzip, gzipSync, strToU8} from 'fflate';
 import * as z from 'zod';
+import {createTimeSlicer} from '../utils/time-slicing';
 
 // A pack is an immutable, compressed run of one collection's documents in
 // (syncedAt, id) order. A collection's packs are numbered from 0 and leave no
@@ -49,6 +50,19 @@ export function encodePack(entries: readonly PackEntry[]): Uint8Array {
   return gzipSync(strToU8(JSON.stringify(entries)), {mtime: 0});
 }
 
-export function decodePack(bytes: Uint8Array): PackEntry[] {
-  return JSON.parse(strFromU8(gunzipSync(bytes)));
+/** About 30 sales. */
+const DECODE_CHUNK_BYTES = 4096;
+
+/** Works in time slices: without a JIT, inflating a whole pack would freeze the till. */
+export async function decodePack(bytes: Uint8Array): Promise<PackEntry[]> {
+  const yieldIfBusy = createTimeSlicer();
+  const texts: string[] = [];
+  const decoder = new DecodeUTF8(text => texts.push(text));
+  const gunzip = new Gunzip((data, isLast) => decoder.push(data, isLast));
+  for (let start = 0; start < bytes.length; start += DECODE_CHUNK_BYTES) {
+    const end = start + DECODE_CHUNK_BYTES;
+    gunzip.push(bytes.subarray(start, end), end >= bytes.length);
+    await yieldIfBusy();
+  }
+  return JSON.parse(texts.join(''));
 }

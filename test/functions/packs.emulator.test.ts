@@ -61,7 +61,8 @@ async function readPackedRecords(collection: string, {packCount}) {
     const pack = await getAdminFirestore()
       .doc(getPackPath(storeId, collection, packIndex))
       .get();
-    records.push(...decodePack(pack.get('entries')).map(({record}) => record));
+    const entries = await decodePack(pack.get('entries'));
+    records.push(...entries.map(({record}) => record));
   }
   return records;
 }
