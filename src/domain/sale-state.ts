@@ -88,11 +88,20 @@ function createMovements(
   record: SaleRecord,
   amounts: readonly MethodAmount[],
 ): MoneyMovement[] {
-  return amounts.map((amount, index) => ({
-    ...amount,
-    ...getAttribution(record),
-    id: createPartId(record.id, index),
-  }));
+  const {at, employeeId, employeeName} = record;
+  return amounts.map(
+    ({methodId, methodName, methodType, cashBookId, amount}, index) => ({
+      at,
+      id: createPartId(record.id, index),
+      employeeId,
+      employeeName,
+      methodId,
+      methodName,
+      methodType,
+      cashBookId,
+      amount,
+    }),
+  );
 }
 
 function addRefunds(
