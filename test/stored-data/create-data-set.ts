@@ -13,6 +13,7 @@ import {saveCashBook} from '../../src/services/cash-book.service';
 import {recordCashEntry} from '../../src/services/cash-entry.service';
 import {savePaymentMethod} from '../../src/services/payment-method.service';
 import {createProduct} from '../../src/services/product.service';
+import {DERIVED_VERSION} from '../../src/storage/store-metadata';
 import {getAdminFirestore} from '../emulator/admin';
 import {readFigures} from '../replay/figures';
 import {performRandomAction} from '../replay/random-actions';
@@ -109,8 +110,13 @@ async function createDataSet() {
     figures: await readFigures(context),
   };
 
-  const directory = join(__dirname, 'fixtures', `format-${FORMAT_VERSION}`);
-  mkdirSync(directory, {recursive: true});
+  const directory = join(
+    __dirname,
+    'fixtures',
+    `format-${FORMAT_VERSION}-derived-${DERIVED_VERSION}`,
+  );
+  // Throws if the data set exists.
+  mkdirSync(directory);
   writeFileSync(
     join(directory, 'phone-storage.json'),
     formatRows([...controls.storage.entries]),
