@@ -13,6 +13,7 @@ export const Dirs = {CacheDir: '/cache', DocumentDir: '/documents'};
 
 /** react-native-file-access, failing where its Android module does. */
 export const FileSystem = {
+  df: async () => ({internal_free: 1_000_000_000}),
   exists: async (path: string) => files.has(path) || directories.has(path),
   readFile: async (path: string) => getFile(path),
   stat: async (path: string) => ({

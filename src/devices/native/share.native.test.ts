@@ -1,7 +1,7 @@
 import {Linking, Platform} from 'react-native';
 import NativeShare from 'react-native-share';
 import {captureRef} from 'react-native-view-shot';
-import {files} from '../../../test/devices/file-access-mock';
+import {files, FileSystem} from '../../../test/devices/file-access-mock';
 import {share} from './share';
 
 jest.mock('react-native-file-access', () =>
@@ -84,6 +84,15 @@ describe('a temporary file', () => {
     files.clear();
     await expect(file.appendBytes(Uint8Array.of(5))).rejects.toThrow(
       'size=1, expectedSize=5',
+    );
+  });
+
+  test('rejects an append that would nearly fill the disk', async () => {
+    jest
+      .spyOn(FileSystem, 'df')
+      .mockResolvedValueOnce({internal_free: 1_000_000});
+    await expect(file.appendBytes(Uint8Array.of(5))).rejects.toThrow(
+      'freeBytes=1000000',
     );
   });
 

@@ -9,6 +9,9 @@ import {ensureDirectory, removeFile} from './file-system';
 // On Android, react-native-share serves files only from the internal cache.
 const SHARE_DIRECTORY = `${Dirs.CacheDir}/shared`;
 
+/** An export leaves this much room for sales. */
+const RESERVED_BYTES = 20_000_000;
+
 // AndroidManifest.xml and Info.plist must list these for the queries to work.
 const WHATSAPP_PACKAGES = ['com.whatsapp', 'com.whatsapp.w4b'];
 const WHATSAPP_SCHEMES = ['whatsapp', 'whatsapp-smb'];
@@ -28,6 +31,16 @@ async function writeCacheFile(
   await ensureDirectory(SHARE_DIRECTORY);
   await FileSystem.writeFile(path, base64, 'base64');
   return path;
+}
+
+/** On iOS, `appendFile` raises an uncaught native exception when the disk is full. */
+async function assertFreeSpace(byteCount: number): Promise<void> {
+  const {internal_free: freeBytes} = await FileSystem.df();
+  if (freeBytes - byteCount < RESERVED_BYTES) {
+    throw new Error(
+      `No room for byteCount=${byteCount}, freeBytes=${freeBytes}`,
+    );
+  }
 }
 
 /** Android evicts cache files when storage is low, and `appendFile` then starts a new file. */
@@ -61,6 +74,7 @@ export const share: Share = {
     let expectedSize = 0;
     return {
       async appendBytes(bytes) {
+        await assertFreeSpace(bytes.length);
         await FileSystem.appendFile(path, toBase64(bytes), 'base64');
         expectedSize += bytes.length;
         await assertFileSize(path, expectedSize);
